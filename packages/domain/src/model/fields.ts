@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+export const LIMITS = {
+  nameLength: 120,
+  unitLength: 30,
+  noteLength: 5000,
+  amount: 100_000,
+  typedQuantity: 1_000_000,
+  /** Six decimals of this still fit a double exactly. */
+  storedQuantity: 1_000_000_000,
+  timesPerDay: 6,
+  intervalDays: 365,
+} as const;
+
+export const DOSE_UNITS = ['mg', 'mcg', 'mL', 'IU', 'tablet'] as const;
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+
+export const idSchema = z.string().min(1).max(100);
+/** Always as `toISOString` writes it, so that instants compare as text. */
+export const instantSchema = z.iso.datetime({ precision: 3 });
+export const dateSchema = z.iso.date();
+export const timeSchema = z.iso.time({ precision: -1 });
+
+export const nameSchema = z.string().trim().min(1).max(LIMITS.nameLength);
+export const unitNameSchema = z.string().trim().min(1).max(LIMITS.unitLength);
+export const noteSchema = z.string().max(LIMITS.noteLength);
+export const doseUnitSchema = z.enum(DOSE_UNITS);
+export const amountSchema = z.number().positive().max(LIMITS.amount);
+export const quantitySchema = z.number().min(0).max(LIMITS.storedQuantity);
+
+export const identity = { id: idSchema, createdAt: instantSchema, updatedAt: instantSchema };

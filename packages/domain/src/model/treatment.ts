@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import {
+  dateSchema,
+  doseUnitSchema,
+  identity,
+  instantSchema,
+  LIMITS,
+  nameSchema,
+  noteSchema,
+  unitNameSchema,
+} from './fields';
+
+export const TREATMENT_FORMS = [
+  'injection',
+  'tablet',
+  'capsule',
+  'topical',
+  'liquid',
+  'other',
+] as const;
+
+export const concentrationSchema = z.number().positive().max(LIMITS.typedQuantity);
+
+export const treatmentDraftSchema = z.object({
+  name: nameSchema,
+  form: z.enum(TREATMENT_FORMS),
+  unit: doseUnitSchema,
+  concentration: concentrationSchema.nullable(),
+  concentrationUnit: unitNameSchema.nullable(),
+  notes: noteSchema,
+});
+
+const pauseSchema = z.object({
+  from: dateSchema,
+  resumed: z.object({ date: dateSchema, at: instantSchema }).nullable(),
+});
+
+export const treatmentSchema = z.object({
+  ...identity,
+  ...treatmentDraftSchema.shape,
+  status: z.enum(['active', 'paused', 'archived']),
+  /** Time spent archived is a pause too. */
+  pauses: z.array(pauseSchema),
+});
+
+export type TreatmentDraft = z.infer<typeof treatmentDraftSchema>;
+export type Treatment = z.infer<typeof treatmentSchema>;

@@ -1,0 +1,59 @@
+export type Order<Item> = (a: Item, b: Item) => number;
+
+export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Oldest first; entries of the same time sort by creation. */
+export const byEntryTime: Order<{ at: string; createdAt: string }> = (a, b) =>
+  compareText(a.at, b.at) || compareText(a.createdAt, b.createdAt);
+
+/** The index of the first item that passes, in a list where all later items pass too. */
+export function firstIndexWhere<Item>(list: readonly Item[], passes: (item: Item) => boolean) {
+  let low = 0;
+  let high = list.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (passes(list[middle] as Item)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+const FEW = 16;
+
+/** A copy of a sorted list with more items in it, each after its equals. */
+export function insertSorted<Item>(
+  list: readonly Item[],
+  items: readonly Item[],
+  order: Order<Item>,
+) {
+  if (items.length > FEW) return list.concat(items).sort(order);
+  const result = list.slice();
+  for (const item of items) {
+    result.splice(
+      firstIndexWhere(result, (other) => order(other, item) > 0),
+      0,
+      item,
+    );
+  }
+  return result;
+}
+
+export function groupBy<Item>(list: readonly Item[], keyOf: (item: Item) => string) {
+  const groups = new Map<string, Item[]>();
+  for (const item of list) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function withoutIds<Item extends { id: string }>(
+  list: readonly Item[],
+  leaving: readonly { id: string }[],
+): readonly Item[] {
+  if (leaving.length === 0) return list;
+  const ids = new Set(leaving.map((item) => item.id));
+  return list.filter((item) => !ids.has(item.id));
+}
