@@ -57,3 +57,16 @@ export function withoutIds<Item extends { id: string }>(
   const ids = new Set(leaving.map((item) => item.id));
   return list.filter((item) => !ids.has(item.id));
 }
+
+/** The entries from one instant up to another, out of a list that runs oldest first. */
+export function entriesFrom<Item extends { at: string }>(
+  list: readonly Item[],
+  from: Date,
+  to: Date,
+) {
+  const indexOf = (instant: Date) => {
+    const stamp = instant.toISOString();
+    return firstIndexWhere(list, (entry) => entry.at >= stamp);
+  };
+  return list.slice(indexOf(from), indexOf(to));
+}

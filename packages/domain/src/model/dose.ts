@@ -38,7 +38,13 @@ const doseOccurrenceSchema = z.object({
 });
 
 /** What a dose really took from one supply, and at what rate. */
-const drawSchema = z.object({ supplyId: idSchema, used: quantitySchema, ...rateShape });
+const drawSchema = z.object({
+  supplyId: idSchema,
+  used: quantitySchema,
+  ...rateShape,
+  /** The count that this was drawn on top of, when the user asked for that. */
+  despiteCount: instantSchema.optional(),
+});
 
 export const doseSchema = z
   .object({

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { flag } from '../problems';
+
 export const LIMITS = {
   nameLength: 120,
   unitLength: 30,
@@ -18,7 +20,9 @@ export type DoseUnit = (typeof DOSE_UNITS)[number];
 export const idSchema = z.string().min(1).max(100);
 /** Always as `toISOString` writes it, so that instants compare as text. */
 export const instantSchema = z.iso.datetime({ precision: 3 });
-export const dateSchema = z.iso.date();
+export const dateSchema = z.iso
+  .date({ abort: true })
+  .refine((date) => date >= '1970' && date < '2200', flag({ code: 'implausibleYear' }));
 export const timeSchema = z.iso.time({ precision: -1 });
 
 export const nameSchema = z.string().trim().min(1).max(LIMITS.nameLength);

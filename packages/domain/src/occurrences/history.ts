@@ -1,0 +1,40 @@
+import type { LocalDate } from '../calendar';
+import { dosesOf, type TreatmentDoses } from '../doses/dose-index';
+import type { Records } from '../model/records';
+import type { Schedule } from '../model/schedule';
+import type { Treatment } from '../model/treatment';
+import { firstIndexWhere } from '../sorted';
+
+/** Everything that decides one treatment's occurrences. */
+export interface TreatmentHistory {
+  treatment: Treatment;
+  schedules: readonly Schedule[];
+  doses: TreatmentDoses;
+}
+
+const latest = new WeakMap<Treatment, { from: Records['schedules']; history: TreatmentHistory }>();
+
+/** The same object for as long as its parts are unchanged, so results can be cached against it. */
+export function historyOf(
+  records: Pick<Records, 'schedules' | 'doses'>,
+  treatment: Treatment,
+): TreatmentHistory {
+  const doses = dosesOf(records.doses, treatment.id);
+  const known = latest.get(treatment);
+  if (known?.from === records.schedules && known.history.doses === doses) return known.history;
+
+  const schedules = records.schedules.filter((schedule) => schedule.treatmentId === treatment.id);
+  const history = { treatment, schedules, doses };
+  latest.set(treatment, { from: records.schedules, history });
+  return history;
+}
+
+export const historiesOf = (records: Records) =>
+  records.treatments.map((treatment) => historyOf(records, treatment));
+
+export function dosesRecordedFor({ doses: { byOccurrence } }: TreatmentHistory, date: LocalDate) {
+  return byOccurrence.slice(
+    firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date >= date),
+    firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date > date),
+  );
+}

@@ -1,0 +1,49 @@
+import type { Change, Context } from '../change';
+import type { Records } from '../model/records';
+import type { SupplyAdjustment, SupplyItem } from '../model/supply';
+import { exact } from '../units';
+
+export type Movement = { supply: SupplyItem } & Omit<SupplyAdjustment, 'id' | 'supplyId' | 'at'>;
+
+/**
+ * The one way that a quantity changes: with an adjustment that says why. `updatedAt` stays, so
+ * that in a merge a dose on one phone cannot outrank an edit of the supply on another.
+ */
+export function moveStock(movements: readonly Movement[], { now, newId }: Context): Change {
+  const at = now.toISOString();
+  return {
+    supplies: {
+      replace: movements.map(({ supply, delta }) => ({
+        ...supply,
+        quantity: exact(supply.quantity + delta),
+      })),
+    },
+    adjustments: {
+      add: movements.map(({ supply, ...why }) => ({
+        id: newId(),
+        supplyId: supply.id,
+        at,
+        ...why,
+      })),
+    },
+  };
+}
+
+export interface LedgerLine {
+  adjustment: SupplyAdjustment;
+  /** What was left after it. */
+  balance: number;
+}
+
+/** A supply's latest adjustments with the running count, newest first. */
+export function ledgerOf(records: Records, supply: SupplyItem, count: number): LedgerLine[] {
+  const lines: LedgerLine[] = [];
+  let balance = supply.quantity;
+  for (let index = records.adjustments.length - 1; index >= 0 && lines.length < count; index--) {
+    const adjustment = records.adjustments[index];
+    if (adjustment?.supplyId !== supply.id) continue;
+    lines.push({ adjustment, balance });
+    balance = exact(balance - adjustment.delta);
+  }
+  return lines;
+}

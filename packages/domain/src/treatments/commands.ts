@@ -1,0 +1,88 @@
+import { dateOf } from '../calendar';
+import { accept, edited, newIdentity, type Command, type Context } from '../change';
+import { deletion } from '../deletion';
+import { findById } from '../model/records';
+import { treatmentDraftSchema, type Treatment, type TreatmentDraft } from '../model/treatment';
+import { historyOf } from '../occurrences/history';
+import { refuse, refuseInvalid } from '../problems';
+import { withAdjustments } from '../supplies/commands';
+import { suppliesOf } from '../supplies/outlook';
+
+export const addTreatment =
+  (draft: TreatmentDraft): Command =>
+  (_records, context) => {
+    const fields = treatmentDraftSchema.safeParse(draft);
+    if (!fields.success) return refuseInvalid(fields.error);
+    const treatment: Treatment = {
+      ...newIdentity(context),
+      ...fields.data,
+      status: 'active',
+      pauses: [],
+    };
+    return accept({ treatments: { add: [treatment] } }, { id: treatment.id });
+  };
+
+const changeTreatment =
+  (id: string, fields: (treatment: Treatment, context: Context) => Partial<Treatment>): Command =>
+  (records, context) => {
+    const treatment = findById(records.treatments, id);
+    if (!treatment) return refuse('notFound');
+    const replace = [edited(treatment, fields(treatment, context), context)];
+    return accept({ treatments: { replace } }, { id });
+  };
+
+/** A new unit relabels no schedule and no dose: each stores its own. */
+export function editTreatment(id: string, draft: TreatmentDraft): Command {
+  const fields = treatmentDraftSchema.safeParse(draft);
+  return fields.success
+    ? changeTreatment(id, () => fields.data)
+    : () => refuseInvalid(fields.error);
+}
+
+const halt = (id: string, status: 'paused' | 'archived') =>
+  changeTreatment(id, (treatment, { now }) => ({
+    status,
+    pauses:
+      treatment.status === 'active'
+        ? [...treatment.pauses, { from: dateOf(now), resumed: null }]
+        : treatment.pauses,
+  }));
+
+export const pauseTreatment = (id: string) => halt(id, 'paused');
+
+/** Resumes a paused treatment, or restores an archived one. The cycle keeps its dates. */
+export const resumeTreatment = (id: string) =>
+  changeTreatment(id, ({ pauses }, { now }) => {
+    const resumed = { date: dateOf(now), at: now.toISOString() };
+    return {
+      status: 'active',
+      pauses: pauses.map((pause) => (pause.resumed ? pause : { ...pause, resumed })),
+    };
+  });
+
+export const archiveTreatment =
+  (id: string): Command =>
+  (records, context) => {
+    const before = findById(records.treatments, id);
+    const outcome = halt(id, 'archived')(records, context);
+    if (!before || !outcome.ok) return outcome;
+    const undo = changeTreatment(id, ({ status }) =>
+      status === 'archived' ? { status: before.status, pauses: before.pauses } : {},
+    );
+    return { ...outcome, undo };
+  };
+
+/** Deletes the treatment with its schedules, doses and supplies. */
+export const deleteTreatment =
+  (id: string): Command =>
+  (records) => {
+    const treatment = findById(records.treatments, id);
+    if (!treatment) return refuse('notFound');
+    const { schedules, doses } = historyOf(records, treatment);
+    return deletion({
+      treatments: [treatment],
+      schedules,
+      doses: doses.byTime,
+      ...withAdjustments(records, suppliesOf(records, id)),
+    });
+  };
