@@ -1,2 +1,24 @@
-// Stands in for the phone's native modules in every test.
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+// Stands in for the phone's native libraries in every test, so that the app's own `.native` files
+// run. Tests inspect and steer the doubles through ./doubles.
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: require('./doubles/async-storage').asyncStorageModule,
+}));
+jest.mock('expo-notifications', () => require('./doubles/expo-notifications').notificationsModule);
+jest.mock('expo-file-system', () => require('./doubles/files').fileSystemModule);
+jest.mock('expo-sharing', () => require('./doubles/files').sharingModule);
+jest.mock('expo-document-picker', () => require('./doubles/files').documentPickerModule);
+// Beneath expo-linking, because expo-router's test library replaces any mock of that package.
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: {
+    ...jest.requireActual('@react-native/jest-preset/jest/mocks/Linking').default,
+    ...require('./doubles/system-pages').linkingOverrides,
+  },
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+}));
+
+// Hermes lacks it.
+delete Intl.PluralRules;
