@@ -1,0 +1,81 @@
+import type { Page, StoredRecord } from './read-pages';
+
+/** In characters. A page is longer only if a single record is. */
+const PAGE_LENGTH = 64_000;
+
+export interface UnwrittenPage {
+  text: string;
+  records: readonly StoredRecord[];
+}
+
+/** The list as the old pages that are still in it, found by identity, and the runs between them. */
+function matchPages(list: readonly StoredRecord[], oldPages: readonly Page[]) {
+  const byFirstRecord = new Map(oldPages.map((page) => [page.records[0], page]));
+  const parts: (Page | StoredRecord[])[] = [];
+  let runStart = 0;
+  for (let index = 0; index < list.length;) {
+    const page = byFirstRecord.get(list[index]);
+    const start = index;
+    if (page?.records.every((record, offset) => record === list[start + offset])) {
+      if (runStart < index) parts.push(list.slice(runStart, index));
+      parts.push(page);
+      index += page.records.length;
+      runStart = index;
+    } else {
+      index++;
+    }
+  }
+  if (runStart < list.length) parts.push(list.slice(runStart));
+  return parts;
+}
+
+/** Cuts into pages of even size, so that a page that overflows leaves room in both halves. */
+function split(records: readonly StoredRecord[], texts: string[], totalLength: number) {
+  const pages: UnwrittenPage[] = [];
+  let remaining = totalLength;
+  for (let start = 0, end = 0; start < texts.length; start = end) {
+    const target = remaining / Math.ceil(remaining / PAGE_LENGTH);
+    let length = 0;
+    for (let text = texts[end]; text && length < target; text = texts[++end]) {
+      if (length > 0 && length + text.length + 1 > PAGE_LENGTH) break;
+      length += text.length + 1;
+    }
+    remaining -= length;
+    const text = `[${texts.slice(start, end).join(',')}]`;
+    pages.push({ text, records: records.slice(start, end) });
+  }
+  return pages;
+}
+
+/** Lays a list out in pages, reusing every old page that it can. */
+export function paginate(list: readonly StoredRecord[], oldPages: readonly Page[]) {
+  const parts = matchPages(list, oldPages);
+  const pages: (Page | UnwrittenPage)[] = [];
+  for (let part = parts.shift(); part; part = parts.shift()) {
+    if (!Array.isArray(part)) {
+      pages.push(part);
+      continue;
+    }
+    const texts = part.map((record) => JSON.stringify(record));
+    let length = texts.reduce((sum, text) => sum + text.length + 1, 0);
+    if (length > PAGE_LENGTH) {
+      pages.push(...split(part, texts, length));
+      continue;
+    }
+
+    // A short run takes in the neighbours that fit, or pages would only ever get smaller.
+    const takeIfFits = (neighbour: (typeof pages | typeof parts)[number] | undefined) => {
+      if (!neighbour || !('seal' in neighbour) || length + neighbour.seal[1] > PAGE_LENGTH)
+        return [];
+      length += neighbour.seal[1];
+      return neighbour.records;
+    };
+    const before = takeIfFits(pages.at(-1));
+    const after = takeIfFits(parts[0]);
+    if (before.length > 0) pages.pop();
+    if (after.length > 0) parts.shift();
+    const records = before.concat(part, after);
+    pages.push({ text: JSON.stringify(records), records });
+  }
+  return pages;
+}
