@@ -1,0 +1,2 @@
+export type { ReminderPermission, ReminderService } from './reminder-service';
+export { reminderService } from './system-reminders';
