@@ -1,0 +1,2 @@
+export type { FileService, PickedFile } from './file-service';
+export { fileService } from './system-files';
