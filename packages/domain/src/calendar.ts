@@ -32,6 +32,20 @@ export const dateOf = (instant: Date | string): LocalDate =>
 export const timeOf = (instant: Date | string): LocalTime =>
   formatISO(new Date(instant), { representation: 'time' }).slice(0, 5);
 
+/** A moment as the local clock showed it, which reads the same after travel. */
+export interface WallClock {
+  date: LocalDate;
+  time: LocalTime;
+}
+
+export const wallClockOf = (instant: Date): WallClock => ({
+  date: dateOf(instant),
+  time: timeOf(instant),
+});
+
+export const isAfterOnClock = (a: WallClock, b: WallClock) =>
+  a.date === b.date ? a.time > b.time : a.date > b.date;
+
 export const shiftDate = (date: LocalDate, days: number) => dateOf(addDays(noonOf(date), days));
 
 export const daysBetween = (from: LocalDate, to: LocalDate) =>

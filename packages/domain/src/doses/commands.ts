@@ -53,12 +53,14 @@ function describeDay(records: Records, occurrence: Occurrence, now: Date) {
   const dayTimes = day
     .filter((other) => other.scheduleId === scheduleId)
     .map(({ dose, time }) => (dose?.occurrence.date === date ? dose.occurrence.time : time));
-  const alongside = day.map((other) => other.scheduleId).filter((id) => id !== scheduleId);
+  const alongside = day
+    .filter((other) => other.scheduleId !== scheduleId)
+    .map((other) => ({ scheduleId: other.scheduleId, time: other.time }));
   return {
     date,
     time,
     dayTimes: [...new Set(dayTimes)].sort(),
-    alongside: [...new Set(alongside)],
+    alongside,
     recordedOn: dateOf(now),
   };
 }

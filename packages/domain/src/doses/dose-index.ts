@@ -2,15 +2,17 @@ import type { Edits } from '../change';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import { byEntryTime, compareText, groupBy, insertSorted, withoutIds, type Order } from '../sorted';
 
-/** One treatment's doses, in the two orders that the rules search. */
+/** One treatment's doses, in the orders that the rules search. */
 export interface TreatmentDoses {
   byTime: readonly DoseEntry[];
   byOccurrence: readonly ScheduledDose[];
+  /** Those recorded before their day, which an edit can move to another. */
+  recordedEarly: readonly ScheduledDose[];
 }
 
 type DoseIndex = ReadonlyMap<string, TreatmentDoses>;
 
-const NO_DOSES: TreatmentDoses = { byTime: [], byOccurrence: [] };
+const NO_DOSES: TreatmentDoses = { byTime: [], byOccurrence: [], recordedEarly: [] };
 const indexes = new WeakMap<readonly DoseEntry[], DoseIndex>();
 
 // Fully ordered, so that a restart resolves moved doses exactly as before.
@@ -19,12 +21,19 @@ const byOccurrence: Order<ScheduledDose> = (a, b) =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
+const isEarly = ({ occurrence }: ScheduledDose) => occurrence.recordedOn < occurrence.date;
+
 const byTreatment = (doses: readonly DoseEntry[]) => groupBy(doses, (dose) => dose.treatmentId);
 
 function buildIndex(doses: readonly DoseEntry[]): DoseIndex {
   const index = new Map<string, TreatmentDoses>();
   for (const [treatmentId, byTime] of byTreatment(doses)) {
-    index.set(treatmentId, { byTime, byOccurrence: byTime.filter(isScheduled).sort(byOccurrence) });
+    const scheduled = byTime.filter(isScheduled).sort(byOccurrence);
+    index.set(treatmentId, {
+      byTime,
+      byOccurrence: scheduled,
+      recordedEarly: scheduled.filter(isEarly),
+    });
   }
   indexes.set(doses, index);
   return index;
@@ -47,13 +56,19 @@ export function carryDoseIndex(
   for (const [treatmentId, own] of previous) {
     const byTime = withoutIds(own.byTime, leaving);
     if (byTime.length === own.byTime.length) continue;
-    index.set(treatmentId, { byTime, byOccurrence: withoutIds(own.byOccurrence, leaving) });
+    index.set(treatmentId, {
+      byTime,
+      byOccurrence: withoutIds(own.byOccurrence, leaving),
+      recordedEarly: withoutIds(own.recordedEarly, leaving),
+    });
   }
   for (const [treatmentId, arriving] of byTreatment([...replace, ...add])) {
     const own = index.get(treatmentId) ?? NO_DOSES;
+    const scheduled = arriving.filter(isScheduled);
     index.set(treatmentId, {
       byTime: insertSorted(own.byTime, arriving, byEntryTime),
-      byOccurrence: insertSorted(own.byOccurrence, arriving.filter(isScheduled), byOccurrence),
+      byOccurrence: insertSorted(own.byOccurrence, scheduled, byOccurrence),
+      recordedEarly: insertSorted(own.recordedEarly, scheduled.filter(isEarly), byOccurrence),
     });
   }
   indexes.set(after, index);

@@ -32,8 +32,8 @@ const doseOccurrenceSchema = z.object({
   time: timeSchema,
   /** The schedule's times on that date, to tell later which have gone and which have appeared. */
   dayTimes: z.array(timeSchema).max(LIMITS.timesPerDay),
-  /** The treatment's other schedules on that date, which therefore do not replace this one. */
-  alongside: z.array(idSchema),
+  /** The times of the treatment's other schedules on that date, which do not replace this one. */
+  alongside: z.array(z.object({ scheduleId: idSchema, time: timeSchema })),
   recordedOn: dateSchema,
 });
 

@@ -20,10 +20,12 @@ export type DoseUnit = (typeof DOSE_UNITS)[number];
 export const idSchema = z.string().min(1).max(100);
 /** Always as `toISOString` writes it, so that instants compare as text. */
 export const instantSchema = z.iso.datetime({ precision: 3 });
+export const EARLIEST_DATE = '1970-01-01';
 export const dateSchema = z.iso
   .date({ abort: true })
-  .refine((date) => date >= '1970' && date < '2200', flag({ code: 'implausibleYear' }));
+  .refine((date) => date >= EARLIEST_DATE && date < '2200', flag({ code: 'implausibleYear' }));
 export const timeSchema = z.iso.time({ precision: -1 });
+export const wallClockSchema = z.object({ date: dateSchema, time: timeSchema });
 
 export const nameSchema = z.string().trim().min(1).max(LIMITS.nameLength);
 export const unitNameSchema = z.string().trim().min(1).max(LIMITS.unitLength);

@@ -7,9 +7,9 @@ import {
   doseUnitSchema,
   identity,
   idSchema,
-  instantSchema,
   LIMITS,
   timeSchema,
+  wallClockSchema,
 } from './fields';
 
 export const PATTERNS = ['daily', 'weekdays', 'everyNDays', 'weekly'] as const;
@@ -47,9 +47,10 @@ const versionShape = {
   ...regimenSchema.shape,
   /** The first day that this version governs; null for the first version. */
   effectiveFrom: dateSchema.nullable(),
-  savedAt: instantSchema,
-  /** Occurrences before `savedAt` that an older version added, and so can still be missed. */
-  inherited: z.array(z.object({ date: dateSchema, time: timeSchema })),
+  /** On the local clock, so that travel cannot change what counts as missed. */
+  saved: wallClockSchema,
+  /** Occurrences before `saved` that an older version added, and so can still be missed. */
+  inherited: z.array(wallClockSchema),
 };
 const versionSchema = z.object(versionShape).superRefine(checkPattern);
 

@@ -9,6 +9,7 @@ import {
   nameSchema,
   noteSchema,
   unitNameSchema,
+  wallClockSchema,
 } from './fields';
 
 export const TREATMENT_FORMS = [
@@ -33,7 +34,7 @@ export const treatmentDraftSchema = z.object({
 
 const pauseSchema = z.object({
   from: dateSchema,
-  resumed: z.object({ date: dateSchema, at: instantSchema }).nullable(),
+  resumed: wallClockSchema.extend({ at: instantSchema }).nullable(),
 });
 
 export const treatmentSchema = z.object({

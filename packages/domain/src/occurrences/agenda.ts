@@ -1,5 +1,6 @@
 import { dateOf, datesBetween, instantOf, shiftDate, type LocalDate } from '../calendar';
 import type { DoseEntry } from '../model/dose';
+import { dateSchema } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import { byEntryTime, entriesFrom } from '../sorted';
 import { earlierOf } from './earlier';
@@ -50,7 +51,8 @@ export const lookAhead = (history: TreatmentHistory, today: LocalDate) =>
 export function findOccurrence(records: Records, ref: OccurrenceRef): Occurrence | null {
   const schedule = findById(records.schedules, ref.scheduleId);
   const treatment = findById(records.treatments, schedule?.treatmentId);
-  if (!treatment) return null;
+  // A ref can come from a link, and whatever is found here can end up stored on a dose.
+  if (!treatment || !dateSchema.safeParse(ref.date).success) return null;
   const key = keyOf(ref);
   return occurrencesOn(historyOf(records, treatment), ref.date).find((o) => o.key === key) ?? null;
 }

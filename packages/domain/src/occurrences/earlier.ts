@@ -1,17 +1,18 @@
-import { dateOf, DAY_MS, shiftDate, type LocalDate } from '../calendar';
+import { dateOf, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { LIMITS } from '../model/fields';
 import type { Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
-import { hasEnded, isScheduledOn, nextDateOf } from '../schedules/pattern';
+import { addedOn, isScheduledOn, nextDateOf } from '../schedules/pattern';
 import { historiesOf, type TreatmentHistory } from './history';
 import { inTimeOrder, isMissed, occurrencesOn, statusOf, type Occurrence } from './occurrences';
 
 const DAYS_KEPT_AFTER_LAST = 7;
 
-/** The schedule's latest date up to today. Nothing from before it was saved can be missed. */
+/** The schedule's latest date up to today, as far back as a missed one would still be shown. */
 function latestDateOf(schedule: Schedule, today: LocalDate): LocalDate | null {
-  if (hasEnded(schedule, shiftDate(today, -DAYS_KEPT_AFTER_LAST))) return null;
-  const savedOn = dateOf(schedule.createdAt);
-  for (let date = today; date >= savedOn; date = shiftDate(date, -1)) {
+  const daysKept = nextDateOf(schedule, today) ? LIMITS.intervalDays : DAYS_KEPT_AFTER_LAST;
+  const earliest = laterOf(addedOn(schedule), shiftDate(today, 1 - daysKept));
+  for (let date = today; date >= earliest; date = shiftDate(date, -1)) {
     if (isScheduledOn(schedule, date)) return date;
   }
   return null;
@@ -25,11 +26,7 @@ function latestIfMissed(history: TreatmentHistory, schedule: Schedule, now: Date
   if (!latest || !isMissed(latest, now)) return [];
 
   const lastEntry = history.doses.byTime.at(-1);
-  const movedOn = lastEntry && new Date(lastEntry.at) > latest.at;
-  const lapsed =
-    !nextDateOf(schedule, today) &&
-    now.getTime() - latest.at.getTime() >= DAYS_KEPT_AFTER_LAST * DAY_MS;
-  return movedOn || lapsed ? [] : [latest];
+  return lastEntry && new Date(lastEntry.at) > latest.at ? [] : [latest];
 }
 
 /** Unrecorded occurrences of earlier days that Today still shows. */

@@ -1,7 +1,16 @@
-import { dateOf, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { laterOf, shiftDate, type LocalDate } from '../calendar';
 import type { ScheduledDose } from '../model/dose';
+import { findById } from '../model/records';
 import type { Schedule } from '../model/schedule';
-import { fallsOn, hasBegun, isScheduledOn, nextDateOf, versionsOf } from '../schedules/pattern';
+import {
+  addedOn,
+  fallsOn,
+  hasBegun,
+  isScheduledOn,
+  nextDateOf,
+  versionOn,
+  versionsOf,
+} from '../schedules/pattern';
 import type { TreatmentHistory } from './history';
 import { coverSameDay, survivingSchedule } from './same-day-cover';
 
@@ -12,40 +21,51 @@ function removedOn(schedule: Schedule, date: LocalDate): LocalDate | null {
   return versions[lastWithDate + 1]?.effectiveFrom ?? null;
 }
 
-/** Where an early dose belongs now that its day has gone: which schedule, and from when. */
-function newHome(history: TreatmentHistory, dose: ScheduledDose) {
+interface Home {
+  schedule: Schedule;
+  from: LocalDate;
+}
+
+/** Where an early dose can go if its day has gone: its edited schedule, then the replacement. */
+function newHomes(history: TreatmentHistory, dose: ScheduledDose): Home[] {
   const { date, recordedOn } = dose.occurrence;
-  const own = survivingSchedule(history, dose);
-  if (own) {
-    if (isScheduledOn(own, date)) return null;
-    return { schedule: own, from: laterOf(recordedOn, removedOn(own, date) ?? recordedOn) };
+  const homes: Home[] = [];
+  const own = findById(history.schedules, dose.scheduleId);
+  if (own && !fallsOn(versionOn(own, date), date)) {
+    homes.push({ schedule: own, from: laterOf(recordedOn, removedOn(own, date) ?? recordedOn) });
   }
+  if (survivingSchedule(history, dose)) return homes;
+
   const successor = history.schedules.find(
-    ({ id, createdAt }) =>
-      id !== dose.scheduleId &&
-      !dose.occurrence.alongside.includes(id) &&
-      createdAt >= dose.createdAt &&
-      dateOf(createdAt) <= date,
+    (schedule) =>
+      schedule !== own && schedule.createdAt >= dose.createdAt && addedOn(schedule) <= date,
   );
-  if (!successor || isScheduledOn(successor, date)) return null;
-  return { schedule: successor, from: laterOf(recordedOn, dateOf(successor.createdAt)) };
+  if (successor && !isScheduledOn(successor, date)) {
+    homes.push({ schedule: successor, from: laterOf(recordedOn, addedOn(successor)) });
+  }
+  return homes;
 }
 
 function findEarlyCover(history: TreatmentHistory) {
   const cover = new Map<string, ScheduledDose>();
-  for (const dose of history.doses.byOccurrence) {
-    if (dose.occurrence.recordedOn >= dose.occurrence.date) continue;
-    const home = newHome(history, dose);
-    if (!home || !coverSameDay(history, dose.occurrence.date).loose.includes(dose)) continue;
-
-    let date = nextDateOf(home.schedule, home.from);
+  const firstOpenKey = ({ schedule, from }: Home) => {
+    let date = nextDateOf(schedule, from);
     while (date) {
       const open = coverSameDay(history, date).slots.find(
-        (slot) => slot.scheduleId === home.schedule.id && !slot.dose && !cover.has(slot.key),
+        (slot) => slot.scheduleId === schedule.id && !slot.dose && !cover.has(slot.key),
       );
-      if (open) cover.set(open.key, dose);
-      date = open ? null : nextDateOf(home.schedule, shiftDate(date, 1));
+      if (open) return [open.key];
+      date = nextDateOf(schedule, shiftDate(date, 1));
     }
+    return [];
+  };
+
+  for (const dose of history.doses.recordedEarly) {
+    const homes = newHomes(history, dose);
+    if (homes.length === 0 || !coverSameDay(history, dose.occurrence.date).loose.includes(dose))
+      continue;
+    const [key] = homes.flatMap(firstOpenKey);
+    if (key) cover.set(key, dose);
   }
   return cover;
 }

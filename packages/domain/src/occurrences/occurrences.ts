@@ -1,4 +1,4 @@
-import { HOUR_MS, shiftDate, type LocalDate } from '../calendar';
+import { HOUR_MS, isAfterOnClock, shiftDate, type LocalDate } from '../calendar';
 import type { ScheduledDose } from '../model/dose';
 import type { Schedule } from '../model/schedule';
 import type { Treatment } from '../model/treatment';
@@ -43,17 +43,25 @@ export function coveredKeyOf(history: TreatmentHistory, dose: ScheduledDose): st
   );
 }
 
-/** The pauses that an occurrence falls in: from the day of pausing to the moment of resuming. */
-const pausesOver = ({ treatment, date, at }: Occurrence) =>
-  treatment.pauses.filter(
-    ({ from, resumed }) => from <= date && (!resumed || at.getTime() < Date.parse(resumed.at)),
+/** Whether it falls between the day of a pause and the moment of resuming. */
+const wasPaused = (occurrence: Occurrence) =>
+  occurrence.treatment.pauses.some(
+    ({ from, resumed }) =>
+      from <= occurrence.date && !(resumed && isAfterOnClock(occurrence, resumed)),
   );
 
-/** The day of resuming lists all of its occurrences, as the day of saving a schedule does. */
-export const isListed = (occurrence: Occurrence) =>
-  occurrence.dose !== null ||
-  (occurrence.treatment.status === 'active' &&
-    pausesOver(occurrence).every(({ resumed }) => resumed && resumed.date <= occurrence.date));
+/**
+ * The day of resuming lists all of its occurrences, as the day of saving a schedule does. So does
+ * what is left of the day before, for someone who resumes and then flies west.
+ */
+export const isListed = ({ dose, treatment, date, at }: Occurrence) =>
+  dose !== null ||
+  (treatment.status === 'active' &&
+    treatment.pauses.every(
+      ({ from, resumed }) =>
+        date < from ||
+        (resumed && (date >= resumed.date || at.getTime() >= Date.parse(resumed.at))),
+    ));
 
 export const occurrencesOn = (history: TreatmentHistory, date: LocalDate) =>
   resolveDay(history, date).occurrences.filter(isListed);
@@ -65,12 +73,13 @@ export function statusOf({ dose, at }: Occurrence, now: Date): OccurrenceStatus 
 }
 
 export const isMissed = (occurrence: Occurrence, now: Date) =>
-  statusOf(occurrence, now) === 'overdue' &&
-  wasForeseen(occurrence) &&
-  pausesOver(occurrence).length === 0;
+  statusOf(occurrence, now) === 'overdue' && wasForeseen(occurrence) && !wasPaused(occurrence);
 
 export const inTimeOrder = (a: Occurrence, b: Occurrence) =>
   compareText(a.date, b.date) || compareText(a.time, b.time);
+
+/** Ends a search that a wrong clock or an edited file would otherwise make endless. */
+const MOST_DATES_SEARCHED = 1000;
 
 type Filter = (occurrence: Occurrence) => boolean;
 
@@ -83,7 +92,7 @@ export function nextUnrecordedOf(
 ): Occurrence | null {
   if (history.treatment.status !== 'active') return null;
   let date = nextDateOf(schedule, from);
-  while (date) {
+  for (let searched = 0; date && searched < MOST_DATES_SEARCHED; searched++) {
     const found = occurrencesOn(history, date).find(
       (occurrence) =>
         occurrence.scheduleId === schedule.id && !occurrence.dose && passes(occurrence),

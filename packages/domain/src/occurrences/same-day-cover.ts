@@ -23,31 +23,40 @@ export function survivingSchedule({ schedules }: TreatmentHistory, dose: Schedul
   return schedule && !hasEnded(schedule, dose.occurrence.date) ? schedule : null;
 }
 
+type DayTime = Pick<Slot, 'scheduleId' | 'time'>;
+
+const missingFrom = <Time extends DayTime>(day: readonly DayTime[], times: readonly Time[]) =>
+  times.filter((a) => !day.some((b) => a.scheduleId === b.scheduleId && a.time === b.time));
+
 /** Lets doses that saw the same day cover the times that theirs moved to. */
 function coverMovedTimes(history: TreatmentHistory, slots: CoveredSlot[], doses: ScheduledDose[]) {
   const [sample] = doses;
   if (!sample) return;
-  const { dayTimes, alongside } = sample.occurrence;
-  const own = slots.filter((slot) => slot.scheduleId === sample.scheduleId);
+  const { scheduleId, occurrence } = sample;
+  // Any of the treatment's schedules can take over from one that has gone.
+  const orphaned = !survivingSchedule(history, sample);
+  const then: DayTime[] = occurrence.dayTimes.map((time) => ({ scheduleId, time }));
+  if (orphaned) then.push(...occurrence.alongside);
+  const now = orphaned ? slots : slots.filter((slot) => slot.scheduleId === scheduleId);
 
-  const gone = dayTimes
-    .filter((time) => !own.some((slot) => slot.time === time))
-    .map((time) => {
-      const dose = doses.find(({ occurrence }) => occurrence.time === time);
+  const gone = missingFrom(now, then)
+    .sort((a, b) => compareText(a.time, b.time))
+    .map(({ time, scheduleId: owner }) => {
+      const dose = doses.find((one) => one.scheduleId === owner && one.occurrence.time === time);
       return { time, dose, recorded: dose !== undefined };
     });
-  const appeared = survivingSchedule(history, sample)
-    ? own.filter((slot) => !dayTimes.includes(slot.time))
-    : slots.filter((slot) => !alongside.includes(slot.scheduleId));
-
-  const targets = appeared.map((slot) => ({ slot, time: slot.time, recorded: slot.dose !== null }));
+  const targets = missingFrom(then, now).map((slot) => ({
+    slot,
+    time: slot.time,
+    recorded: slot.dose !== null,
+  }));
   for (const [{ dose }, { slot }] of pairTimes(gone, targets)) {
     if (dose) slot.dose = dose;
   }
 }
 
 const dayAsSeenBy = ({ scheduleId, occurrence }: ScheduledDose) =>
-  `${scheduleId} ${occurrence.dayTimes.join()} ${occurrence.alongside.join()}`;
+  JSON.stringify([scheduleId, occurrence.dayTimes, occurrence.alongside]);
 
 /** One date's slots in time order, each with the dose recorded for that date that covers it. */
 export function coverSameDay(history: TreatmentHistory, date: LocalDate): DayCover {

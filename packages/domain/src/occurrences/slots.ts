@@ -1,4 +1,4 @@
-import { instantOf, type LocalDate, type LocalTime } from '../calendar';
+import { instantOf, isAfterOnClock, type LocalDate, type LocalTime } from '../calendar';
 import type { ScheduledDose } from '../model/dose';
 import type { Schedule, ScheduleVersion } from '../model/schedule';
 import { isScheduledOn, versionOn } from '../schedules/pattern';
@@ -36,6 +36,6 @@ export function slotsOf(schedule: Schedule, date: LocalDate): Slot[] {
 }
 
 /** Whether its time came after the version that added it was saved. */
-export const wasForeseen = ({ at, date, time, version }: Slot) =>
-  at.getTime() > Date.parse(version.savedAt) ||
+export const wasForeseen = ({ date, time, version }: Slot) =>
+  isAfterOnClock({ date, time }, version.saved) ||
   version.inherited.some((kept) => kept.date === date && kept.time === time);

@@ -1,6 +1,7 @@
-import { dateOf, datesBetween, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { dateOf, datesBetween, shiftDate, type LocalDate } from '../calendar';
 import type { TreatmentHistory } from '../occurrences/history';
 import { isMissed, resolveDay } from '../occurrences/occurrences';
+import { addedOn } from '../schedules/pattern';
 
 export interface Adherence {
   taken: number;
@@ -36,7 +37,7 @@ export function adherenceOf(history: TreatmentHistory, days: number, now: Date):
 
   const total = counts.taken + counts.skipped + counts.missed;
   const [first] = history.schedules;
-  const savedOn = first ? laterOf(from, dateOf(first.createdAt)) : from;
+  const savedOn = first ? addedOn(first) : from;
   return {
     ...counts,
     percent: total === 0 ? null : percentOf(counts.taken, total),

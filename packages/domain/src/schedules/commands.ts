@@ -1,9 +1,10 @@
 import { dateOf, laterOf, shiftDate, type LocalDate } from '../calendar';
 import { accept, edited, newIdentity, type Command } from '../change';
+import { deletion } from '../deletion';
+import { EARLIEST_DATE } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import { scheduleDraftSchema, type ScheduleDraft } from '../model/schedule';
 import { refuse, refuseInvalid } from '../problems';
-import { deletion } from '../deletion';
 import { hasEnded, nextDateOf } from './pattern';
 import { newVersion, reviseVersions } from './versions';
 
@@ -43,7 +44,7 @@ export const addSchedule =
       earlierVersions: [],
     };
     const others = endOthers ? overlappingSchedules(records, draft, dateOf(context.now)) : [];
-    const ending = { endDate: shiftDate(draft.startDate, -1) };
+    const ending = { endDate: laterOf(shiftDate(draft.startDate, -1), EARLIEST_DATE) };
     const replace = others.map((other) => edited(other, ending, context));
     return accept({ schedules: { add: [schedule], replace } }, { id: schedule.id });
   };

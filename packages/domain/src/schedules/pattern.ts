@@ -32,6 +32,9 @@ export const versionsOf = (schedule: Schedule): ScheduleVersion[] => [
   schedule,
 ];
 
+/** The local date on which the schedule was first saved. */
+export const addedOn = (schedule: Schedule) => (schedule.earlierVersions[0] ?? schedule).saved.date;
+
 export const hasBegun = (version: ScheduleVersion, date: LocalDate) =>
   version.effectiveFrom === null || version.effectiveFrom <= date;
 

@@ -1,7 +1,7 @@
-import { dateOf, shiftDate, type LocalDate } from '../calendar';
+import { dateOf, shiftDate, timeOf, wallClockOf, type LocalDate } from '../calendar';
 import type { Regimen, Schedule, ScheduleDraft, ScheduleVersion } from '../model/schedule';
 import { slotsOf, wasForeseen } from '../occurrences/slots';
-import { hasBegun, hasEnded, versionOn, versionsOf } from './pattern';
+import { addedOn, hasBegun, hasEnded, versionOn, versionsOf } from './pattern';
 
 /** The regimen alone, in one canonical form, so that two can be compared. */
 function regimenOf(source: Regimen): Regimen {
@@ -24,13 +24,13 @@ export const newVersion = (
 ): ScheduleVersion => ({
   ...regimenOf(regimen),
   effectiveFrom,
-  savedAt: now.toISOString(),
+  saved: wallClockOf(now),
   inherited: [],
 });
 
 function detached(version: ScheduleVersion): ScheduleVersion {
-  const { effectiveFrom, savedAt, inherited } = version;
-  return { ...regimenOf(version), effectiveFrom, savedAt, inherited };
+  const { effectiveFrom, saved, inherited } = version;
+  return { ...regimenOf(version), effectiveFrom, saved, inherited };
 }
 
 /** The versions that govern the days before today, which an edit must leave as they were. */
@@ -63,9 +63,9 @@ export function reviseVersions(
   const revived = hasEnded(schedule, today) && draft.endDate !== schedule.endDate;
   if (sameRegimen && !revived) return {};
 
-  const createdToday = dateOf(schedule.createdAt) >= today;
+  const createdToday = addedOn(schedule) >= today;
   const inherited = slotsOf(schedule, today)
-    .filter((slot) => slot.at <= now && wasForeseen(slot))
+    .filter((slot) => slot.time <= timeOf(now) && wasForeseen(slot))
     .map(({ date, time }) => ({ date, time }));
   return {
     ...newVersion(draft, createdToday ? null : today, now),

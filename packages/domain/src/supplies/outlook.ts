@@ -1,9 +1,9 @@
-import { shiftDate, type LocalDate } from '../calendar';
+import { daysBetween, laterOf, shiftDate, type LocalDate } from '../calendar';
 import type { Command } from '../change';
 import { findById, type Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
 import type { SupplyItem } from '../model/supply';
-import { cycleDays, dosesPerCycle, hasEnded } from '../schedules/pattern';
+import { cycleDays, dosesPerCycle, hasEnded, nextDateOf } from '../schedules/pattern';
 import { sum } from '../units';
 import { stockNeeded } from './stock-needed';
 
@@ -29,15 +29,21 @@ export const lowSupplies = (records: Records) =>
 export const wholeDays = (quantity: number, dailyUse: number) =>
   Math.floor(Number((quantity / dailyUse).toPrecision(13)));
 
-/** The schedules running today, or else the first to start, so that steps never add up. */
+/**
+ * The schedules running today, or else the first to start, and any that join them within one
+ * cycle. A step that starts once another has ended never adds to it.
+ */
 function activeSchedules(records: Records, supply: SupplyItem, today: LocalDate): Schedule[] {
   if (findById(records.treatments, supply.treatmentId)?.status !== 'active') return [];
   const open = records.schedules.filter(
-    (schedule) => schedule.treatmentId === supply.treatmentId && !hasEnded(schedule, today),
+    (schedule) => schedule.treatmentId === supply.treatmentId && nextDateOf(schedule, today),
   );
-  const startOf = (schedule: Schedule) => (schedule.startDate > today ? schedule.startDate : today);
-  const [firstStart] = open.map(startOf).sort();
-  return open.filter((schedule) => startOf(schedule) === firstStart);
+  const [firstStart = today] = open.map(({ startDate }) => laterOf(startDate, today)).sort();
+  return open.filter(
+    (schedule) =>
+      daysBetween(firstStart, schedule.startDate) < cycleDays(schedule) &&
+      !open.some((other) => hasEnded(other, schedule.startDate)),
+  );
 }
 
 const FURTHEST_DATE_DAYS = 36_500;

@@ -89,7 +89,8 @@ export function redrawStock(records: Records, dose: DoseEntry, returned: Change,
   const draws = dose.draws.map((draw) => {
     const supply = findById(records.supplies, draw.supplyId);
     const refund = returned.adjustments?.add?.find(({ supplyId }) => supplyId === draw.supplyId);
-    if (!supply || !refund) return draw;
+    if (!refund) return draw;
+    if (!supply) return { ...draw, used: 0 };
 
     const countedSince =
       supply.countedAt !== findById(returned.supplies?.replace ?? [], supply.id)?.countedAt;

@@ -1,4 +1,5 @@
 import type { DoseDetails } from '../model/dose';
+import { LIMITS } from '../model/fields';
 import type { SupplyItem, UseRate } from '../model/supply';
 import { convertDose, exact } from '../units';
 
@@ -6,7 +7,8 @@ import { convertDose, exact } from '../units';
 export function stockNeeded(rate: UseRate, dose: Pick<DoseDetails, 'amount' | 'unit'>): number {
   const { perDoseUse, perAmount } = rate;
   const amount = perAmount && convertDose(dose.amount, dose.unit, perAmount.unit);
-  return exact(perAmount && amount ? (perDoseUse * amount) / perAmount.amount : perDoseUse);
+  const needed = perAmount && amount ? (perDoseUse * amount) / perAmount.amount : perDoseUse;
+  return exact(Math.min(needed, LIMITS.storedQuantity));
 }
 
 /** A count already reflects every dose from before it. */

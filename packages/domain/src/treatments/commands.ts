@@ -1,4 +1,4 @@
-import { dateOf } from '../calendar';
+import { dateOf, wallClockOf } from '../calendar';
 import { accept, edited, newIdentity, type Command, type Context } from '../change';
 import { deletion } from '../deletion';
 import { findById } from '../model/records';
@@ -53,7 +53,7 @@ export const pauseTreatment = (id: string) => halt(id, 'paused');
 /** Resumes a paused treatment, or restores an archived one. The cycle keeps its dates. */
 export const resumeTreatment = (id: string) =>
   changeTreatment(id, ({ pauses }, { now }) => {
-    const resumed = { date: dateOf(now), at: now.toISOString() };
+    const resumed = { ...wallClockOf(now), at: now.toISOString() };
     return {
       status: 'active',
       pauses: pauses.map((pause) => (pause.resumed ? pause : { ...pause, resumed })),

@@ -9,4 +9,8 @@ module.exports = class ZoneEnvironment extends TestEnvironment {
     };
     this.global.setZone('UTC');
   }
+
+  handleTestEvent({ name }) {
+    if (name === 'test_done') this.global.setZone('UTC');
+  }
 };

@@ -1,0 +1,186 @@
+import { deleteSchedule, editSchedule, endSchedule, HOUR_MS, previewSchedule } from '../src';
+import { day, World } from './support/world';
+import { inEveryZone } from './support/zones';
+
+const timesIn = (hours: string) => hours.match(/\d\d/g)?.map((hour) => `${hour}:00`) ?? [];
+
+/** A daily schedule of these hours, on 5 January at 08:30, with the starred ones taken. */
+function withDay(hours: string, createdOn = '01-04') {
+  const world = new World(`${createdOn} 07:00`);
+  const id = world.addSchedule({ times: timesIn(hours) });
+  world.at('01-05 08:30');
+  for (const starred of hours.match(/\d\d\*/g) ?? []) world.take(`01-05 ${timesIn(starred)}`);
+  return { world, id };
+}
+
+const MOVES = [
+  ['08*', '20', ''],
+  ['08* 20', '09 21', '21'],
+  ['08* 14 20', '14 20', '14 20'],
+  ['08* 20', '08', ''],
+  ['08*', '08 20', '20'],
+  ['08* 14 20', '14 21', '14 21'],
+  ['08* 20', '20 then 09 20', '20'],
+  ['08* 20*', '09 21', ''],
+  ['08 20*', '09 21', '09'],
+];
+
+describe.each(['01-04', '01-05'])('today, on a schedule created on %s', (createdOn) => {
+  test.each(MOVES)('%s saved as %s leaves "%s"', (hours, saves, left) => {
+    const { world, id } = withDay(hours, createdOn);
+    const { doses } = world.records;
+    for (const save of saves.split('then')) world.editSchedule(id, { times: timesIn(save) });
+    expect(world.unrecorded()).toEqual(timesIn(left));
+    expect(world.records.doses).toBe(doses);
+  });
+
+  test('08* saved as 20, then 08 and 20, leaves one of the two', () => {
+    const { world, id } = withDay('08*', createdOn);
+    world.editSchedule(id, { times: timesIn('20') });
+    world.editSchedule(id, { times: timesIn('08 20') });
+    expect(world.unrecorded()).toHaveLength(1);
+  });
+
+  describe.each([
+    ['08*', '09', ''],
+    ['08* 20', '08 20', '20'],
+    ['08* 20', '09 21', '21'],
+    ['08* 14 20', '14 20', '14 20'],
+  ])('%s replaced by %s leaves "%s"', (hours, replacement, left) => {
+    test('after deleting the schedule', () => {
+      const { world, id } = withDay(hours, createdOn);
+      world.run(deleteSchedule(id));
+      world.addSchedule({ times: timesIn(replacement) });
+      expect(world.unrecorded()).toEqual(timesIn(left));
+    });
+
+    test('after ending the schedule', () => {
+      const { world } = withDay(hours, createdOn);
+      world.addSchedule({ times: timesIn(replacement) }, { endOthers: true });
+      expect(world.unrecorded()).toEqual(timesIn(left));
+    });
+  });
+});
+
+describe('of two schedules, with the morning one taken and then deleted', () => {
+  function withEveningSchedule() {
+    const world = new World();
+    const [morning, evening] = [world.addSchedule(), world.addSchedule({ times: ['20:00'] })];
+    world.takeOnTime('01-05 08:00');
+    world.run(deleteSchedule(morning));
+    return { world, evening };
+  }
+
+  test('the evening dose is still asked for, moved or not', () => {
+    const { world, evening } = withEveningSchedule();
+    expect(world.unrecorded()).toEqual(['20:00']);
+    expect(world.agenda().otherDoses).toHaveLength(1);
+    world.editSchedule(evening, { times: ['21:00'] });
+    expect(world.unrecorded()).toEqual(['21:00']);
+  });
+
+  test('folding the morning time into the other does not ask for it again', () => {
+    const { world, evening } = withEveningSchedule();
+    world.editSchedule(evening, { times: ['08:00', '20:00'] });
+    expect(world.unrecorded()).toEqual(['20:00']);
+  });
+});
+
+inEveryZone(() => {
+  test('an earlier day keeps its amount after a step up', () => {
+    const world = new World();
+    const id = world.addSchedule({ pattern: 'weekly', amount: 0.25 });
+    world.takeOnTime('01-18 08:00');
+    world.at('02-01 07:00').editSchedule(id, { amount: 0.5 });
+    world.at('03-01 07:00').editSchedule(id, { amount: 1 });
+    const amountOn = (date: string) => world.occurrence(`${date} 08:00`).version.amount;
+    expect(['01-25', '02-01', '02-22', '03-01'].map(amountOn)).toEqual([0.25, 0.5, 0.5, 1]);
+  });
+
+  test("Monday's dose recorded on Sunday covers Sunday once the schedule moves to Sundays", () => {
+    const { world, id } = withMondayTakenOnSunday();
+    world.editSchedule(id, { startDate: day('01-17') });
+    expect([world.unrecorded(), world.next()]).toEqual([[], '01-24 08:00']);
+    expect(world.at('01-25 12:00').rows('01-17')).toEqual(['08:00 taken']);
+    expect(world.agenda('01-18')).toEqual({ occurrences: [], otherDoses: [] });
+  });
+});
+
+function withMondayTakenOnSunday() {
+  const world = new World();
+  const id = world.addSchedule({ pattern: 'weekly' });
+  world.at('01-17 19:00').take('01-18 08:00');
+  return { world, id };
+}
+
+describe('a dose recorded early', () => {
+  test('covers Sunday on a schedule that replaces its own', () => {
+    const { world } = withMondayTakenOnSunday();
+    world.addSchedule({ pattern: 'weekly' }, { endOthers: true });
+    expect([world.unrecorded(), world.next()]).toEqual([[], '01-24 08:00']);
+  });
+
+  test('covers its own day on a stepped-up schedule that starts then', () => {
+    const { world } = withMondayTakenOnSunday();
+    const stepUp = { pattern: 'weekly', amount: 2, startDate: day('01-18') } as const;
+    world.addSchedule(stepUp, { endOthers: true });
+    expect(world.next()).toBe('01-25 08:00');
+  });
+
+  test('still covers Sunday when the moved schedule is then ended', () => {
+    const { world, id } = withMondayTakenOnSunday();
+    world.editSchedule(id, { startDate: day('01-17') });
+    world.run(endSchedule(id));
+    expect(world.rows()).toEqual(['08:00 taken']);
+  });
+
+  test('covers nothing of a schedule added weeks after its own ended', () => {
+    const { world, id } = withMondayTakenOnSunday();
+    world.run(endSchedule(id));
+    world.at('02-10 07:00').addSchedule({ pattern: 'weekly' });
+    expect(world.unrecorded()).toEqual(['08:00']);
+  });
+});
+
+describe('an edit', () => {
+  test("saved twice on one day replaces that day's version and leaves yesterday", () => {
+    const { world, id } = withDay('08');
+    world.editSchedule(id, { times: ['09:00'] });
+    world.editSchedule(id, { times: ['10:00'] });
+    expect(world.schedule(id).earlierVersions).toHaveLength(1);
+    expect([world.unrecorded('01-04'), world.unrecorded()]).toEqual([['08:00'], ['10:00']]);
+  });
+
+  test('replaces a schedule created today outright', () => {
+    const world = new World();
+    const id = world.addSchedule({ startDate: day('01-01') });
+    world.editSchedule(id, { times: ['09:00'] });
+    expect(world.unrecorded('01-02')).toEqual(['09:00']);
+  });
+
+  test('leaves the first day alone even if, abroad, its creation falls on today', () => {
+    setZone('America/New_York');
+    const world = new World('01-04 19:00');
+    const id = world.addSchedule({ times: ['20:00'] });
+    setZone('Asia/Tokyo');
+    world.at('01-05 23:30').editSchedule(id, { times: ['09:00'] });
+    expect(world.unrecorded('01-04')).toEqual(['20:00']);
+  });
+
+  test('of the end date applies to every version', () => {
+    const { world, id } = withDay('08');
+    world.at('01-10 07:00').editSchedule(id, { amount: 2 });
+    world.editSchedule(id, { endDate: day('01-06') });
+    expect([world.unrecorded('01-06'), world.unrecorded('01-07')]).toEqual([['08:00'], []]);
+  });
+
+  test('is previewed with what is left today and the gap to the next dose', () => {
+    const { world, id } = withDay('08* 20');
+    const save = editSchedule(id, { ...world.schedule(id), times: timesIn('09 21') });
+    expect(previewSchedule(world.records, save, world.now)).toEqual({
+      nextDates: ['01-05', '01-06', '01-07', '01-08'].map(day),
+      leftToday: ['21:00'],
+      gapMs: 12.5 * HOUR_MS,
+    });
+  });
+});

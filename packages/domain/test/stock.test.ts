@@ -1,0 +1,214 @@
+import {
+  addSupply,
+  countSupply,
+  deleteDose,
+  editSupply,
+  ledgerOf,
+  recordOneOff,
+  restockSupply,
+  stockLevel,
+  suppliesHeldByCount,
+  type SupplyDraft,
+} from '../src';
+import { doseInput, supplyDraft } from './support/drafts';
+import { local, World } from './support/world';
+
+const VIAL = { perDoseUse: 0.25, perAmount: { amount: 50, unit: 'mg' } } as const;
+
+/** `steps` runs each action in turn and returns the stock after each. */
+function withStock(quantity: number, fields: Partial<SupplyDraft> = {}) {
+  const world = new World();
+  const id = world.addSupply(quantity, fields);
+  let undo;
+  const dose = () => world.records.doses.find(({ note }) => note !== 'Backfilled')!.id;
+  return {
+    world,
+    id,
+    steps: (...actions: (() => unknown)[]) =>
+      actions.map((action) => {
+        action();
+        return world.stock();
+      }),
+    take:
+      (fields = {}) =>
+      () =>
+        world.takeOneOff(fields),
+    edit: (fields: object) => () => world.editDose(dose(), fields),
+    remove:
+      (despiteCount = false) =>
+      () =>
+        (undo = world.deleteDose(dose(), { despiteCount })),
+    undo: () => world.run(undo),
+    restock: (added: number) => () => world.run(restockSupply(id, added)),
+    count: (counted: number, time: string) => () =>
+      world.at(`01-04 ${time}`).run(countSupply(id, counted)),
+    takeAt: (time: string) => () => world.at(`01-04 ${time}`).takeOneOff(),
+    setRate: (rate: object) => () => world.run(editSupply(id, supplyDraft(rate))),
+  };
+}
+
+describe('a dose', () => {
+  test('taken, skipped, taken, annotated, deleted and restored', () => {
+    const { steps, take, edit, remove, undo } = withStock(10);
+    const [skip, retake] = [edit({ status: 'skipped' }), edit({ status: 'taken' })];
+    const annotate = edit({ note: 'Sore', site: 'Left arm' });
+    expect(steps(take(), skip, retake, annotate, remove(), undo)).toEqual([9, 10, 9, 9, 10, 9]);
+  });
+
+  test('returns what it took, not the new rate', () => {
+    const { steps, take, setRate, remove } = withStock(10);
+    expect(steps(take(), setRate({ perDoseUse: 2 }), remove())).toEqual([9, 9, 10]);
+  });
+
+  test('takes what there is, and returns only that', () => {
+    const { world, steps, take, remove } = withStock(0.5);
+    expect([steps(take()), stockLevel(world.supply())]).toEqual([[0], 'empty']);
+    expect(steps(remove())).toEqual([0.5]);
+  });
+
+  test('taken at zero stock never draws later', () => {
+    const { steps, take, restock, edit, remove } = withStock(0);
+    expect(steps(take(), restock(10), edit({ note: 'Sore' }), remove())).toEqual([0, 10, 10, 10]);
+  });
+
+  test('of 0.1, ten times over, leaves exactly 0 of 1', () => {
+    const { world, steps, take } = withStock(1, { perDoseUse: 0.1 });
+    expect(steps(...Array(10).fill(take()))).toEqual([
+      0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1, 0,
+    ]);
+    expect(stockLevel(world.supply())).toBe('empty');
+  });
+
+  test('draws on the vial by its amount and on the needles flat', () => {
+    const { world, take, edit, remove } = withStock(10, VIAL);
+    world.addSupply(20);
+    const stocks = [take({ amount: 50 }), edit({ amount: 60 }), remove()].map((action) => {
+      action();
+      return world.records.supplies.map(({ quantity }) => quantity);
+    });
+    expect(stocks).toEqual([
+      [9.75, 19],
+      [9.7, 19],
+      [10, 20],
+    ]);
+  });
+
+  test.each([
+    [100_000, 'mcg', 9.5],
+    [100, 'IU', 9.75],
+    [100, 'mL', 9.75],
+  ])('of %d %s leaves %d of a 10 mL vial at 0.25 mL for 50 mg', (amount, unit, left) => {
+    const { steps, take } = withStock(10, VIAL);
+    expect(steps(take({ amount, unit }))).toEqual([left]);
+  });
+
+  test('with a changed amount moves the difference at its own rate', () => {
+    const { steps, take, edit, setRate } = withStock(10, VIAL);
+    const newRate = setRate({ ...VIAL, perDoseUse: 1 });
+    const stocks = steps(
+      take({ amount: 50 }),
+      newRate,
+      edit({ amount: 100 }),
+      edit({ amount: 25 }),
+    );
+    expect(stocks).toEqual([9.75, 9.75, 9.5, 9.875]);
+  });
+
+  test('at an absurd rate empties the stock without corrupting it', () => {
+    const { steps, take, edit } = withStock(10, { perAmount: { amount: 5e-324, unit: 'mg' } });
+    expect(steps(take(), edit({ amount: 2 }))).toEqual([0, 0]);
+  });
+
+  test('from before the supply was added has nothing to return', () => {
+    const world = new World();
+    const dose = world.takeOneOff();
+    world.addSupply(10);
+    world.editDose(dose, { amount: 2 });
+    world.deleteDose(dose);
+    expect(world.stock()).toBe(10);
+  });
+
+  test('leaves alone a supply that has no treatment', () => {
+    const world = new World();
+    world.run(addSupply(null, supplyDraft(), 10));
+    world.takeOneOff();
+    expect(world.stock()).toBe(10);
+  });
+});
+
+describe('a count', () => {
+  const yesterday = { at: local('01-03 08:00'), note: 'Backfilled' };
+
+  test('already reflects the doses before it', () => {
+    const { steps, takeAt, take, count, remove } = withStock(10);
+    const stocks = steps(takeAt('08:00'), count(7, '12:00'), take(yesterday), remove());
+    expect(stocks).toEqual([9, 7, 7, 7]);
+  });
+
+  test('does not reflect a dose seconds after it', () => {
+    const { steps, takeAt, count } = withStock(10);
+    expect(steps(count(8, '10:00:30'), takeAt('10:00:45'))).toEqual([8, 7]);
+  });
+
+  test('crossed by a time edit returns or draws that dose', () => {
+    const { steps, takeAt, count, edit } = withStock(10);
+    const moveTo = (time: string) => edit({ at: local(`01-04 ${time}`) });
+    const stocks = steps(count(7, '12:00'), takeAt('13:00'), moveTo('11:00'), moveTo('12:30'));
+    expect(stocks).toEqual([7, 6, 7, 6]);
+  });
+
+  test('gives way when the user ticks the box, and the dose still draws only once', () => {
+    const { steps, take, count, edit, remove, undo } = withStock(10);
+    const ticked = take({ at: local('01-04 08:00'), despiteCount: true });
+    const later = edit({ at: local('01-04 12:01') });
+    const stocks = steps(count(7, '12:00'), ticked, remove(true), undo, later);
+    expect(stocks).toEqual([7, 6, 7, 6, 6]);
+  });
+
+  test('made between a delete and its undo stands', () => {
+    const { steps, takeAt, count, remove, undo } = withStock(10);
+    expect(steps(takeAt('08:00'), remove(), count(7, '12:00'), undo)).toEqual([9, 10, 7, 7]);
+  });
+
+  test('is neither the opening stock nor a restock', () => {
+    const { steps, take, restock } = withStock(10);
+    expect(steps(take(yesterday), restock(5), take(yesterday))).toEqual([9, 14, 13]);
+  });
+
+  test('makes the form show its box only where it holds stock back', () => {
+    const { world, id, count } = withStock(10);
+    const dose = world.takeOneOff();
+    count(7, '12:00')();
+    const held = (command) =>
+      suppliesHeldByCount(world.records, command, world.now).map((s) => s.id);
+    const adding = (fields = {}) =>
+      recordOneOff(world.treatmentId, doseInput({ ...fields, despiteCount: true }));
+    expect(held(adding(yesterday))).toEqual([id]);
+    expect(held(deleteDose(dose, { despiteCount: true }))).toEqual([id]);
+    expect(held(adding())).toEqual([]);
+  });
+});
+
+test('the ledger lists every change, the opening stock too, with the running count', () => {
+  const { world, steps, take, restock, count } = withStock(10);
+  steps(take(), restock(5), count(12, '12:00'));
+  const lines = ledgerOf(world.records, world.supply(), 10);
+  expect(
+    lines.map(({ adjustment: { reason, delta }, balance }) => [reason, delta, balance]),
+  ).toEqual([
+    ['correction', -2, 12],
+    ['restock', 5, 14],
+    ['dose', -1, 9],
+    ['restock', 10, 10],
+  ]);
+});
+
+test.each([-1, NaN, Infinity, 1_000_001])('%d is refused as a quantity', (quantity) => {
+  const { world, id } = withStock(10);
+  const commands = [
+    addSupply(null, supplyDraft(), quantity),
+    restockSupply(id, quantity),
+    countSupply(id, quantity),
+  ];
+  expect(commands.map((command) => world.refusal(command))).toEqual(Array(3).fill('invalid'));
+});
