@@ -45,6 +45,7 @@ export function writeBackup(records: Records, now: Date): string {
   return JSON.stringify({ ...header, ...withStandIns(records) }).replace(NOT_ASCII, escaped);
 }
 
+const BYTE_ORDER_MARK = /^\uFEFF/;
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
 const outlineSchema = z.object({
   exportedAt: instantSchema,
@@ -71,7 +72,7 @@ function badField({ issues: [issue] }: z.ZodError, place?: RecordPlace): BackupF
 export function readBackup(text: string): Backup | BackupFault {
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
   } catch {
     return { code: 'notJson' };
   }

@@ -45,10 +45,9 @@ export const mergeRecords =
       ours,
       eachCollection((name) => takeNewer(ours[name], theirs[name])),
     );
-    const single = applyChange(union, {
-      doses: { remove: findDuplicateDoses(union, ours, theirs) },
-    });
-    const merged = replay ? reconcileStock(single, ours, theirs, context) : single;
+    const duplicates = findDuplicateDoses(union, ours, theirs);
+    const single = applyChange(union, { doses: { remove: duplicates } });
+    const merged = replay ? reconcileStock(single, { ours, theirs, duplicates }, context) : single;
     return accept(eachCollection((name) => difference(ours[name], merged[name])));
   };
 

@@ -20,16 +20,24 @@ function isSameSet(a: readonly object[], b: readonly object[]) {
   return a.length === b.length && b.every((item) => members.has(item));
 }
 
+interface MergeSources {
+  ours: Collections;
+  theirs: Collections;
+  /** The doses that gave way to another for the same occurrence. */
+  duplicates: readonly DoseEntry[];
+}
+
 /** Sets right each supply whose doses or adjustments came from both sides. */
 export function reconcileStock(
   merged: Records,
-  ours: Records,
-  theirs: Collections,
+  { ours, theirs, duplicates }: MergeSources,
   context: Context,
 ) {
   const ledgers = ledgersOf(merged);
   const [ourLedgers, theirLedgers] = [ledgersOf(ours), ledgersOf(theirs)];
   const totals = ledgerTotals(merged.adjustments);
+  // A dose that returns after damage drew on our own ledger, even if it then gives way.
+  const drawnTwice = new Set(duplicates.flatMap(({ draws }) => draws.map((d) => d.supplyId)));
   const redrawn = new Map<string, DoseEntry>();
   const settled = merged.supplies.map((supply) => {
     const ledger = ledgers.get(supply.id) ?? [];
@@ -37,6 +45,7 @@ export function reconcileStock(
     const own = findById(ours.supplies, supply.id);
     const [home, homeLedgers] = own ? [ours, ourLedgers] : [theirs, theirLedgers];
     const untouched =
+      !drawnTwice.has(supply.id) &&
       ledger.length === homeLedgers.get(supply.id)?.length &&
       isSameSet(doses, dosesDrawingOn(home, supply));
 
