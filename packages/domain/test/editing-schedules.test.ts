@@ -86,6 +86,31 @@ describe('of two schedules, with the morning one taken and then deleted', () => 
   });
 });
 
+describe('splitting a schedule in two, to give the parts different amounts', () => {
+  test("into morning and evening does not ask for this morning's dose again", () => {
+    const { world, id } = withDay('08* 20');
+    world.editSchedule(id, { times: ['20:00'] });
+    world.addSchedule({ times: ['08:00'], amount: 2 });
+    expect(world.unrecorded()).toEqual(['20:00']);
+  });
+
+  test("into alternate days does not ask for today's dose again", () => {
+    const { world, id } = withDay('08*');
+    world.editSchedule(id, { pattern: 'weekdays', weekdays: [1, 3, 5] });
+    world.addSchedule({ pattern: 'weekdays', weekdays: [2, 4, 6], amount: 2 });
+    expect([world.unrecorded(), world.unrecorded('01-07')]).toEqual([[], ['08:00']]);
+  });
+});
+
+test('when two schedules swap times, a dose stays with its own', () => {
+  const world = new World();
+  const [morning, evening] = [world.addSchedule(), world.addSchedule({ times: ['20:00'] })];
+  world.takeOnTime('01-04 08:00');
+  world.editSchedule(morning, { times: ['20:00'] });
+  world.editSchedule(evening, { times: ['08:00'] });
+  expect(world.rows()).toEqual(['08:00 due', '20:00 taken']);
+});
+
 inEveryZone(() => {
   test('an earlier day keeps its amount after a step up', () => {
     const world = new World();

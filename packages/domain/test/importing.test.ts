@@ -109,6 +109,18 @@ describe('merging two copies', () => {
     expect(merged(ours, theirs)).toEqual(['taken', 9]);
   });
 
+  test('keeps one entry for an occurrence even if an edited file moves a dose onto it', () => {
+    const { ours } = twoCopies();
+    const dose = ours.takeOnTime('01-04 08:00');
+    const theirs = ours.copy();
+    ours.takeOnTime('01-04 20:00');
+    theirs.editDose(dose, { note: 'Edited' });
+    const file = theirs.exported();
+    file.doses[0].occurrence.time = '20:00';
+    ours.merge(file);
+    expect([ours.exported().doses.length, ours.stock()]).toEqual([1, 9]);
+  });
+
   test('returns the stock of a dose since corrected to skipped', () => {
     const { ours } = twoCopies();
     const dose = ours.takeOnTime('01-04 08:00');

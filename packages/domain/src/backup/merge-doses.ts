@@ -1,9 +1,10 @@
-import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
+import { isScheduled, type DoseEntry } from '../model/dose';
 import { findById, type Collections } from '../model/records';
 import { historyOf } from '../occurrences/history';
 import { coveredKeyOf } from '../occurrences/occurrences';
 import { recordedKeyOf } from '../occurrences/slots';
-import { withoutIds } from '../sorted';
+import { groupBy, withoutIds } from '../sorted';
+import { idsOf } from './integrity';
 
 /** Taken beats skipped, then the newer wins, and a tie keeps ours. */
 const theirsWins = (ours: DoseEntry, theirs: DoseEntry) =>
@@ -14,30 +15,35 @@ const theirsWins = (ours: DoseEntry, theirs: DoseEntry) =>
  * read against the merged schedules, so a time that one side moved is still the same occurrence.
  */
 export function findDuplicateDoses(merged: Collections, ours: Collections, theirs: Collections) {
-  const theirsOnly = withoutIds(theirs.doses, ours.doses).filter(isScheduled);
-  if (theirsOnly.length === 0) return [];
-  const oursOnly = withoutIds(ours.doses, theirs.doses).filter(isScheduled);
-  if (oursOnly.length === 0) return [];
-
-  const coveredBy = (side: Collections, dose: ScheduledDose) => {
-    const treatment = findById(merged.treatments, dose.treatmentId);
-    const history = treatment && historyOf({ ...merged, doses: side.doses }, treatment);
-    return history ? coveredKeyOf(history, dose) : recordedKeyOf(dose);
-  };
-
+  const ourIds = idsOf(ours.doses);
   const losers: DoseEntry[] = [];
-  const matched = new Set<DoseEntry>();
-  const match = (keyOf: (side: Collections, dose: ScheduledDose) => string) => {
-    const unmatched = (doses: ScheduledDose[]) => doses.filter((dose) => !matched.has(dose));
-    const oursByKey = new Map(unmatched(oursOnly).map((dose) => [keyOf(ours, dose), dose]));
-    for (const dose of unmatched(theirsOnly)) {
-      const twin = oursByKey.get(keyOf(theirs, dose));
-      if (!twin) continue;
-      matched.add(twin).add(dose);
-      losers.push(theirsWins(twin, dose) ? twin : dose);
-    }
+  const matched = new Set<string>();
+  const keepOne = (our: DoseEntry, their: DoseEntry) => {
+    matched.add(our.id).add(their.id);
+    losers.push(theirsWins(our, their) ? our : their);
   };
-  match((_side, dose) => recordedKeyOf(dose));
-  match(coveredBy);
+
+  for (const [a, b] of groupBy(merged.doses.filter(isScheduled), recordedKeyOf).values()) {
+    if (!a || !b) continue;
+    if (ourIds.has(a.id)) keepOne(a, b);
+    else keepOne(b, a);
+  }
+
+  const onlyOn = (side: Collections, other: Collections) => {
+    const places = new Map<string, DoseEntry>();
+    for (const dose of withoutIds(side.doses, other.doses).filter(isScheduled)) {
+      const treatment = findById(merged.treatments, dose.treatmentId);
+      if (!treatment || matched.has(dose.id)) continue;
+      places.set(coveredKeyOf(historyOf({ ...merged, doses: side.doses }, treatment), dose), dose);
+    }
+    return places;
+  };
+  // Placing doses is the costly part, and needless unless both sides have some of their own.
+  if ([ours, theirs].some(({ doses }) => doses.length === merged.doses.length)) return losers;
+  const oursOnly = onlyOn(ours, theirs);
+  for (const [key, dose] of onlyOn(theirs, ours)) {
+    const twin = oursOnly.get(key);
+    if (twin) keepOne(twin, dose);
+  }
   return losers;
 }

@@ -32,7 +32,7 @@ const doseOccurrenceSchema = z.object({
   time: timeSchema,
   /** The schedule's times on that date, to tell later which have gone and which have appeared. */
   dayTimes: z.array(timeSchema).max(LIMITS.timesPerDay),
-  /** The times of the treatment's other schedules on that date, which do not replace this one. */
+  /** The times of the treatment's other schedules on that date, for the same purpose. */
   alongside: z.array(z.object({ scheduleId: idSchema, time: timeSchema })),
   recordedOn: dateSchema,
 });

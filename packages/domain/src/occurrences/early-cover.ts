@@ -6,13 +6,14 @@ import {
   addedOn,
   fallsOn,
   hasBegun,
+  hasEnded,
   isScheduledOn,
   nextDateOf,
   versionOn,
   versionsOf,
 } from '../schedules/pattern';
 import type { TreatmentHistory } from './history';
-import { coverSameDay, survivingSchedule } from './same-day-cover';
+import { coverSameDay } from './same-day-cover';
 
 /** The day of the edit that took a date out of a schedule. */
 function removedOn(schedule: Schedule, date: LocalDate): LocalDate | null {
@@ -34,7 +35,7 @@ function newHomes(history: TreatmentHistory, dose: ScheduledDose): Home[] {
   if (own && !fallsOn(versionOn(own, date), date)) {
     homes.push({ schedule: own, from: laterOf(recordedOn, removedOn(own, date) ?? recordedOn) });
   }
-  if (survivingSchedule(history, dose)) return homes;
+  if (own && !hasEnded(own, date)) return homes;
 
   const successor = history.schedules.find(
     (schedule) =>

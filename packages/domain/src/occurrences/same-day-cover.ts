@@ -1,7 +1,5 @@
 import type { LocalDate } from '../calendar';
 import type { ScheduledDose } from '../model/dose';
-import { findById } from '../model/records';
-import { hasEnded } from '../schedules/pattern';
 import { compareText, groupBy } from '../sorted';
 import { dosesRecordedFor, type TreatmentHistory } from './history';
 import { pairTimes } from './pair-times';
@@ -17,40 +15,41 @@ export interface DayCover {
   loose: ScheduledDose[];
 }
 
-/** The dose's schedule, unless it has been deleted or now ends before the dose's date. */
-export function survivingSchedule({ schedules }: TreatmentHistory, dose: ScheduledDose) {
-  const schedule = findById(schedules, dose.scheduleId);
-  return schedule && !hasEnded(schedule, dose.occurrence.date) ? schedule : null;
-}
-
 type DayTime = Pick<Slot, 'scheduleId' | 'time'>;
 
-const missingFrom = <Time extends DayTime>(day: readonly DayTime[], times: readonly Time[]) =>
-  times.filter((a) => !day.some((b) => a.scheduleId === b.scheduleId && a.time === b.time));
+const isSameTime = (a: DayTime, b: DayTime) => a.scheduleId === b.scheduleId && a.time === b.time;
 
 /** Lets doses that saw the same day cover the times that theirs moved to. */
-function coverMovedTimes(history: TreatmentHistory, slots: CoveredSlot[], doses: ScheduledDose[]) {
+function coverMovedTimes(slots: CoveredSlot[], doses: ScheduledDose[]) {
   const [sample] = doses;
   if (!sample) return;
-  const { scheduleId, occurrence } = sample;
-  // Any of the treatment's schedules can take over from one that has gone.
-  const orphaned = !survivingSchedule(history, sample);
-  const then: DayTime[] = occurrence.dayTimes.map((time) => ({ scheduleId, time }));
-  if (orphaned) then.push(...occurrence.alongside);
-  const now = orphaned ? slots : slots.filter((slot) => slot.scheduleId === scheduleId);
+  const { dayTimes, alongside } = sample.occurrence;
+  const seen = [...dayTimes.map((time) => ({ scheduleId: sample.scheduleId, time })), ...alongside];
 
-  const gone = missingFrom(now, then)
+  const gone = seen
+    .filter((then) => !slots.some((slot) => isSameTime(slot, then)))
     .sort((a, b) => compareText(a.time, b.time))
-    .map(({ time, scheduleId: owner }) => {
-      const dose = doses.find((one) => one.scheduleId === owner && one.occurrence.time === time);
-      return { time, dose, recorded: dose !== undefined };
+    .map((then) => {
+      const dose = doses.find(({ scheduleId, occurrence: { time } }) =>
+        isSameTime({ scheduleId, time }, then),
+      );
+      return { ...then, dose, recorded: dose !== undefined };
     });
-  const targets = missingFrom(then, now).map((slot) => ({
-    slot,
-    time: slot.time,
-    recorded: slot.dose !== null,
-  }));
-  for (const [{ dose }, { slot }] of pairTimes(gone, targets)) {
+  const appeared = slots
+    .filter((slot) => !seen.some((then) => isSameTime(slot, then)))
+    .map((slot) => ({ scheduleId: slot.scheduleId, time: slot.time, slot, recorded: !!slot.dose }));
+
+  // A time moves within its schedule if it can, and else to one that replaces or shares that one.
+  const within = [...groupBy(gone, ({ scheduleId }) => scheduleId)].flatMap(([id, own]) =>
+    pairTimes(
+      own,
+      appeared.filter(({ scheduleId }) => scheduleId === id),
+    ),
+  );
+  const paired = new Set<DayTime>(within.flat());
+  const isUnpaired = (time: DayTime) => !paired.has(time);
+  const across = pairTimes(gone.filter(isUnpaired), appeared.filter(isUnpaired));
+  for (const [{ dose }, { slot }] of [...within, ...across]) {
     if (dose) slot.dose = dose;
   }
 }
@@ -69,7 +68,7 @@ export function coverSameDay(history: TreatmentHistory, date: LocalDate): DayCov
   const coversNothing = (dose: ScheduledDose) => !slots.some((slot) => slot.dose === dose);
 
   for (const group of groupBy(doses.filter(coversNothing), dayAsSeenBy).values()) {
-    coverMovedTimes(history, slots, group);
+    coverMovedTimes(slots, group);
   }
   return { slots, loose: doses.filter(coversNothing) };
 }
