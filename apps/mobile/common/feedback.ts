@@ -1,0 +1,24 @@
+import type { Accepted, Command } from '@treatment-log/domain';
+
+import { showSnack } from '@/components/snackbar-queue';
+import { t } from '@/i18n';
+import { describeProblem } from '@/i18n/problems';
+import { dispatch } from '@/store/records-store';
+
+/** For a change made by one tap, with no form to show a failure in. */
+export async function dispatchOrTell(command: Command) {
+  const saved = await dispatch(command);
+  if (!saved.ok) showSnack({ message: describeProblem(saved.problem) });
+}
+
+/** An undo that fails to save is offered again, since it holds the only copy. */
+export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>) {
+  if (!undo) return;
+  const onPress = async () => {
+    const saved = await dispatch(undo);
+    if (saved.ok) showSnack({ message: t('common.undone') });
+    else if (saved.problem.code === 'saveFailed') offerUndo(describeProblem(saved.problem), { undo });
+    else showSnack({ message: describeProblem(saved.problem) });
+  };
+  showSnack({ message, action: { title: t('common.undo'), onPress } });
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { usePalette } from '@/theme/palette';
+import { inkOf, TYPE, type Ink } from '@/theme/tokens';
+
+interface CopyProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Ink;
+  centered?: boolean;
+}
+
+/** All text. Captions and small print are grey unless given a tone. */
+export function Copy({ variant = 'body', tone, centered, style, ...props }: CopyProps) {
+  const shade = tone ?? (variant === 'caption' || variant === 'small' ? 'neutral' : 'plain');
+  const color = inkOf(usePalette(), shade);
+  return (
+    <Text
+      {...props}
+      style={[styles.text, styles[variant], centered && styles.centered, { color }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

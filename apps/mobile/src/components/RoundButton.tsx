@@ -1,0 +1,30 @@
+import { themedStyles } from '@/theme/palette';
+import { RADIUS } from '@/theme/tokens';
+
+import { Glyph, type GlyphName } from './Glyph';
+import { Tappable } from './Tappable';
+
+interface RoundButtonProps {
+  icon: GlyphName;
+  label: string;
+  variant?: 'card' | 'field' | 'filled' | 'bare';
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function RoundButton({ icon, label, variant = 'card', ...props }: RoundButtonProps) {
+  const styles = useStyles();
+  return (
+    <Tappable {...props} aria-label={label} style={[styles.round, styles[variant]]}>
+      <Glyph name={icon} size={22} tone={variant === 'filled' ? 'onFilled' : 'plain'} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  round: { alignItems: 'center', borderRadius: RADIUS.pill, justifyContent: 'center' },
+  card: { backgroundColor: palette.card },
+  field: { backgroundColor: palette.field },
+  filled: { backgroundColor: palette.tones.accent.ink },
+  bare: {},
+}));

@@ -1,0 +1,97 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themedStyles } from '@/theme/palette';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import { Copy } from './Copy';
+import { RoundButton } from './RoundButton';
+
+const SLIDE = { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' };
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Also called by Android's back button, the Escape key and a tap outside. */
+  onClose: () => void;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({ title, footer, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SIZE.dock));
+  useEffect(() => Animated.timing(translateY, SLIDE).start(), [translateY]);
+
+  const paddingBottom = Math.max(insets.bottom, SPACE.lg);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={useIsFocused()}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[styles.outside, { minHeight: insets.top + SPACE.lg }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom, transform: [{ translateY }] }]}
+        >
+          <View style={styles.handle} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <View style={styles.header}>
+              <Copy role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Copy>
+              <RoundButton
+                icon="close"
+                variant="field"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim, flex: 1 },
+  outside: { flexGrow: 1 },
+  sheet: {
+    alignSelf: 'center',
+    backgroundColor: palette.card,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    flexShrink: 1,
+    maxWidth: SIZE.column,
+    width: '100%',
+  },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: palette.line,
+    borderRadius: RADIUS.pill,
+    height: 5,
+    marginVertical: SPACE.sm,
+    width: 40,
+  },
+  content: { gap: SPACE.lg, paddingBottom: SPACE.sm, paddingHorizontal: SIZE.gutter },
+  header: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.xs },
+  title: { flex: 1, paddingTop: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingHorizontal: SIZE.gutter, paddingTop: SPACE.sm },
+}));

@@ -1,0 +1,39 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+/** Names a field of a form that holds a `Value`. */
+export interface Binding<Values extends FieldValues, Value, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Value>;
+}
+
+/** A list or a date and time reports on its parts, but shows one message. */
+function firstMessage(error: unknown): string | undefined {
+  if (!error || typeof error !== 'object') return undefined;
+  if ('message' in error && typeof error.message === 'string') return error.message;
+  return Object.values(error).map(firstMessage).find(Boolean);
+}
+
+export function useBinding<Values extends FieldValues, Value, Output>({
+  control,
+  name,
+}: Binding<Values, Value, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return {
+    value: field.value as Value,
+    error: firstMessage(fieldState.error),
+    focusTarget: field.ref,
+    /** For typing, which is checked once the field is left. */
+    type: (value: Value) => field.onChange(value),
+    leave: field.onBlur,
+    /** For picking, which is checked at once. */
+    pick: (value: Value) => {
+      field.onChange(value);
+      field.onBlur();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  checkWith,
+  dateSchema,
+  instantOf,
+  timeSchema,
+  typedNumberSchema,
+  type LocalDate,
+  type LocalTime,
+  type Problem,
+} from '@treatment-log/domain';
+import { z } from 'zod';
+
+import { decimalMark } from '@/i18n/format';
+
+export const numberField = (rules: z.ZodType<number, number>) =>
+  typedNumberSchema(decimalMark).pipe(rules);
+
+/** Left blank, the field is null. */
+export const optionalField = <Output>(field: z.ZodType<Output, string>) =>
+  z
+    .string()
+    .transform((text) => (text.trim() === '' ? null : text))
+    .pipe(field.nullable());
+
+/** A field that the form is not showing: whatever it holds is dropped. */
+export const hiddenField = z.string().transform(() => null);
+
+/** A choice that starts with nothing chosen. */
+export const choiceField = <const Choices extends readonly string[]>(choices: Choices) =>
+  z.string().pipe(z.enum(choices));
+
+/** Null until the user picks something, which leaves the time to the moment of saving. */
+export type PickedTime = { date: LocalDate; time: LocalTime } | null;
+
+export const entryTimeField = (rule: (at: Date) => Problem | null) =>
+  z
+    .object({ date: dateSchema, time: timeSchema })
+    .transform(({ date, time }) => instantOf(date, time))
+    .superRefine(checkWith(rule))
+    .nullable()
+    .transform((at) => at ?? undefined);

@@ -1,0 +1,22 @@
+import { findById, type CollectionName, type RecordOf } from '@treatment-log/domain';
+import { useIsFocused } from 'expo-router';
+import { useState, useSyncExternalStore } from 'react';
+
+import { recordsStore } from '@/store/records-store';
+
+const readRecords = () => recordsStore.getState().records;
+const ignoreChanges = () => () => undefined;
+
+/** A screen in the background sits out each save, and catches up when it is shown again. */
+export function useRecords() {
+  return useSyncExternalStore(useIsFocused() ? recordsStore.subscribe : ignoreChanges, readRecords);
+}
+
+/** A screen that deletes its record keeps showing it while it closes, not "Not found". */
+export function useRecord<Name extends CollectionName>(name: Name, id: string | undefined) {
+  const list = useRecords()[name] as readonly RecordOf<Name>[];
+  const stored = id ? findById(list, id) : undefined;
+  const [lastSeen, setLastSeen] = useState(stored);
+  if (stored && stored !== lastSeen) setLastSeen(stored);
+  return stored ?? (lastSeen?.id === id ? lastSeen : undefined);
+}

@@ -1,0 +1,52 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { common, problems, units } from './en/common';
+import { doses, today } from './en/doses';
+import { log, metrics, progress, symptoms } from './en/journal';
+import { learn, tools } from './en/reference';
+import { backup, reminders, settings, startup, welcome } from './en/settings';
+import { schedules, supplies, treatments } from './en/treatments';
+
+const english = {
+  backup,
+  common,
+  doses,
+  learn,
+  log,
+  metrics,
+  problems,
+  progress,
+  reminders,
+  schedules,
+  settings,
+  startup,
+  supplies,
+  symptoms,
+  today,
+  tools,
+  treatments,
+  units,
+  welcome,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  // With no region, i18next falls back to one/other where the engine has no plural rules.
+  lng: 'en',
+  resources: { en: { translation: english } },
+  initAsync: false,
+  showSupportNotice: false,
+  // React Native draws text, never markup.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components, which use `useTranslation`. */
+export const t = i18n.t;
