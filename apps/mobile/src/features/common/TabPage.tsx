@@ -34,7 +34,11 @@ export function TabPage({ label, title, action, list, children }: TabPageProps) 
         </Copy>
       </View>
       {action}
-      <RoundButton icon="settings-outline" label={t('settings.title')} onPress={() => router.navigate('/settings')} />
+      <RoundButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => router.navigate('/settings')}
+      />
     </Cluster>
   );
   return (

@@ -9,7 +9,11 @@ export function MissingRecord() {
   const { t } = useTranslation();
   return (
     <StackPage title={t('common.appName')}>
-      <BlankState icon="help-outline" title={t('common.notFoundTitle')} message={t('common.notFoundMessage')}>
+      <BlankState
+        icon="help-outline"
+        title={t('common.notFoundTitle')}
+        message={t('common.notFoundMessage')}
+      >
         <PillButton title={t('common.goToToday')} onPress={() => router.dismissTo('/')} />
       </BlankState>
     </StackPage>

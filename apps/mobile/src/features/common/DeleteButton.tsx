@@ -28,7 +28,14 @@ interface DeleteButtonProps extends PropsWithChildren {
 }
 
 /** Every delete: a confirmation, the save, then five seconds to undo. */
-export function DeleteButton({ title, message, removal, gentler, onDeleted, children }: DeleteButtonProps) {
+export function DeleteButton({
+  title,
+  message,
+  removal,
+  gentler,
+  onDeleted,
+  children,
+}: DeleteButtonProps) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const { busy, failure, save } = useSaving();
@@ -42,15 +49,31 @@ export function DeleteButton({ title, message, removal, gentler, onDeleted, chil
 
   return (
     <>
-      <PillButton title={t('common.delete')} variant="outlined" tone="danger" onPress={() => setAsking(true)} />
+      <PillButton
+        title={t('common.delete')}
+        variant="outlined"
+        tone="danger"
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <Sheet title={title} onClose={close}>
           <Copy tone="neutral">{message}</Copy>
           {children}
           {failure && <ErrorLine message={failure} />}
           <Pile>
-            {gentler && <PillButton title={gentler.title ?? ''} variant="outlined" onPress={() => run(gentler)} />}
-            <PillButton title={removal.title ?? t('common.delete')} tone="danger" busy={busy} onPress={() => run(removal)} />
+            {gentler && (
+              <PillButton
+                title={gentler.title ?? ''}
+                variant="outlined"
+                onPress={() => run(gentler)}
+              />
+            )}
+            <PillButton
+              title={removal.title ?? t('common.delete')}
+              tone="danger"
+              busy={busy}
+              onPress={() => run(removal)}
+            />
             <PillButton title={t('common.cancel')} variant="text" onPress={close} />
           </Pile>
         </Sheet>

@@ -17,7 +17,8 @@ export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>) {
   const onPress = async () => {
     const saved = await dispatch(undo);
     if (saved.ok) showSnack({ message: t('common.undone') });
-    else if (saved.problem.code === 'saveFailed') offerUndo(describeProblem(saved.problem), { undo });
+    else if (saved.problem.code === 'saveFailed')
+      offerUndo(describeProblem(saved.problem), { undo });
     else showSnack({ message: describeProblem(saved.problem) });
   };
   showSnack({ message, action: { title: t('common.undo'), onPress } });
