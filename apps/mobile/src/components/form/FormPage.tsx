@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
@@ -7,14 +8,27 @@ import { StackPage } from '../StackPage';
 import { DiscardSheet } from './DiscardSheet';
 import { SaveBar, type SaveBarProps } from './SaveBar';
 
+const ROOMY_HEIGHT = 700;
+
 interface FormPageProps extends PropsWithChildren<SaveBarProps> {
   title: string;
+  /** What saving would lead to. It sits by Save, where it cannot be missed, if there is room. */
+  outlook?: ReactNode;
   /** Where to go when the form has finished, if not back. */
   onFinished?: () => void;
 }
 
 /** A form on its own screen. It asks before dropping changes, and closes when it has finished. */
-export function FormPage({ title, status, onSave, onFinished = goBack, children }: FormPageProps) {
+export function FormPage({
+  title,
+  status,
+  outlook,
+  onSave,
+  onFinished = goBack,
+  children,
+}: FormPageProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
   const { dirty, finished } = status;
   const guard = useLeaveGuard(dirty && !finished);
   const close = useEffectEvent(onFinished);
@@ -23,8 +37,17 @@ export function FormPage({ title, status, onSave, onFinished = goBack, children 
   }, [finished]);
 
   return (
-    <StackPage title={title} footer={<SaveBar status={status} onSave={onSave} />}>
+    <StackPage
+      title={title}
+      footer={
+        <>
+          {roomy && outlook}
+          <SaveBar status={status} onSave={onSave} />
+        </>
+      }
+    >
       {children}
+      {!roomy && outlook}
       {guard.asking && <DiscardSheet onStay={guard.stay} onDiscard={guard.leave} />}
     </StackPage>
   );

@@ -15,7 +15,7 @@ interface Removal {
   title?: string;
   command: Command;
   /** What the undo bar says. */
-  done: string;
+  done?: string;
 }
 
 interface DeleteButtonProps extends PropsWithChildren {
@@ -43,7 +43,7 @@ export function DeleteButton({
   const run = ({ command, done }: Removal) =>
     save(command, (saved) => {
       close();
-      offerUndo(done, saved);
+      if (done) offerUndo(done, saved);
       onDeleted();
     });
 

@@ -3,7 +3,6 @@ export const today = {
   emptyTitle: 'No treatments yet',
   emptyMessage: 'Add a treatment and give it a schedule. Its doses then appear here.',
   recordedOf: '{{recorded}} of {{total}} recorded',
-  allRecorded: 'Everything for today is recorded.',
   nothingToday: 'No doses today',
   nothingOnDay: 'No doses on this day',
   noUpcoming: 'No upcoming doses are scheduled.',
@@ -31,7 +30,6 @@ export const doses = {
     taken: 'Taken',
     skipped: 'Skipped',
   },
-  notRecorded: 'Not recorded',
   taken: 'Taken',
   skip: 'Skip',
   lastTaken: 'Last taken {{ago}}',
@@ -75,6 +73,6 @@ export const doses = {
   offerAction: 'Record that one instead',
   deleteTitle: 'Delete this dose?',
   deleteMessage: 'The entry is removed from your history.',
-  deleteReturns: 'The stock that it used is returned.',
+  deleteReturns: 'The stock that it used is returned, unless it has been counted since.',
   deleted: 'Dose deleted',
 } as const;

@@ -65,8 +65,6 @@ export const schedules = {
   from: 'From {{date}}',
   until: 'Until {{date}}',
   ended: 'Ended {{date}}',
-  perDay_one: '{{count}} dose a day',
-  perDay_other: '{{count}} doses a day',
   perWeek_one: '{{count}} dose a week',
   perWeek_other: '{{count}} doses a week',
   perCycle_one: '{{count}} dose every {{days}} days',

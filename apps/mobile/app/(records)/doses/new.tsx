@@ -1,0 +1,1 @@
+export { DoseForm as default } from '@/features/doses/DoseForm';

@@ -1,0 +1,1 @@
+export { TreatmentList as default } from '@/features/treatments/TreatmentList';

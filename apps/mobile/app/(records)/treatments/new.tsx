@@ -1,0 +1,1 @@
+export { TreatmentForm as default } from '@/features/treatments/TreatmentForm';

@@ -1,0 +1,29 @@
+import { suppliesHeldByCount, type Command } from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+
+import { TickBox } from '@/components/fields/TickBox';
+import { useRecords } from '@/hooks/use-records';
+
+import { namesOf } from './dose-words';
+
+interface CountOverrideProps {
+  /** The save as it would run with the box ticked. */
+  ticked: Command | undefined;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** Shown only where a count stops a dose from moving stock. */
+export function CountOverride({ ticked, ...box }: CountOverrideProps) {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const names = ticked && namesOf(suppliesHeldByCount(records, ticked, new Date()));
+  if (!names) return null;
+  return (
+    <TickBox
+      {...box}
+      label={t('doses.despiteCount')}
+      hint={t('doses.despiteCountHint', { names })}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { DoseEntry, MetricEntry, SymptomEntry } from '@treatment-log/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { BlankState } from '@/components/BlankState';
+import { Panel } from '@/components/Panel';
+import { RoundButton } from '@/components/RoundButton';
+import { Segments, choicesOf } from '@/components/fields/Segments';
+import { useRecords } from '@/hooks/use-records';
+import { useDockClearance } from '@/components/TabDock';
+import { TabPage } from '@/features/common/TabPage';
+import { DoseRow } from '@/features/doses/DoseRow';
+import { MetricRow } from '@/features/metrics/MetricRow';
+import { SymptomRow } from '@/features/symptoms/SymptomRow';
+import { COLUMN, SPACE } from '@/theme/tokens';
+
+const SEGMENTS = ['symptoms', 'metrics', 'doses'] as const;
+type Entry = DoseEntry | MetricEntry | SymptomEntry;
+
+function renderEntry({ item }: { item: Entry }) {
+  return (
+    <Panel variant="rows">
+      {'severity' in item ? (
+        <SymptomRow entry={item} />
+      ) : 'type' in item ? (
+        <MetricRow entry={item} />
+      ) : (
+        <DoseRow dose={item} />
+      )}
+    </Panel>
+  );
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+export function LogTab() {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('symptoms');
+  const entries: readonly Entry[] = useRecords()[segment];
+  const paddingBottom = useDockClearance();
+  return (
+    <TabPage
+      list
+      label={t('log.label')}
+      title={t('log.title')}
+      action={
+        <RoundButton
+          icon="add"
+          variant="filled"
+          label={t(`log.add.${segment}`)}
+          onPress={() => router.navigate(`/${segment}/new`)}
+        />
+      }
+    >
+      <View style={styles.column}>
+        <Segments
+          label={t('log.segment')}
+          choices={choicesOf(SEGMENTS, (name) => t(`log.segments.${name}`))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      {/* Read from the end, so that years of entries are never copied or reversed. */}
+      <VirtualizedList<Entry>
+        key={segment}
+        data={entries}
+        getItemCount={() => entries.length}
+        getItem={(_data, index) => entries[entries.length - 1 - index] as Entry}
+        keyExtractor={({ id }) => id}
+        renderItem={renderEntry}
+        windowSize={5}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={
+          <BlankState
+            icon="list-outline"
+            title={t('log.emptyTitle')}
+            message={t('log.emptyMessage')}
+          />
+        }
+        contentContainerStyle={[styles.column, { paddingBottom }]}
+      />
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...COLUMN, paddingVertical: SPACE.sm },
+  gap: { height: SPACE.sm },
+});

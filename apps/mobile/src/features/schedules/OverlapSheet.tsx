@@ -1,0 +1,50 @@
+import {
+  addSchedule,
+  shiftDate,
+  type Command,
+  type Schedule,
+  type ScheduleDraft,
+} from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Pile } from '@/components/Cluster';
+import { Copy } from '@/components/Copy';
+import { PillButton } from '@/components/PillButton';
+import { Sheet } from '@/components/Sheet';
+import { dotted, showAmount, showDate } from '@/i18n/format';
+
+import { showRegimen } from './schedule-words';
+import { ScheduleOutlook } from './ScheduleOutlook';
+
+interface OverlapSheetProps {
+  draft: ScheduleDraft;
+  others: Schedule[];
+  onChoose: (save: Command) => void;
+  onClose: () => void;
+}
+
+export function OverlapSheet({ draft, others, onChoose, onClose }: OverlapSheetProps) {
+  const { t } = useTranslation();
+  const options = [
+    {
+      title: t('schedules.endOther', { date: showDate(shiftDate(draft.startDate, -1)) }),
+      save: addSchedule(draft, { endOthers: true }),
+    },
+    { title: t('schedules.keepBoth'), save: addSchedule(draft) },
+  ];
+  return (
+    <Sheet title={t('schedules.overlapTitle')} onClose={onClose}>
+      {others.map((other) => (
+        <Copy key={other.id} tone="neutral">
+          {dotted(showAmount(other), showRegimen(other))}
+        </Copy>
+      ))}
+      {options.map(({ title, save }) => (
+        <Pile key={title}>
+          <PillButton variant="outlined" title={title} onPress={() => onChoose(save)} />
+          <ScheduleOutlook save={save} />
+        </Pile>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Accepted } from '@treatment-log/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Copy } from '@/components/Copy';
+import { ErrorLine } from '@/components/ErrorLine';
+import { PillButton } from '@/components/PillButton';
+import { Sheet } from '@/components/Sheet';
+import { TextBox } from '@/components/fields/TextBox';
+import { offerUndo } from '@/features/common/feedback';
+import { useSaving } from '@/hooks/use-saving';
+import { eraseRecords } from '@/store/erase-records';
+
+interface EraseSheetProps {
+  onClose: () => void;
+}
+
+export function EraseSheet({ onClose }: EraseSheetProps) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const { busy, failure, attempt } = useSaving();
+  function finish(erased: Accepted) {
+    onClose();
+    offerUndo(t('settings.erased'), erased);
+    router.dismissTo('/');
+  }
+  const footer = (
+    <>
+      {failure && <ErrorLine message={failure} />}
+      <PillButton
+        title={t('settings.erase')}
+        tone="danger"
+        busy={busy}
+        disabled={typed.trim() !== t('settings.eraseWord')}
+        onPress={() => attempt(eraseRecords, finish)}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('settings.erase')} footer={footer} onClose={onClose}>
+      <Copy tone="neutral">{t('settings.eraseMessage')}</Copy>
+      <TextBox
+        label={t('settings.eraseLabel')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChange={setTyped}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { changeSettings, UNIT_SYSTEMS } from '@treatment-log/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Copy } from '@/components/Copy';
+import { ListRow } from '@/components/ListRow';
+import { Panel } from '@/components/Panel';
+import { StackPage } from '@/components/StackPage';
+import { Segments, choicesOf } from '@/components/fields/Segments';
+import { useRecords } from '@/hooks/use-records';
+import { dispatchOrTell } from '@/features/common/feedback';
+
+import { DataSettings } from './DataSettings';
+import { ReminderNote } from './ReminderNote';
+import { ReminderSettings } from './ReminderSettings';
+
+export function SettingsPage() {
+  const { t } = useTranslation();
+  const { settings } = useRecords();
+  return (
+    <StackPage title={t('settings.title')}>
+      <ReminderNote />
+      <Panel variant="rows">
+        <ListRow
+          icon="medkit-outline"
+          title={t('treatments.title')}
+          onPress={() => router.navigate('/treatments')}
+        />
+      </Panel>
+      <Panel heading={t('settings.units')}>
+        <Segments
+          label={t('settings.units')}
+          choices={choicesOf(UNIT_SYSTEMS, (system) => t(`settings.unitSystems.${system}`))}
+          value={settings.unitSystem}
+          onChange={(unitSystem) => dispatchOrTell(changeSettings({ unitSystem }))}
+        />
+      </Panel>
+      <ReminderSettings />
+      <DataSettings />
+      <Panel heading={t('settings.about')}>
+        <Copy variant="caption">{t('common.disclaimer')}</Copy>
+        <Copy variant="caption">{`${t('common.localStorage')} ${t('settings.noCloud')}`}</Copy>
+      </Panel>
+    </StackPage>
+  );
+}

@@ -1,0 +1,56 @@
+import '@/i18n';
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren } from 'react';
+import { useStore } from 'zustand';
+
+import { Snackbar } from '@/components/Snackbar';
+import { fileService } from '@/device/files';
+import { loadRecords } from '@/store/load-records';
+import { recordsStore } from '@/store/records-store';
+import { FONTS } from '@/theme/tokens';
+
+import { ReminderKeeper } from './ReminderKeeper';
+import { StartupProblem } from './StartupProblem';
+import { ThemeRoot } from './ThemeRoot';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Shows its children once the fonts and the records are loaded. */
+export function Startup({ children }: PropsWithChildren) {
+  const phase = useStore(recordsStore, (state) => state.phase);
+  const [fontsLoaded, fontError] = useFonts({
+    [FONTS.regular]: Inter_400Regular,
+    [FONTS.semibold]: Inter_600SemiBold,
+    ...Ionicons.font,
+  });
+  const waiting = phase === 'loading' || !(fontsLoaded || fontError);
+
+  useEffect(() => {
+    if (recordsStore.getState().phase === 'loading') void loadRecords();
+    // A cache that cannot be cleared now is tried again at the next launch.
+    fileService.clearCache().catch(() => undefined);
+  }, []);
+  useEffect(() => {
+    if (!waiting) SplashScreen.hide();
+  }, [waiting]);
+
+  if (waiting) return <ThemeRoot />;
+  if (phase !== 'ready')
+    return (
+      <ThemeRoot>
+        <StartupProblem kind={phase} onRetry={loadRecords} />
+      </ThemeRoot>
+    );
+  return (
+    <ThemeRoot>
+      {children}
+      <Snackbar />
+      <ReminderKeeper />
+    </ThemeRoot>
+  );
+}

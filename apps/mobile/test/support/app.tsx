@@ -1,0 +1,77 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { EMPTY_RECORDS } from '@treatment-log/domain';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { snacks } from '@/components/snackbar-queue';
+import { recordsStore } from '@/store/records-store';
+import { remindersStore } from '@/store/reminders-store';
+
+import { resetPhone } from './doubles';
+
+export { screen };
+
+export const records = () => recordsStore.getState().records;
+
+/** Lets time pass, and whatever is under way finish. */
+export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the app on whatever the phone holds. `at` is a local time. */
+export async function restart({ at = undefined, url = '/' } = {}) {
+  const now = at ? new Date(at) : new Date();
+  if (!screen.isDetached) screen.unmount();
+  for (const store of [remindersStore, snacks]) store.setState(store.getInitialState());
+  recordsStore.setState({ phase: 'loading', records: EMPTY_RECORDS, damaged: [] });
+  jest.useFakeTimers({ now });
+  renderRouter('./app', { initialUrl: url });
+  jest.setSystemTime(now);
+  await wait();
+}
+
+/** A fresh install, taken past Welcome unless told otherwise. */
+export async function launch({
+  at = '2027-01-04T09:00',
+  url = '/',
+  accept = true,
+  prepare = () => {},
+} = {}) {
+  resetPhone();
+  prepare();
+  await restart({ at, url });
+  if (!accept) return;
+  await press('I am 18 or older', 'checkbox');
+  await press('Continue');
+}
+
+const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+
+/** The topmost control whose name starts with these words. */
+export const control = (name, role = 'button') =>
+  screen.getAllByRole(role, { name: startingWith(name) }).at(-1);
+
+export async function press(name, role = 'button') {
+  fireEvent.press(control(name, role));
+  await wait();
+}
+
+export const choose = (name) => press(name, 'radio');
+
+export const field = (label) =>
+  screen.getAllByLabelText(startingWith(label)).find((node) => node.type === 'TextInput');
+
+export async function fill(label, text) {
+  fireEvent.changeText(field(label), text);
+  await wait();
+}
+
+/** Answers the system's date or time picker with a local date and time. */
+export async function pick(label, at) {
+  if (Platform.OS === 'android') {
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    await press(`${label},`);
+    await act(async () => open.mock.lastCall[0].onValueChange({}, new Date(at)));
+  } else {
+    fireEvent(screen.getByLabelText(label), 'valueChange', {}, new Date(at));
+  }
+  await wait();
+}
