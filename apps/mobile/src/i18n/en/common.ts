@@ -43,7 +43,7 @@ export const common = {
     'This app is educational and organisational only. It does not diagnose, prescribe, judge what suits you or recommend a dose. Follow your clinician, pharmacist and the manufacturer’s instructions.',
   localStorage:
     'Your records stay on this device. There is no account, and nothing is collected, shared or used to choose offers.',
-} as const;
+};
 
 export const units = {
   mg: 'mg',
@@ -63,7 +63,7 @@ export const units = {
   bpm: 'bpm',
   score: 'of 5',
   severity: 'of 10',
-} as const;
+};
 
 export const problems = {
   required: 'This is required',
@@ -95,4 +95,4 @@ export const problems = {
   notFound: 'This record no longer exists',
   tooMuchStock: 'That is more stock than the app can count',
   saveFailed: 'Could not save, so nothing was changed. Check the free space and try again.',
-} as const;
+};

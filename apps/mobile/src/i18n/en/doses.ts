@@ -20,7 +20,7 @@ export const today = {
   damaged:
     'Some stored records could not be read ({{kinds}}). They are kept aside and tried again each time the app starts.',
   damagedDoses: 'Doses that you have already taken may show as unrecorded.',
-} as const;
+};
 
 export const doses = {
   status: {
@@ -75,4 +75,4 @@ export const doses = {
   deleteMessage: 'The entry is removed from your history.',
   deleteReturns: 'The stock that it used is returned, unless it has been counted since.',
   deleted: 'Dose deleted',
-} as const;
+};

@@ -4,7 +4,7 @@ export const welcome = {
   private: 'Private by design',
   adult: 'I am 18 or older',
   continue: 'Continue',
-} as const;
+};
 
 export const startup = {
   newerVersion: {
@@ -23,7 +23,7 @@ export const startup = {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your saved records are untouched.',
   },
-} as const;
+};
 
 export const settings = {
   title: 'Settings',
@@ -41,7 +41,7 @@ export const settings = {
   eraseWord: 'DELETE',
   eraseLabel: 'Type DELETE to confirm',
   erased: 'All data deleted',
-} as const;
+};
 
 export const reminders = {
   heading: 'Reminders',
@@ -69,7 +69,7 @@ export const reminders = {
   exactAlarmsHint: 'Android can delay reminders unless this is allowed',
   reach: 'Reminders reach {{date}}',
   reachHint: 'Opening the app extends them',
-} as const;
+};
 
 export const backup = {
   export: 'Export',
@@ -127,4 +127,4 @@ export const backup = {
     foreignSchedule: 'In the file, {{place}} names another treatment’s schedule.',
     unbalancedStock: 'In the file, the adjustments of {{place}} do not add up to its quantity.',
   },
-} as const;
+};

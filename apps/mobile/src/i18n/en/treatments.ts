@@ -33,7 +33,7 @@ export const treatments = {
   deleteAll: 'Delete everything',
   archived: '{{name}} archived',
   deleted: '{{name}} deleted',
-} as const;
+};
 
 export const schedules = {
   heading: 'Schedules',
@@ -82,7 +82,7 @@ export const schedules = {
     'Its recorded doses are kept. Its unrecorded past is dropped and no longer counts towards adherence. Ending it keeps that past.',
   endInstead: 'End it today instead',
   deleted: 'Schedule deleted',
-} as const;
+};
 
 export const supplies = {
   title: 'Supply',
@@ -144,4 +144,4 @@ export const supplies = {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'The supply and its adjustments are removed. Your doses are kept.',
   deleted: 'Supply deleted',
-} as const;
+};
