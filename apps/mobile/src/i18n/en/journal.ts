@@ -41,13 +41,14 @@ export const metrics = {
   systolic: 'Systolic',
   diastolic: 'Diastolic',
   pulse: 'Pulse',
+  pulseOf: 'Pulse {{pulse}} bpm',
 } as const;
 
 export const progress = {
   title: 'Progress',
   label: 'Over time',
   subject: 'Metric or symptom',
-  change: 'Change',
+  choose: 'Choose',
   range: 'Range',
   perDay: 'Daily totals',
   tooFew: 'Add at least two entries to see a trend',

@@ -5,6 +5,7 @@ export const tools = {
   formula: 'Formula',
   result: 'Result',
   checkFields: 'No result until the marked fields are corrected.',
+  fillFields: 'Enter a value greater than zero in each field.',
   concentration: {
     title: 'Reconstitution',
     caption: 'Concentration after mixing',

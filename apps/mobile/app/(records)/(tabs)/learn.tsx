@@ -1,0 +1,1 @@
+export { LearnTab as default } from '@/features/learn/LearnTab';

@@ -1,0 +1,1 @@
+export { ToolsTab as default } from '@/features/tools/ToolsTab';

@@ -1,0 +1,5 @@
+import { MetricForm } from '@/features/metrics/MetricForm';
+
+export default function NewMetricRoute() {
+  return <MetricForm />;
+}

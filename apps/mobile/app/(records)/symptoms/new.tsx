@@ -1,0 +1,5 @@
+import { SymptomForm } from '@/features/symptoms/SymptomForm';
+
+export default function NewSymptomRoute() {
+  return <SymptomForm />;
+}

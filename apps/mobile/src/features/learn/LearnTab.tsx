@@ -1,0 +1,59 @@
+import { GUIDE_CATEGORIES } from '@treatment-log/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlankState } from '@/components/BlankState';
+import { Copy } from '@/components/Copy';
+import { TextBox } from '@/components/fields/TextBox';
+import { ListRow } from '@/components/ListRow';
+import { Panel } from '@/components/Panel';
+import { TabPage } from '@/features/common/TabPage';
+
+import { regulatoryBadge, searchGuides } from './library';
+
+export function LearnTab() {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const found = searchGuides(query);
+  const groups = GUIDE_CATEGORIES.map((category) => ({
+    category,
+    guides: found.filter((guide) => guide.category === category),
+  })).filter(({ guides }) => guides.length > 0);
+
+  return (
+    <TabPage label={t('learn.label')} title={t('learn.title')}>
+      <TextBox
+        label={t('learn.search')}
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={query}
+        onChange={setQuery}
+      />
+      {groups.map(({ category, guides }) => (
+        <Panel key={category} heading={t(`learn.categories.${category}`)} variant="rows">
+          {guides.map((guide) => (
+            <ListRow
+              key={guide.id}
+              title={guide.title}
+              captions={[t(`learn.evidence.${guide.evidence}`)]}
+              badges={[regulatoryBadge(guide)]}
+              onPress={() =>
+                router.navigate({ pathname: '/guides/[id]', params: { id: guide.id } })
+              }
+            />
+          ))}
+        </Panel>
+      ))}
+      {groups.length === 0 && (
+        <BlankState
+          icon="search-outline"
+          title={t('learn.noMatchTitle')}
+          message={t('learn.noMatchMessage')}
+        />
+      )}
+      <Copy variant="caption">{t('learn.provenance')}</Copy>
+    </TabPage>
+  );
+}

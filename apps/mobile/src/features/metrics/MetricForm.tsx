@@ -1,0 +1,80 @@
+import {
+  deleteEntry,
+  METRIC_TYPES,
+  saveMetric,
+  storedUnitOf,
+  type MetricEntry,
+} from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+
+import { choicesOf } from '@/components/fields/Segments';
+import { FormChoice } from '@/components/form/FormChoice';
+import { FormEntryTime } from '@/components/form/FormEntryTime';
+import { FormPage } from '@/components/form/FormPage';
+import { FormText } from '@/components/form/FormText';
+import { Panel } from '@/components/Panel';
+import { DeleteButton } from '@/features/common/DeleteButton';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useRecords } from '@/hooks/use-records';
+
+import { metricDefaults, metricFields, type MetricInput, type MetricValues } from './metric-fields';
+import { ReadingFields } from './ReadingFields';
+
+interface MetricFormProps {
+  entry?: MetricEntry;
+}
+
+export function MetricForm({ entry }: MetricFormProps) {
+  const { t } = useTranslation();
+  const { unitSystem } = useRecords().settings;
+  const defaults = metricDefaults(entry, unitSystem);
+  const form = useCheckedForm<MetricValues, MetricInput>(defaults, (values) =>
+    metricFields(values, entry, unitSystem),
+  );
+  const { control, values } = form;
+
+  // A typed number is kept only for a type with the same unit.
+  function carryValueTo(type: string) {
+    const next = METRIC_TYPES.find((known) => known === type);
+    if (next && storedUnitOf(next) === storedUnitOf(values.type)) return;
+    form.setValue('value', type === defaults.type ? defaults.value : '', { shouldDirty: true });
+    form.clearErrors('value');
+  }
+
+  return (
+    <FormPage
+      title={t(entry ? 'metrics.editTitle' : 'log.add.metrics')}
+      status={form.status}
+      onSave={form.handleSubmit((input) => form.save(saveMetric(entry?.id ?? null, input)))}
+    >
+      <Panel>
+        <FormChoice
+          control={control}
+          name="type"
+          label={t('metrics.type')}
+          choices={choicesOf(METRIC_TYPES, (type) => t(`metrics.types.${type}`))}
+          columns={3}
+          onPicked={carryValueTo}
+        />
+        <ReadingFields control={control} type={values.type} system={unitSystem} />
+      </Panel>
+      <Panel>
+        <FormEntryTime control={control} name="at" stored={entry?.at} />
+        <FormText
+          control={control}
+          name="note"
+          label={t('common.optional', { label: t('common.note') })}
+          multiline
+        />
+      </Panel>
+      {entry && (
+        <DeleteButton
+          title={t('log.deleteTitle')}
+          message={t('log.deleteMessage')}
+          removal={{ command: deleteEntry('metrics', entry.id), done: t('log.deleted') }}
+          onDeleted={form.finish}
+        />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,31 @@
+import { displayUnit, storedUnitOf, type MetricEntry } from '@treatment-log/domain';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { useRecords } from '@/hooks/use-records';
+import { showInstant, showNumber } from '@/i18n/format';
+
+import { METRIC_ICONS } from './metric-icons';
+
+interface MetricRowProps {
+  entry: MetricEntry;
+}
+
+export function MetricRow({ entry }: MetricRowProps) {
+  const { t } = useTranslation();
+  const { id, type, value, systolic, diastolic, pulse } = entry;
+  const { unit, toShown } = displayUnit(storedUnitOf(type), useRecords().settings.unitSystem);
+  const reading =
+    type === 'bloodPressure' ? `${systolic}/${diastolic}` : showNumber(toShown(value ?? 0));
+  return (
+    <ListRow
+      icon={METRIC_ICONS[type]}
+      title={t(`metrics.types.${type}`)}
+      captions={[showInstant(entry.at), pulse !== null && t('metrics.pulseOf', { pulse })]}
+      excerpt={entry.note}
+      value={`${reading} ${t(`units.${unit}`)}`}
+      onPress={() => router.navigate({ pathname: '/metrics/[id]', params: { id } })}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { adherenceOf, historiesOf } from '@treatment-log/domain';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Copy } from '@/components/Copy';
+import { ListRow } from '@/components/ListRow';
+import { Panel } from '@/components/Panel';
+import { useNow } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { showDate } from '@/i18n/format';
+
+interface AdherencePanelProps {
+  days: number;
+}
+
+export function AdherencePanel({ days }: AdherencePanelProps) {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const now = useNow();
+  const rows = useMemo(
+    () =>
+      historiesOf(records)
+        .map((history) => ({ treatment: history.treatment, ...adherenceOf(history, days, now) }))
+        .filter(({ treatment, percent }) => treatment.status !== 'archived' || percent !== null),
+    [records, days, now],
+  );
+
+  if (rows.length === 0) {
+    return (
+      <Panel heading={t('progress.adherence')}>
+        <Copy tone="neutral">{t('progress.noTreatments')}</Copy>
+      </Panel>
+    );
+  }
+  return (
+    <>
+      <Panel heading={t('progress.adherence')} variant="rows">
+        {rows.map(({ treatment, percent, missesCountFrom, ...counts }) => (
+          <ListRow
+            key={treatment.id}
+            title={treatment.name}
+            value={percent === null ? undefined : `${percent}%`}
+            captions={[
+              percent === null ? t('progress.nothingToCount') : t('progress.counts', counts),
+              missesCountFrom &&
+                t('progress.countsFrom', { date: showDate(missesCountFrom, 'short') }),
+            ]}
+          />
+        ))}
+      </Panel>
+      <Copy variant="caption">{t('progress.adherenceFormula')}</Copy>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Trend } from '@treatment-log/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
+
+import { showNumber } from '@/i18n/format';
+import { usePalette } from '@/theme/palette';
+import { SPACE, TYPE } from '@/theme/tokens';
+
+import { linearScale, valueTicks } from './chart-scale';
+import { lineLook } from './line-look';
+import { describeTrend, showAxisDate } from './trend-words';
+
+const HEIGHT = 200;
+const WIDTH_BEFORE_LAYOUT = 240;
+const DIGIT_WIDTH = 8;
+/** With more points than this, dots would hide the line. */
+const MOST_DOTS = 45;
+
+interface TrendChartProps {
+  trend: Trend;
+  name: string;
+}
+
+export function TrendChart({ trend, name }: TrendChartProps) {
+  const palette = usePalette();
+  const [measured, setMeasured] = useState(0);
+  const width = measured || WIDTH_BEFORE_LAYOUT;
+  const { from, to, lines } = trend;
+
+  const ticks = valueTicks(lines);
+  const left = Math.max(...ticks.map((tick) => showNumber(tick).length)) * DIGIT_WIDTH + SPACE.sm;
+  const right = width - SPACE.xs;
+  const x = linearScale([from, to], [left, right]);
+  const y = linearScale([Math.min(...ticks), Math.max(...ticks)], [HEIGHT - SPACE.xxl, SPACE.sm]);
+  const dates = { start: from, middle: (from + to) / 2, end: to - 1 };
+  const { fontFamily, fontSize } = TYPE.small;
+  const lettering = { fontFamily, fontSize, fill: palette.tones.neutral.ink };
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeTrend(trend, name)}
+      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={HEIGHT}>
+        {ticks.map((tick) => (
+          <G key={tick}>
+            <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={palette.line} />
+            <Text {...lettering} x={left - SPACE.sm} y={y(tick) + SPACE.xs} textAnchor="end">
+              {showNumber(tick)}
+            </Text>
+          </G>
+        ))}
+        {(['start', 'middle', 'end'] as const).map((at) => (
+          <Text key={at} {...lettering} x={x(dates[at])} y={HEIGHT - SPACE.sm} textAnchor={at}>
+            {showAxisDate(dates[at])}
+          </Text>
+        ))}
+        {lines.map((line) => {
+          const look = lineLook(line, palette);
+          const spots = line.points.map(({ time, value }) => [x(time), y(value)]);
+          return (
+            <G key={line.name}>
+              <Polyline {...look} points={spots.join(' ')} fill="none" strokeLinejoin="round" />
+              {spots.length <= MOST_DOTS &&
+                spots.map(([cx, cy], index) => (
+                  <Circle key={index} cx={cx} cy={cy} r={3.5} fill={look.stroke} />
+                ))}
+            </G>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}

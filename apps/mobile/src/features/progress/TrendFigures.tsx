@@ -1,0 +1,51 @@
+import { summarise, type TrendLine } from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { BigFigure } from '@/components/BigFigure';
+import { Cluster, Pile } from '@/components/Cluster';
+import { Copy } from '@/components/Copy';
+import { showNumber, showSigned } from '@/i18n/format';
+import { usePalette } from '@/theme/palette';
+
+import { lineLook } from './line-look';
+
+interface TrendFiguresProps {
+  line: TrendLine;
+  unit: string;
+}
+
+/** One line's min, max, average and change, under its key when there are two. */
+export function TrendFigures({ line, unit }: TrendFiguresProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const summary = summarise(line.points);
+  if (!summary) return null;
+  return (
+    <Pile>
+      {line.name !== 'value' && (
+        <Cluster>
+          <Svg width={26} height={4}>
+            <Line {...lineLook(line, palette)} x1={0} x2={26} y1={2} y2={2} />
+          </Svg>
+          <Copy variant="strong">{t(`metrics.${line.name}`)}</Copy>
+        </Cluster>
+      )}
+      <Cluster gap="md">
+        {(['min', 'max', 'average', 'change'] as const).map((stat) => (
+          <View key={stat} accessible style={styles.figure}>
+            <Copy variant="caption">{t(`progress.stats.${stat}`)}</Copy>
+            <BigFigure
+              variant="heading"
+              value={(stat === 'change' ? showSigned : showNumber)(summary[stat])}
+              unit={unit}
+            />
+          </View>
+        ))}
+      </Cluster>
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%' } });

@@ -1,0 +1,87 @@
+import { summarise, trendOf, type Records, type TrendSubject } from '@treatment-log/domain';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Cluster } from '@/components/Cluster';
+import { Copy } from '@/components/Copy';
+import { Panel } from '@/components/Panel';
+import { PillButton } from '@/components/PillButton';
+import { useNow } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+
+import { SubjectSheet } from './SubjectSheet';
+import { subjectName } from './trend-words';
+import { TrendChart } from './TrendChart';
+import { TrendFigures } from './TrendFigures';
+
+function lastLogged({ metrics, symptoms }: Records): TrendSubject {
+  const [metric, symptom] = [metrics.at(-1), symptoms.at(-1)];
+  return symptom && !metric ? { symptom: symptom.name } : { metric: metric?.type ?? 'weight' };
+}
+
+interface TrendPanelProps {
+  days: number;
+}
+
+export function TrendPanel({ days }: TrendPanelProps) {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const [picked, setPicked] = useState<TrendSubject | null>(null);
+  const [choosing, setChoosing] = useState(false);
+  const subject = picked ?? lastLogged(records);
+  const name = subjectName(subject);
+  const trend = trendOf(records, subject, days, useNow());
+  const journal = 'symptom' in subject ? 'symptoms' : 'metrics';
+
+  return (
+    <Panel>
+      <Cluster>
+        <View style={styles.titles}>
+          <Copy role="heading" variant="heading">
+            {name}
+          </Copy>
+          {'metric' in subject && subject.metric === 'hydration' && (
+            <Copy variant="caption">{t('progress.perDay')}</Copy>
+          )}
+        </View>
+        <PillButton
+          title={t('progress.choose')}
+          about={t('progress.subject')}
+          variant="outlined"
+          compact
+          onPress={() => setChoosing(true)}
+        />
+      </Cluster>
+      {trend.lines.some(({ points }) => summarise(points)) ? (
+        <>
+          <TrendChart trend={trend} name={name} />
+          {trend.lines.map((line) => (
+            <TrendFigures key={line.name} line={line} unit={t(`units.${trend.unit}`)} />
+          ))}
+        </>
+      ) : (
+        <>
+          <Copy tone="neutral">{t('progress.tooFew')}</Copy>
+          <PillButton
+            title={t(`log.add.${journal}`)}
+            onPress={() => router.navigate(`/${journal}/new`)}
+          />
+        </>
+      )}
+      {choosing && (
+        <SubjectSheet
+          subject={subject}
+          onClose={() => setChoosing(false)}
+          onPick={(next) => {
+            setPicked(next);
+            setChoosing(false);
+          }}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { flexGrow: 1, flexShrink: 1 } });

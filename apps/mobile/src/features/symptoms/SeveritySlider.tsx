@@ -1,0 +1,65 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BigFigure } from '@/components/BigFigure';
+import { Cluster } from '@/components/Cluster';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { RoundButton } from '@/components/RoundButton';
+import { usePalette } from '@/theme/palette';
+import { SIZE } from '@/theme/tokens';
+
+const LOWEST = 0;
+const HIGHEST = 10;
+
+interface SeveritySliderProps {
+  value: number;
+  onChange: (severity: number) => void;
+}
+
+/** The buttons are also the keyboard's way in: a browser gives the slider none. */
+export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
+  const { t } = useTranslation();
+  const { line, tones } = usePalette();
+  const moveTo = (next: number) => onChange(Math.min(HIGHEST, Math.max(LOWEST, Math.round(next))));
+  return (
+    <FieldFrame label={t('symptoms.severity')}>
+      <Cluster aria-live="polite">
+        <BigFigure value={String(value)} unit={t('units.severity')} />
+      </Cluster>
+      <Cluster gap="md">
+        <RoundButton
+          icon="remove"
+          variant="field"
+          label={t('symptoms.lower')}
+          onPress={() => moveTo(value - 1)}
+        />
+        <Slider
+          aria-label={t('symptoms.severity')}
+          aria-valuemin={LOWEST}
+          aria-valuemax={HIGHEST}
+          aria-valuenow={value}
+          aria-valuetext={t('symptoms.severityOf', { severity: value })}
+          minimumValue={LOWEST}
+          maximumValue={HIGHEST}
+          step={1}
+          tapToSeek
+          value={value}
+          onValueChange={moveTo}
+          minimumTrackTintColor={tones.accent.ink}
+          maximumTrackTintColor={line}
+          thumbTintColor={tones.accent.ink}
+          style={styles.slider}
+        />
+        <RoundButton
+          icon="add"
+          variant="field"
+          label={t('symptoms.raise')}
+          onPress={() => moveTo(value + 1)}
+        />
+      </Cluster>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: SIZE.touch } });

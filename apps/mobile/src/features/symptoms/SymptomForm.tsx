@@ -1,0 +1,76 @@
+import {
+  deleteEntry,
+  futureProblem,
+  saveSymptom,
+  symptomSchema,
+  type SymptomEntry,
+} from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+
+import { FormEntryTime } from '@/components/form/FormEntryTime';
+import { FormPage } from '@/components/form/FormPage';
+import { FormText } from '@/components/form/FormText';
+import { Panel } from '@/components/Panel';
+import { DeleteButton } from '@/features/common/DeleteButton';
+import { entryTimeField, type PickedTime } from '@/hooks/field-schemas';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+
+import { RecentSymptoms } from './RecentSymptoms';
+import { SeveritySlider } from './SeveritySlider';
+
+const MIDDLE_SEVERITY = 5;
+const AS_EDIT = { shouldDirty: true, shouldValidate: true };
+
+const schema = symptomSchema
+  .pick({ name: true, severity: true, notes: true })
+  .extend({ at: entryTimeField((at) => futureProblem(at, new Date())) });
+
+interface SymptomFormProps {
+  entry?: SymptomEntry;
+}
+
+export function SymptomForm({ entry }: SymptomFormProps) {
+  const { t } = useTranslation();
+  const { control, values, setValue, status, handleSubmit, save, finish } = useCheckedForm(
+    {
+      name: entry?.name ?? '',
+      severity: entry?.severity ?? MIDDLE_SEVERITY,
+      at: null as PickedTime,
+      notes: entry?.notes ?? '',
+    },
+    () => schema,
+  );
+  return (
+    <FormPage
+      title={t(entry ? 'symptoms.editTitle' : 'log.add.symptoms')}
+      status={status}
+      onSave={handleSubmit((input) => save(saveSymptom(entry?.id ?? null, input)))}
+    >
+      <Panel>
+        <FormText control={control} name="name" label={t('symptoms.name')} />
+        <RecentSymptoms typed={values.name} onPick={(name) => setValue('name', name, AS_EDIT)} />
+        <SeveritySlider
+          value={values.severity}
+          onChange={(severity) => setValue('severity', severity, AS_EDIT)}
+        />
+      </Panel>
+      <Panel>
+        <FormEntryTime control={control} name="at" stored={entry?.at} />
+        <FormText
+          control={control}
+          name="notes"
+          label={t('common.optional', { label: t('common.notes') })}
+          multiline
+        />
+      </Panel>
+      {entry && (
+        <DeleteButton
+          title={t('log.deleteTitle')}
+          message={t('log.deleteMessage')}
+          removal={{ command: deleteEntry('symptoms', entry.id), done: t('log.deleted') }}
+          onDeleted={finish}
+        />
+      )}
+    </FormPage>
+  );
+}

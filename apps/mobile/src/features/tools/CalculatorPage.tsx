@@ -1,0 +1,55 @@
+import { roundResult, UNIT_PAIRS } from '@treatment-log/domain';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BigFigure } from '@/components/BigFigure';
+import { Pile } from '@/components/Cluster';
+import { Copy } from '@/components/Copy';
+import { Panel } from '@/components/Panel';
+import { StackPage } from '@/components/StackPage';
+import { showNumber } from '@/i18n/format';
+
+const FACTORS = {
+  lb: showNumber(UNIT_PAIRS.mass.factor),
+  inch: showNumber(UNIT_PAIRS.length.factor),
+  oz: showNumber(UNIT_PAIRS.volume.factor),
+};
+
+export type ToolName = 'concentration' | 'volume' | 'converter' | 'bmi' | 'daysLeft';
+
+interface CalculatorPageProps extends PropsWithChildren {
+  tool: ToolName;
+  /** Null until every field holds a usable number. */
+  results: { value: number; unit: string; note?: string }[] | null;
+  /** What the fields are showing. */
+  errors: (string | undefined)[];
+}
+
+/** A calculator's fields, its live result and its formula. */
+export function CalculatorPage({ tool, results, errors, children }: CalculatorPageProps) {
+  const { t } = useTranslation();
+  return (
+    <StackPage title={t(`tools.${tool}.title`)}>
+      <Panel>{children}</Panel>
+      <Panel heading={t('tools.result')}>
+        <Pile aria-live="polite">
+          {results?.map(({ value, unit, note }) => (
+            <Pile key={unit} gap="xs">
+              <BigFigure value={showNumber(roundResult(value))} unit={unit} />
+              {note && <Copy variant="caption">{note}</Copy>}
+            </Pile>
+          ))}
+          {!results && (
+            <Copy tone="neutral">
+              {t(errors.some(Boolean) ? 'tools.checkFields' : 'tools.fillFields')}
+            </Copy>
+          )}
+        </Pile>
+        <Copy variant="caption">{t('tools.note')}</Copy>
+      </Panel>
+      <Panel heading={t('tools.formula')}>
+        <Copy>{t(`tools.${tool}.formula`, FACTORS)}</Copy>
+      </Panel>
+    </StackPage>
+  );
+}
