@@ -22,7 +22,10 @@ export function MetricRow({ entry }: MetricRowProps) {
     <ListRow
       icon={METRIC_ICONS[type]}
       title={t(`metrics.types.${type}`)}
-      captions={[showInstant(entry.at), pulse !== null && t('metrics.pulseOf', { pulse })]}
+      captions={[
+        showInstant(entry.at),
+        pulse !== null && t('metrics.pulseOf', { pulse: showNumber(pulse) }),
+      ]}
       excerpt={entry.note}
       value={`${reading} ${t(`units.${unit}`)}`}
       onPress={() => router.navigate({ pathname: '/metrics/[id]', params: { id } })}

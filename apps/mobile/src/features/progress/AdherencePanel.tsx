@@ -35,13 +35,19 @@ export function AdherencePanel({ days }: AdherencePanelProps) {
   return (
     <>
       <Panel heading={t('progress.adherence')} variant="rows">
-        {rows.map(({ treatment, percent, missesCountFrom, ...counts }) => (
+        {rows.map(({ treatment, percent, missesCountFrom, taken, skipped, missed }) => (
           <ListRow
             key={treatment.id}
             title={treatment.name}
             value={percent === null ? undefined : `${percent}%`}
             captions={[
-              percent === null ? t('progress.nothingToCount') : t('progress.counts', counts),
+              percent === null
+                ? t('progress.nothingToCount')
+                : t('progress.counts', {
+                    taken: String(taken),
+                    skipped: String(skipped),
+                    missed: String(missed),
+                  }),
               missesCountFrom &&
                 t('progress.countsFrom', { date: showDate(missesCountFrom, 'short') }),
             ]}

@@ -17,7 +17,7 @@ export function describeTrend({ from, to, unit, lines }: Trend, subject: string)
   const sentences = lines.map((line) =>
     t('progress.chartLine', {
       name: lineName(line, subject),
-      points: line.points.length,
+      points: showNumber(line.points.length),
       first: reading(line.points[0]?.value),
       last: reading(line.points.at(-1)?.value),
     }),

@@ -39,7 +39,7 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
           aria-valuemin={LOWEST}
           aria-valuemax={HIGHEST}
           aria-valuenow={value}
-          aria-valuetext={t('symptoms.severityOf', { severity: value })}
+          aria-valuetext={t('symptoms.severityOf', { severity: String(value) })}
           minimumValue={LOWEST}
           maximumValue={HIGHEST}
           step={1}

@@ -17,7 +17,7 @@ export function SymptomRow({ entry: { id, name, severity, at, notes } }: Symptom
       title={name}
       captions={[showInstant(at)]}
       excerpt={notes}
-      value={t('symptoms.severityOf', { severity })}
+      value={t('symptoms.severityOf', { severity: String(severity) })}
       onPress={() => router.navigate({ pathname: '/symptoms/[id]', params: { id } })}
     />
   );
