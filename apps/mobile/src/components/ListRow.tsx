@@ -54,7 +54,7 @@ export function ListRow(props: ListRowProps) {
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
-  const name = spoken(title, value, ...badges.map(({ label }) => label), ...captions);
+  const name = spoken(title, ...captions, excerpt, value, ...badges.map(({ label }) => label));
   return (
     <Tappable aria-label={name} onPress={onPress} style={styles.row}>
       {content}

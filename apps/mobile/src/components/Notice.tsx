@@ -5,18 +5,19 @@ import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
 
 import { Copy } from './Copy';
 import { Glyph, type GlyphName } from './Glyph';
+import { PillButton } from './PillButton';
 import { Tappable } from './Tappable';
 
 interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: GlyphName;
-  /** Makes the whole notice a button. Without a title it shows a chevron. */
+  /** With a title, a button under the message. Without one, the whole notice is the button. */
   action?: { title?: string; onPress: () => void };
 }
 
 export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) {
-  const backgroundColor = usePalette().tones[tone].tint;
+  const style = [styles.notice, { backgroundColor: usePalette().tones[tone].tint }];
   const content = (
     <>
       <Glyph name={icon ?? 'information-circle-outline'} tone={tone} />
@@ -25,32 +26,21 @@ export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) 
           {message}
         </Copy>
         {action?.title && (
-          <Copy variant="label" tone={tone}>
-            {action.title}
-          </Copy>
+          <PillButton compact variant="outlined" title={action.title} onPress={action.onPress} />
         )}
       </View>
-      {action && !action.title && <Glyph name="chevron-forward" size={18} tone={tone} />}
     </>
   );
-  if (!action) return <View style={[styles.notice, { backgroundColor }]}>{content}</View>;
+  if (!action || action.title) return <View style={style}>{content}</View>;
   return (
-    <Tappable
-      aria-label={action.title ? `${action.title}. ${message}` : message}
-      onPress={action.onPress}
-      style={[styles.notice, { backgroundColor }]}
-    >
+    <Tappable aria-label={message} onPress={action.onPress} style={style}>
       {content}
+      <Glyph name="chevron-forward" size={18} tone={tone} />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    borderRadius: RADIUS.field,
-    flexDirection: 'row',
-    gap: SPACE.sm,
-    padding: SPACE.md,
-  },
-  words: { flex: 1, gap: SPACE.xs },
+  notice: { borderRadius: RADIUS.field, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md },
+  words: { alignItems: 'flex-start', flex: 1, gap: SPACE.sm },
 });

@@ -5,6 +5,9 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
+// An error shown at once would move whatever is being tapped out from under the finger.
+const TAP_MS = 250;
+
 /** Names a field of a form that holds a `Value`. */
 export interface Binding<Values extends FieldValues, Value, Output> {
   control: Control<Values, unknown, Output>;
@@ -29,7 +32,7 @@ export function useBinding<Values extends FieldValues, Value, Output>({
     focusTarget: field.ref,
     /** For typing, which is checked once the field is left. */
     type: (value: Value) => field.onChange(value),
-    leave: field.onBlur,
+    leave: () => void setTimeout(field.onBlur, TAP_MS),
     /** For picking, which is checked at once. */
     pick: (value: Value) => {
       field.onChange(value);
