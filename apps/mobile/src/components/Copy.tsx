@@ -23,6 +23,6 @@ export function Copy({ variant = 'body', tone, centered, style, ...props }: Copy
 
 const styles = StyleSheet.create({
   ...TYPE,
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
   centered: { textAlign: 'center' },
 });

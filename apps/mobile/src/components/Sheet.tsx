@@ -11,6 +11,8 @@ import { Copy } from './Copy';
 import { RoundButton } from './RoundButton';
 
 const SLIDE = { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' };
+// A browser slides it on the main thread, where a stutter would make a quick tap miss.
+const SLIDE_FROM = Platform.OS === 'web' ? 0 : SIZE.dock;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -25,7 +27,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SIZE.dock));
+  const [translateY] = useState(() => new Animated.Value(SLIDE_FROM));
   useEffect(() => Animated.timing(translateY, SLIDE).start(), [translateY]);
 
   const paddingBottom = Math.max(insets.bottom, SPACE.lg);

@@ -7,6 +7,8 @@ import { dotted, showDate, showDuration } from '@/i18n/format';
 
 import { showLeftToday, showRate } from './schedule-words';
 
+const NO_BREAK = '\u00a0';
+
 interface ScheduleOutlookProps {
   /** With it, the rate and the next dates are shown too. */
   regimen?: Regimen;
@@ -23,7 +25,9 @@ export function ScheduleOutlook({ regimen, save }: ScheduleOutlookProps) {
     regimen && showRate(regimen),
     regimen &&
       (nextDates.length > 0
-        ? t('schedules.nextDates', { dates: dotted(...nextDates.map((date) => showDate(date))) })
+        ? t('schedules.nextDates', {
+            dates: dotted(...nextDates.map((date) => showDate(date).replaceAll(' ', NO_BREAK))),
+          })
         : t('schedules.noDates')),
     showLeftToday(leftToday),
     gapMs !== null && t('schedules.gap', { span: showDuration(gapMs) }),
