@@ -16,6 +16,12 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
     ...require('./doubles/system-pages').linkingOverrides,
   },
 }));
+// Android's picker is a native dialog. iOS's is a view, which renders as it is.
+jest.mock('@react-native-community/datetimepicker', () =>
+  process.env.EXPO_OS === 'android'
+    ? { DateTimePickerAndroid: { open() {} } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
