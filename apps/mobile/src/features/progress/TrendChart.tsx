@@ -13,7 +13,9 @@ import { describeTrend, showAxisDate } from './trend-words';
 
 const HEIGHT = 200;
 const WIDTH_BEFORE_LAYOUT = 240;
+const WIDTH_FOR_THREE_DATES = 280;
 const DIGIT_WIDTH = 8;
+const ROOM_FOR_THREE_DATES = 240;
 /** With more points than this, dots would hide the line. */
 const MOST_DOTS = 45;
 
@@ -34,6 +36,12 @@ export function TrendChart({ trend, name }: TrendChartProps) {
   const x = linearScale([from, to], [left, right]);
   const y = linearScale([Math.min(...ticks), Math.max(...ticks)], [HEIGHT - SPACE.xxl, SPACE.sm]);
   const dates = { start: from, middle: (from + to) / 2, end: to - 1 };
+  const anchors = (['start', 'middle', 'end'] as const).filter(
+    (at) => at !== 'middle' || right - left >= ROOM_FOR_THREE_DATES,
+  );
+  const anchors = (['start', 'middle', 'end'] as const).filter(
+    (at) => at !== 'middle' || width >= WIDTH_FOR_THREE_DATES,
+  );
   const { fontFamily, fontSize } = TYPE.small;
   const lettering = { fontFamily, fontSize, fill: palette.tones.neutral.ink };
 
@@ -53,7 +61,7 @@ export function TrendChart({ trend, name }: TrendChartProps) {
             </Text>
           </G>
         ))}
-        {(['start', 'middle', 'end'] as const).map((at) => (
+        {anchors.map((at) => (
           <Text key={at} {...lettering} x={x(dates[at])} y={HEIGHT - SPACE.sm} textAnchor={at}>
             {showAxisDate(dates[at])}
           </Text>

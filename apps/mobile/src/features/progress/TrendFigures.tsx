@@ -48,4 +48,4 @@ export function TrendFigures({ line, unit }: TrendFiguresProps) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '45%' } });

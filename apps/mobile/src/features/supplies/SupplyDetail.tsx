@@ -53,7 +53,7 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
       title={t('supplies.title')}
       action={
         <RoundButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('supplies.editTitle')}
           onPress={() => router.navigate(`/supplies/${supply.id}/edit`)}
         />

@@ -52,7 +52,7 @@ export function TreatmentDetail({ treatment }: TreatmentDetailProps) {
       title={t('treatments.detailTitle')}
       action={
         <RoundButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('treatments.editTitle')}
           onPress={() => router.navigate(`/treatments/${id}/edit`)}
         />
