@@ -45,9 +45,9 @@ export async function launch({
 
 const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
-/** The topmost control whose name starts with these words. */
+/** The topmost control whose name starts with these words, or matches this pattern. */
 export const control = (name, role = 'button') =>
-  screen.getAllByRole(role, { name: startingWith(name) }).at(-1);
+  screen.getAllByRole(role, { name: name instanceof RegExp ? name : startingWith(name) }).at(-1);
 
 export async function press(name, role = 'button') {
   fireEvent.press(control(name, role));
