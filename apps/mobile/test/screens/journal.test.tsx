@@ -46,6 +46,11 @@ async function openMetrics() {
   await choose('Metrics');
 }
 
+async function openEntry(value: string) {
+  fireEvent.press(screen.getByText(value));
+  await wait();
+}
+
 const drawnLines = () =>
   screen.UNSAFE_getAllByType(Polyline).map(({ props }) =>
     String(props.points)
@@ -90,7 +95,7 @@ describe('metrics', () => {
     await given(reading('weight', 20, 1), changeSettings({ unitSystem: 'imperial' }));
     const at = records().metrics[0]?.at;
     await openMetrics();
-    await press('Weight, 44.09 lb');
+    await openEntry('44.09 lb');
     await fill('Note', 'Morning');
     await press('Save');
     expect(records().metrics).toMatchObject([{ value: 20, at, note: 'Morning' }]);
@@ -123,7 +128,7 @@ describe('symptoms', () => {
     await press('Lower severity');
     await press('Save');
 
-    await press('Nausea, 9 of 10');
+    await openEntry('9 of 10');
     await press('Delete');
     await press('Delete');
     expect(screen.queryByText('9 of 10')).toBeNull();
@@ -153,7 +158,7 @@ describe('progress', () => {
     expect(screen.getByText('−2 kg')).toBeOnTheScreen();
 
     await openMetrics();
-    await press('Weight, 88 kg');
+    await openEntry('88 kg');
     await fill('Weight (kg)', '87');
     await press('Save');
     await press('Progress', 'tab');
