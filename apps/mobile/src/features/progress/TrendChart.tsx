@@ -15,7 +15,6 @@ const HEIGHT = 200;
 const WIDTH_BEFORE_LAYOUT = 240;
 const WIDTH_FOR_THREE_DATES = 280;
 const DIGIT_WIDTH = 8;
-const ROOM_FOR_THREE_DATES = 240;
 /** With more points than this, dots would hide the line. */
 const MOST_DOTS = 45;
 
@@ -36,9 +35,6 @@ export function TrendChart({ trend, name }: TrendChartProps) {
   const x = linearScale([from, to], [left, right]);
   const y = linearScale([Math.min(...ticks), Math.max(...ticks)], [HEIGHT - SPACE.xxl, SPACE.sm]);
   const dates = { start: from, middle: (from + to) / 2, end: to - 1 };
-  const anchors = (['start', 'middle', 'end'] as const).filter(
-    (at) => at !== 'middle' || right - left >= ROOM_FOR_THREE_DATES,
-  );
   const anchors = (['start', 'middle', 'end'] as const).filter(
     (at) => at !== 'middle' || width >= WIDTH_FOR_THREE_DATES,
   );
