@@ -27,6 +27,9 @@ export function insertSorted<Item>(
   order: Order<Item>,
 ) {
   if (items.length > FEW) return list.concat(items).sort(order);
+  const [last, only] = [list.at(-1), items.length === 1 ? items[0] : undefined];
+  // The usual case, a new latest entry, needs one copy instead of two.
+  if (last && only && order(last, only) <= 0) return list.concat(items);
   const result = list.slice();
   for (const item of items) {
     result.splice(
@@ -69,4 +72,13 @@ export function entriesFrom<Item extends { at: string }>(
     return firstIndexWhere(list, (entry) => entry.at >= stamp);
   };
   return list.slice(indexOf(from), indexOf(to));
+}
+
+/** How many of `run`'s first items are the very same objects in `list` from `start` on. */
+export function sharedRunLength(run: readonly object[], list: readonly object[], start = 0) {
+  const { length } = run;
+  let shared = 0;
+  // A bare loop: each save runs it over the whole history, and phones interpret it.
+  while (shared < length && run[shared] === list[start + shared]) shared++;
+  return shared;
 }

@@ -1,6 +1,7 @@
 import { applyChange } from '../apply-change';
 import { accept, type Change, type Command, type Edits } from '../change';
 import { COLLECTION_NAMES, type Collections, type Records } from '../model/records';
+import { sharedRunLength } from '../sorted';
 import { findDuplicateDoses } from './merge-doses';
 import { reconcileStock } from './reconcile-stock';
 
@@ -27,8 +28,10 @@ function takeNewer(ours: readonly Mergeable[], theirs: readonly Mergeable[]): Ed
 }
 
 /** The edits that turn one list into another, by identity. */
-function difference(from: readonly Mergeable[], to: readonly Mergeable[]): Edits<Mergeable> {
-  if (from === to) return {};
+function difference(before: readonly Mergeable[], after: readonly Mergeable[]): Edits<Mergeable> {
+  if (before === after) return {};
+  const unchanged = sharedRunLength(before, after);
+  const [from, to] = [before.slice(unchanged), after.slice(unchanged)];
   const [old, kept] = [byId(from), byId(to)];
   return {
     add: to.filter(({ id }) => !old.has(id)),

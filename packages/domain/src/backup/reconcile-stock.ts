@@ -16,8 +16,9 @@ const dosesDrawingOn = ({ doses }: Collections, { treatmentId }: SupplyItem) =>
   treatmentId ? dosesOf(doses, treatmentId).byTime : [];
 
 function isSameSet(a: readonly object[], b: readonly object[]) {
+  if (a.length !== b.length) return false;
   const members = new Set(a);
-  return a.length === b.length && b.every((item) => members.has(item));
+  return b.every((item) => members.has(item));
 }
 
 interface MergeSources {

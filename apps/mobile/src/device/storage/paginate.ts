@@ -1,3 +1,5 @@
+import { sharedRunLength } from '@treatment-log/domain';
+
 import type { Page, StoredRecord } from './read-pages';
 
 /** In characters. A page is longer only if a single record is. */
@@ -15,8 +17,7 @@ function matchPages(list: readonly StoredRecord[], oldPages: readonly Page[]) {
   let runStart = 0;
   for (let index = 0; index < list.length;) {
     const page = byFirstRecord.get(list[index]);
-    const start = index;
-    if (page?.records.every((record, offset) => record === list[start + offset])) {
+    if (page && sharedRunLength(page.records, list, index) === page.records.length) {
       if (runStart < index) parts.push(list.slice(runStart, index));
       parts.push(page);
       index += page.records.length;
