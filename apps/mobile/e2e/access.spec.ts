@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { writeBackup } from '@treatment-log/domain';
 
 import { startWithHistory } from './history';
 import { expect, test } from './user';
@@ -18,9 +19,11 @@ async function tour(page, user, inspect) {
   const stops = {
     today: ['/'],
     take: ['/', 'Taken, Methyl'],
+    inject: ['/', 'Taken, Insulin'],
     skip: ['/', 'Skip'],
     log: ['/log'],
     progress: ['/progress'],
+    subject: ['/progress', 'Choose'],
     tools: ['/tools'],
     ...Object.fromEntries(
       ['concentration', 'volume', 'converter', 'bmi', 'daysLeft'].map((tool) => [
@@ -52,6 +55,17 @@ async function tour(page, user, inspect) {
     for (const button of buttons) await user.press(button);
     await inspect(name);
   }
+
+  await page.goto(`/schedules/new?treatmentId=${id}`);
+  await user.fill('Amount', '1');
+  await user.choose('Weekly');
+  await user.press('Save');
+  await user.sees('Keep both');
+  await inspect('overlap');
+  await page.goto('/settings');
+  await user.pickImport(writeBackup(records, new Date()));
+  await user.sees('Exported on');
+  await inspect('import');
 }
 
 test.describe.configure({ timeout: 400_000 });

@@ -173,3 +173,41 @@ test.describe('on a narrow phone that uses a comma', () => {
     await user.sees('1 taken · 0 skipped · 0 missed');
   });
 });
+
+test('a count stands when an older dose is deleted', async ({ user }) => {
+  await user.start();
+  await user.addTreatment('Semaglutide');
+  await user.addSchedule('0.25');
+  await user.addSupply({ Name: 'Pens', 'Quantity on hand': '10' });
+  await user.reopen();
+  await user.take('Semaglutide');
+  await user.openTreatment('Semaglutide');
+  await user.press('Pens');
+  await user.press('Adjust');
+  await user.choose('Correction');
+  await user.fill('Quantity counted', '7');
+  await user.save();
+  await user.press('Back');
+  await user.press('Semaglutide, Today');
+  await user.press('Delete');
+  await user.sees('Change the stock too');
+  await user.press('Delete');
+  await user.sees('Dose deleted');
+  await user.sees('7 doses left');
+});
+
+test('an archived treatment lists no doses until it is restored', async ({ user }) => {
+  await user.start();
+  await user.addTreatment('Semaglutide');
+  await user.addSchedule('0.25');
+  await user.press('Delete');
+  await user.press('Keep history as archived');
+  await user.sees('Semaglutide archived');
+  await user.reopen();
+  await user.sees('No doses today');
+  await user.openTreatment('Semaglutide');
+  await user.press('Restore');
+  await expect(user.control('Pause')).toBeVisible();
+  await user.reopen();
+  await expect(user.rows).toHaveCount(1);
+});

@@ -1,4 +1,4 @@
-import { dateOf, timeOf } from '@treatment-log/domain';
+import { changeSettings, dateOf, editSchedule, timeOf } from '@treatment-log/domain';
 import { act } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 
@@ -7,6 +7,7 @@ import { notifications, systemPages } from '../support/doubles';
 import {
   deleteTakenDose,
   expectRows,
+  given,
   lacks,
   launchWithRoutine,
   moveClockTo,
@@ -135,4 +136,22 @@ it('keeps the save when reminders cannot be set, and tries again', async () => {
   await press('Try again');
   lacks(FAILED);
   expect(doseReminders()[0]).toBe('2027-01-05 08:00');
+});
+
+it('moves reminders with an edited time, except for a dose already taken', async () => {
+  await launchWithRoutine({ schedule: { times: ['08:00', '20:00'] } });
+  await take();
+  const [schedule] = records().schedules;
+  await given(editSchedule(schedule.id, { ...schedule, times: ['10:00', '21:00'] }));
+  expect(doseReminders().slice(0, 2)).toEqual(['2027-01-04 21:00', '2027-01-05 10:00']);
+});
+
+it('says that times follow the local clock after travel, until dismissed', async () => {
+  await launchWithRoutine();
+  lacks(/follow the local clock/);
+  await given(changeSettings({ knownZone: 'Pacific/Chatham' }));
+  sees(/follow the local clock/);
+  await press('Dismiss');
+  await restart();
+  lacks(/follow the local clock/);
 });

@@ -1,10 +1,4 @@
-import {
-  deleteEntry,
-  METRIC_TYPES,
-  saveMetric,
-  storedUnitOf,
-  type MetricEntry,
-} from '@treatment-log/domain';
+import { METRIC_TYPES, saveMetric, storedUnitOf, type MetricEntry } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { choicesOf } from '@/components/fields/Segments';
@@ -13,7 +7,7 @@ import { FormEntryTime } from '@/components/form/FormEntryTime';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
 import { Panel } from '@/components/Panel';
-import { DeleteButton } from '@/features/common/DeleteButton';
+import { DeleteEntry } from '@/features/common/DeleteEntry';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRecords } from '@/hooks/use-records';
 
@@ -67,14 +61,7 @@ export function MetricForm({ entry }: MetricFormProps) {
           multiline
         />
       </Panel>
-      {entry && (
-        <DeleteButton
-          title={t('log.deleteTitle')}
-          message={t('log.deleteMessage')}
-          removal={{ command: deleteEntry('metrics', entry.id), done: t('log.deleted') }}
-          onDeleted={form.finish}
-        />
-      )}
+      {entry && <DeleteEntry journal="metrics" id={entry.id} onDeleted={form.finish} />}
     </FormPage>
   );
 }

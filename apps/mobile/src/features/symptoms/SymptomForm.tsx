@@ -1,5 +1,4 @@
 import {
-  deleteEntry,
   futureProblem,
   saveSymptom,
   symptomSchema,
@@ -11,7 +10,7 @@ import { FormEntryTime } from '@/components/form/FormEntryTime';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
 import { Panel } from '@/components/Panel';
-import { DeleteButton } from '@/features/common/DeleteButton';
+import { DeleteEntry } from '@/features/common/DeleteEntry';
 import { entryTimeField, type PickedTime } from '@/hooks/field-schemas';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 
@@ -63,14 +62,7 @@ export function SymptomForm({ entry }: SymptomFormProps) {
           multiline
         />
       </Panel>
-      {entry && (
-        <DeleteButton
-          title={t('log.deleteTitle')}
-          message={t('log.deleteMessage')}
-          removal={{ command: deleteEntry('symptoms', entry.id), done: t('log.deleted') }}
-          onDeleted={finish}
-        />
-      )}
+      {entry && <DeleteEntry journal="symptoms" id={entry.id} onDeleted={finish} />}
     </FormPage>
   );
 }
