@@ -6,22 +6,22 @@ const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g
 
 /** Drives the app by role and name. Within an open sheet, it sees only that sheet. */
 function userOn(page) {
-  const scope = async () =>
-    (await page.getByRole('dialog').count()) ? page.getByRole('dialog').last() : page;
+  // Resolved anew on each retry, since a sheet may still be opening.
+  const scope = page.locator('[aria-modal], body:not(:has([aria-modal]))').last();
   const user = {
     control: (name, role = 'button') => page.getByRole(role, { name: startingWith(name) }),
     text: (text) => page.getByText(text).filter({ visible: true }).first(),
     sees: (text) => expect(user.text(text)).toBeVisible(),
     rows: page.getByTestId('occurrence').filter({ visible: true }),
-    press: async (name, role = 'button') =>
-      (await scope())
+    press: (name, role = 'button') =>
+      scope
         .getByRole(role, { name: startingWith(name) })
         .first()
         .click(),
     choose: (name) => user.press(name, 'radio'),
     tab: (name) => user.press(name, 'tab'),
-    fill: async (label, text) =>
-      (await scope())
+    fill: (label, text) =>
+      scope
         .getByLabel(startingWith(label))
         .and(page.locator('input:visible, textarea:visible'))
         .first()
