@@ -1,4 +1,4 @@
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 
 interface BigFigureProps {
   value: string;
@@ -9,9 +9,12 @@ interface BigFigureProps {
 /** A big figure with a small unit. */
 export function BigFigure({ value, unit, variant = 'figure' }: BigFigureProps) {
   return (
-    <Copy variant={variant}>
+    <Typography variant={variant}>
       {value}
-      <Copy variant={variant === 'figure' ? 'body' : 'caption'} tone="neutral">{` ${unit}`}</Copy>
-    </Copy>
+      <Typography
+        variant={variant === 'figure' ? 'body' : 'caption'}
+        tone="neutral"
+      >{` ${unit}`}</Typography>
+    </Typography>
   );
 }

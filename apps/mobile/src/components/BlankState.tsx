@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/theme/tokens';
 
-import { Pile } from './Cluster';
-import { Copy } from './Copy';
-import type { GlyphName } from './Glyph';
+import { VStack } from './Stacks';
+import { Typography } from './Typography';
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Panel } from './Panel';
 
 interface BlankStateProps extends PropsWithChildren {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   message: string;
 }
@@ -19,15 +19,15 @@ interface BlankStateProps extends PropsWithChildren {
 export function BlankState({ icon, title, message, children }: BlankStateProps) {
   return (
     <Panel>
-      <Pile style={styles.centre}>
+      <VStack style={styles.centre}>
         <IconTile icon={icon} size={56} />
-        <Copy role="heading" variant="heading" centered>
+        <Typography role="heading" variant="heading" centered>
           {title}
-        </Copy>
-        <Copy tone="neutral" centered>
+        </Typography>
+        <Typography tone="neutral" centered>
           {message}
-        </Copy>
-      </Pile>
+        </Typography>
+      </VStack>
       {children}
     </Panel>
   );

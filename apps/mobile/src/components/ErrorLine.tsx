@@ -1,6 +1,6 @@
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 
 interface ErrorLineProps {
   message: string;
@@ -9,8 +9,8 @@ interface ErrorLineProps {
 export function ErrorLine({ message }: ErrorLineProps) {
   useAnnouncement(message);
   return (
-    <Copy role="alert" variant="caption" tone="danger">
+    <Typography role="alert" variant="caption" tone="danger">
       {message}
-    </Copy>
+    </Typography>
   );
 }

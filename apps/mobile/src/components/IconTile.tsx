@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palette';
 import { RADIUS, type Tone } from '@/theme/tokens';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
-  icon: GlyphName;
+  icon: IconName;
   tone?: Tone;
   size?: number;
 }
@@ -16,7 +16,7 @@ export function IconTile({ icon, tone = 'accent', size = 38 }: IconTileProps) {
   const borderRadius = (RADIUS.tile * size) / 38;
   return (
     <View style={[styles.tile, { backgroundColor, borderRadius, height: size, width: size }]}>
-      <Glyph name={icon} tone={tone} size={Math.round(size * 0.53)} />
+      <Icon name={icon} tone={tone} size={Math.round(size * 0.53)} />
     </View>
   );
 }

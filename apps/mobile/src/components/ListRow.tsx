@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { spoken } from '@/i18n/format';
 import { SPACE, type Tone } from '@/theme/tokens';
 
-import { Cluster } from './Cluster';
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { HStack } from './Stacks';
+import { Typography } from './Typography';
+import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { StatusBadge } from './StatusBadge';
 import { Tappable } from './Tappable';
 
 interface ListRowProps extends PropsWithChildren {
-  icon?: GlyphName;
+  icon?: IconName;
   tone?: Tone;
   title: string;
   /** Lines under the title. Empty ones are left out. */
@@ -30,25 +30,25 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Cluster gap="xs" style={styles.middle}>
+      <HStack gap="xs" style={styles.middle}>
         <View style={styles.words}>
-          <Copy variant="strong">{title}</Copy>
+          <Typography variant="strong">{title}</Typography>
           {captions.filter(Boolean).map((caption, index) => (
-            <Copy key={index} variant="caption">
+            <Typography key={index} variant="caption">
               {caption}
-            </Copy>
+            </Typography>
           ))}
           {!!excerpt && (
-            <Copy variant="caption" numberOfLines={2}>
+            <Typography variant="caption" numberOfLines={2}>
               {excerpt}
-            </Copy>
+            </Typography>
           )}
         </View>
-        {value && <Copy variant="strong">{value}</Copy>}
+        {value && <Typography variant="strong">{value}</Typography>}
         {badges.map((badge) => (
           <StatusBadge key={badge.label} {...badge} />
         ))}
-      </Cluster>
+      </HStack>
       {props.children}
     </>
   );
@@ -58,7 +58,7 @@ export function ListRow(props: ListRowProps) {
   return (
     <Tappable aria-label={name} onPress={onPress} style={styles.row}>
       {content}
-      <Glyph name="chevron-forward" size={18} tone="neutral" />
+      <Icon name="chevron-forward" size={18} tone="neutral" />
     </Tappable>
   );
 }

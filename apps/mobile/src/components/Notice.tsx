@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palette';
 import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
 
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { Typography } from './Typography';
+import { Icon, type IconName } from './Icon';
 import { PillButton } from './PillButton';
 import { Tappable } from './Tappable';
 
 interface NoticeProps {
   message: string;
   tone?: Tone;
-  icon?: GlyphName;
+  icon?: IconName;
   /** With a title, a button under the message. Without one, the whole notice is the button. */
   action?: { title?: string; onPress: () => void };
 }
@@ -20,11 +20,11 @@ export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) 
   const style = [styles.notice, { backgroundColor: usePalette().tones[tone].tint }];
   const content = (
     <>
-      <Glyph name={icon ?? 'information-circle-outline'} tone={tone} />
+      <Icon name={icon ?? 'information-circle-outline'} tone={tone} />
       <View style={styles.words}>
-        <Copy variant="caption" tone="plain">
+        <Typography variant="caption" tone="plain">
           {message}
-        </Copy>
+        </Typography>
         {action?.title && (
           <PillButton compact variant="outlined" title={action.title} onPress={action.onPress} />
         )}
@@ -35,7 +35,7 @@ export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) 
   return (
     <Tappable aria-label={message} onPress={action.onPress} style={style}>
       {content}
-      <Glyph name="chevron-forward" size={18} tone={tone} />
+      <Icon name="chevron-forward" size={18} tone={tone} />
     </Tappable>
   );
 }

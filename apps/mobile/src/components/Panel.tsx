@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Pile } from './Cluster';
-import { Copy } from './Copy';
+import { VStack } from './Stacks';
+import { Typography } from './Typography';
 
 interface PanelProps extends PropsWithChildren {
   heading?: string;
@@ -24,14 +24,14 @@ export function Panel({ heading, variant = 'content', children }: PanelProps) {
       </Fragment>
     ));
   return (
-    <Pile>
+    <VStack>
       {heading && (
-        <Copy role="heading" variant="strong" style={styles.heading}>
+        <Typography role="heading" variant="strong" style={styles.heading}>
           {heading}
-        </Copy>
+        </Typography>
       )}
       <View style={[styles.card, styles[variant]]}>{variant === 'rows' ? lined() : children}</View>
-    </Pile>
+    </VStack>
   );
 }
 

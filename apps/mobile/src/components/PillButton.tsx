@@ -3,8 +3,8 @@ import { ActivityIndicator } from 'react-native';
 import { themedStyles, usePalette } from '@/theme/palette';
 import { inkOf, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { Typography } from './Typography';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 interface PillButtonProps {
@@ -13,7 +13,7 @@ interface PillButtonProps {
   about?: string;
   variant?: 'filled' | 'outlined' | 'text';
   tone?: 'accent' | 'danger';
-  icon?: GlyphName;
+  icon?: IconName;
   compact?: boolean;
   disabled?: boolean;
   busy?: boolean;
@@ -39,10 +39,10 @@ export function PillButton(props: PillButtonProps) {
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={inkOf(palette, ink)} />}
-      {icon && !busy && <Glyph name={icon} tone={ink} />}
-      <Copy variant={compact ? 'label' : 'strong'} tone={ink} centered>
+      {icon && !busy && <Icon name={icon} tone={ink} />}
+      <Typography variant={compact ? 'label' : 'strong'} tone={ink} centered>
         {title}
-      </Copy>
+      </Typography>
     </Tappable>
   );
 }

@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { usePalette } from '@/theme/palette';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 
 const DIAMETER = 68;
 const STROKE = 8;
@@ -14,7 +14,7 @@ const LENGTH = 2 * Math.PI * RING.r;
 interface ProgressRingProps {
   /** From 0 to 1. */
   share: number;
-  icon: GlyphName;
+  icon: IconName;
 }
 
 /** Decoration: the words beside it give the same figure. */
@@ -33,7 +33,7 @@ export function ProgressRing({ share, icon }: ProgressRingProps) {
           />
         )}
       </Svg>
-      <Glyph name={icon} size={24} tone="accent" />
+      <Icon name={icon} size={24} tone="accent" />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { themedStyles } from '@/theme/palette';
 import { RADIUS } from '@/theme/tokens';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 interface RoundButtonProps {
-  icon: GlyphName;
+  icon: IconName;
   label: string;
   variant?: 'card' | 'field' | 'filled' | 'bare';
   disabled?: boolean;
@@ -16,7 +16,7 @@ export function RoundButton({ icon, label, variant = 'card', ...props }: RoundBu
   const styles = useStyles();
   return (
     <Tappable {...props} aria-label={label} style={[styles.round, styles[variant]]}>
-      <Glyph name={icon} size={22} tone={variant === 'filled' ? 'onFilled' : 'plain'} />
+      <Icon name={icon} size={22} tone={variant === 'filled' ? 'onFilled' : 'plain'} />
     </Tappable>
   );
 }

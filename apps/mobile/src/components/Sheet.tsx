@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 import { RoundButton } from './RoundButton';
 
 const SLIDE = { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' };
@@ -53,9 +53,9 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
           <View style={styles.handle} />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.header}>
-              <Copy role="heading" variant="heading" style={styles.title}>
+              <Typography role="heading" variant="heading" style={styles.title}>
                 {title}
-              </Copy>
+              </Typography>
               <RoundButton
                 icon="close"
                 variant="field"

@@ -6,7 +6,7 @@ import { spoken } from '@/i18n/format';
 import { themedStyles } from '@/theme/palette';
 import { COLUMN, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 import { hideSnack, snacks, type Snack } from './snackbar-queue';
 import { useDockClearance } from './TabDock';
 import { Tappable } from './Tappable';
@@ -16,9 +16,9 @@ function SnackRow({ id, message, action }: Snack & { id: number }) {
   useAnnouncement(spoken(message, action?.title));
   return (
     <View style={[styles.bar, !action && styles.passive]}>
-      <Copy variant="caption" tone="onFilled" numberOfLines={4} style={styles.message}>
+      <Typography variant="caption" tone="onFilled" numberOfLines={4} style={styles.message}>
         {message}
-      </Copy>
+      </Typography>
       {action && (
         <Tappable
           aria-label={spoken(action.title, message)}
@@ -28,9 +28,9 @@ function SnackRow({ id, message, action }: Snack & { id: number }) {
             action.onPress();
           }}
         >
-          <Copy variant="strong" tone="onFilled">
+          <Typography variant="strong" tone="onFilled">
             {action.title}
-          </Copy>
+          </Typography>
         </Tappable>
       )}
     </View>

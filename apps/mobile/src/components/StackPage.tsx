@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLUMN, SIZE, SPACE } from '@/theme/tokens';
 
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 import { goBack } from './go-back';
 import { Page } from './Page';
 import { RoundButton } from './RoundButton';
@@ -21,9 +21,9 @@ export function StackPage({ title, action, ...props }: StackPageProps) {
   const header = (
     <View style={styles.header}>
       <RoundButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
-      <Copy role="heading" variant="strong" centered style={styles.title}>
+      <Typography role="heading" variant="strong" centered style={styles.title}>
         {title}
-      </Copy>
+      </Typography>
       <View style={styles.action}>{action}</View>
     </View>
   );

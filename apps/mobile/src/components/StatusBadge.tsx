@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '@/theme/palette';
 import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
 
-import { Copy } from './Copy';
+import { Typography } from './Typography';
 
 interface StatusBadgeProps {
   label: string;
@@ -20,9 +20,9 @@ export function StatusBadge({ label, tone = 'neutral' }: StatusBadgeProps) {
         { backgroundColor: tint, borderColor: tone === 'neutral' ? line : ink },
       ]}
     >
-      <Copy variant="tag" tone={tone}>
+      <Typography variant="tag" tone={tone}>
         {label}
-      </Copy>
+      </Typography>
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { Typography } from './Typography';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 const useDockOffset = () => Math.max(useSafeAreaInsets().bottom, SPACE.lg);
@@ -15,7 +15,7 @@ const useDockOffset = () => Math.max(useSafeAreaInsets().bottom, SPACE.lg);
 export const useDockClearance = () => useDockOffset() + SIZE.dock + SPACE.lg;
 
 interface TabDockProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
-  tabs: { route: string; title: string; icon: GlyphName }[];
+  tabs: { route: string; title: string; icon: IconName }[];
 }
 
 /** The floating tab bar. */
@@ -37,10 +37,10 @@ export function TabDock({ tabs, state, navigation }: TabDockProps) {
               onPress={() => navigation.navigate(route)}
               style={styles.tab}
             >
-              <Glyph name={icon} size={23} tone={tone} />
-              <Copy variant={selected ? 'tag' : 'small'} tone={tone} allowFontScaling={false}>
+              <Icon name={icon} size={23} tone={tone} />
+              <Typography variant={selected ? 'tag' : 'small'} tone={tone} allowFontScaling={false}>
                 {title}
-              </Copy>
+              </Typography>
             </Tappable>
           );
         })}

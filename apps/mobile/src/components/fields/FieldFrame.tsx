@@ -3,8 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Pile } from '../Cluster';
-import { Copy } from '../Copy';
+import { VStack } from '../Stacks';
+import { Typography } from '../Typography';
 import { ErrorLine } from '../ErrorLine';
 
 export interface FieldWords {
@@ -16,14 +16,18 @@ export interface FieldWords {
 /** A label above a control, and its error or hint beneath. */
 export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldWords>) {
   return (
-    <Pile gap="xs">
+    <VStack gap="xs">
       {/* The control carries the same name, so a screen reader would say it twice. */}
-      <Copy aria-hidden variant="label">
+      <Typography aria-hidden variant="label">
         {label}
-      </Copy>
+      </Typography>
       {children}
-      {error ? <ErrorLine message={error} /> : !!hint && <Copy variant="caption">{hint}</Copy>}
-    </Pile>
+      {error ? (
+        <ErrorLine message={error} />
+      ) : (
+        !!hint && <Typography variant="caption">{hint}</Typography>
+      )}
+    </VStack>
   );
 }
 

@@ -2,8 +2,8 @@ import { spoken } from '@/i18n/format';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
-import { Cluster } from '../Cluster';
-import { Copy } from '../Copy';
+import { HStack } from '../Stacks';
+import { Typography } from '../Typography';
 import { Tappable } from '../Tappable';
 import type { Choice } from './Segments';
 
@@ -20,7 +20,7 @@ interface PillsProps<Value> {
 export function Pills<Value>({ label, choices, chosen, paired, onToggle }: PillsProps<Value>) {
   const styles = useStyles();
   return (
-    <Cluster role="group" aria-label={label} style={styles.group}>
+    <HStack role="group" aria-label={label} style={styles.group}>
       {choices.map(({ value, label: title, spokenLabel, caption }) => {
         const checked = chosen.includes(value);
         return (
@@ -32,18 +32,18 @@ export function Pills<Value>({ label, choices, chosen, paired, onToggle }: Pills
             onPress={() => onToggle(value)}
             style={[styles.pill, paired && styles.half, checked && styles.checked]}
           >
-            <Copy variant="label" tone={checked ? 'onFilled' : 'plain'} centered>
+            <Typography variant="label" tone={checked ? 'onFilled' : 'plain'} centered>
               {title}
-            </Copy>
+            </Typography>
             {caption && (
-              <Copy variant="small" tone={checked ? 'onFilled' : 'neutral'} centered>
+              <Typography variant="small" tone={checked ? 'onFilled' : 'neutral'} centered>
                 {caption}
-              </Copy>
+              </Typography>
             )}
           </Tappable>
         );
       })}
-    </Cluster>
+    </HStack>
   );
 }
 

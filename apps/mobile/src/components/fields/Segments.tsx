@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
-import { Copy } from '../Copy';
+import { Typography } from '../Typography';
 import { Tappable } from '../Tappable';
 
 export interface Choice<Value> {
@@ -51,9 +51,9 @@ export function Segments<Value>({
             onPress={() => onChange(choice.value)}
             style={[styles.segment, columns && styles[`of${columns}`], chosen && styles.chosen]}
           >
-            <Copy variant="label" tone={chosen ? 'plain' : 'neutral'} centered>
+            <Typography variant="label" tone={chosen ? 'plain' : 'neutral'} centered>
               {choice.label}
-            </Copy>
+            </Typography>
           </Tappable>
         );
       })}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { spoken } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
-import { Copy } from '../Copy';
-import { Glyph } from '../Glyph';
+import { Typography } from '../Typography';
+import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 
 interface TickBoxProps {
@@ -23,14 +23,14 @@ export function TickBox({ label, hint, value, onChange }: TickBoxProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Glyph
+      <Icon
         name={value ? 'checkbox' : 'square-outline'}
         size={28}
         tone={value ? 'accent' : 'neutral'}
       />
       <View style={styles.words}>
-        <Copy variant="strong">{label}</Copy>
-        {hint && <Copy variant="caption">{hint}</Copy>}
+        <Typography variant="strong">{label}</Typography>
+        {hint && <Typography variant="caption">{hint}</Typography>}
       </View>
     </Tappable>
   );

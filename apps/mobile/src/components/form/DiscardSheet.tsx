@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '../Cluster';
-import { Copy } from '../Copy';
+import { VStack } from '../Stacks';
+import { Typography } from '../Typography';
 import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
 
@@ -14,8 +14,8 @@ export function DiscardSheet({ onStay, onDiscard }: DiscardSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('common.discardTitle')} onClose={onStay}>
-      <Copy tone="neutral">{t('common.discardMessage')}</Copy>
-      <Pile>
+      <Typography tone="neutral">{t('common.discardMessage')}</Typography>
+      <VStack>
         <PillButton title={t('common.keepEditing')} onPress={onStay} />
         <PillButton
           title={t('common.discard')}
@@ -23,7 +23,7 @@ export function DiscardSheet({ onStay, onDiscard }: DiscardSheetProps) {
           tone="danger"
           onPress={onDiscard}
         />
-      </Pile>
+      </VStack>
     </Sheet>
   );
 }

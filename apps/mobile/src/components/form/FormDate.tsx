@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { FieldWords } from '../fields/FieldFrame';
-import { MomentField } from '../fields/MomentField';
+import { DateTimeField } from '../fields/DateTimeField';
 import { useBinding, type Binding } from './use-binding';
 
 interface FormDateProps<Values extends FieldValues, Output>
@@ -19,7 +19,7 @@ export function FormDate<Values extends FieldValues, Output>(props: FormDateProp
     onPress: () => pick(''),
   };
   return (
-    <MomentField
+    <DateTimeField
       mode="date"
       label={optional ? t('common.optional', { label }) : label}
       hint={hint}

@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PickedTime } from '@/hooks/field-schemas';
 import { useNow } from '@/hooks/use-now';
 
-import { Cluster, Pile } from '../Cluster';
+import { HStack, VStack } from '../Stacks';
 import { ErrorLine } from '../ErrorLine';
-import { MomentField } from '../fields/MomentField';
+import { DateTimeField } from '../fields/DateTimeField';
 import { useBinding, type Binding } from './use-binding';
 
 interface FormEntryTimeProps<Values extends FieldValues, Output> extends Binding<
@@ -39,11 +39,11 @@ export function FormEntryTime<Values extends FieldValues, Output>(
     pick(asStored ? null : next);
   }
   return (
-    <Pile gap="xs">
-      <Cluster>
+    <VStack gap="xs">
+      <HStack>
         {(['date', 'time'] as const).map((part) => (
           <View key={part} style={[styles.part, { flexBasis: NARROWEST[part] * fontScale }]}>
-            <MomentField
+            <DateTimeField
               mode={part}
               label={t(`common.${part}`)}
               value={shown[part]}
@@ -52,9 +52,9 @@ export function FormEntryTime<Values extends FieldValues, Output>(
             />
           </View>
         ))}
-      </Cluster>
+      </HStack>
       {error && <ErrorLine message={error} />}
-    </Pile>
+    </VStack>
   );
 }
 

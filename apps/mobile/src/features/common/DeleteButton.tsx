@@ -2,8 +2,8 @@ import type { Command } from '@treatment-log/domain';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { ErrorLine } from '@/components/ErrorLine';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
@@ -57,10 +57,10 @@ export function DeleteButton({
       />
       {asking && (
         <Sheet title={title} onClose={close}>
-          <Copy tone="neutral">{message}</Copy>
+          <Typography tone="neutral">{message}</Typography>
           {children}
           {failure && <ErrorLine message={failure} />}
-          <Pile>
+          <VStack>
             {gentler && (
               <PillButton
                 title={gentler.title ?? ''}
@@ -75,7 +75,7 @@ export function DeleteButton({
               onPress={() => run(removal)}
             />
             <PillButton title={t('common.cancel')} variant="text" onPress={close} />
-          </Pile>
+          </VStack>
         </Sheet>
       )}
     </>

@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Cluster } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { Page } from '@/components/Page';
 import { RoundButton } from '@/components/RoundButton';
 import { useDockClearance } from '@/components/TabDock';
@@ -24,14 +24,14 @@ export function TabPage({ label, title, action, list, children }: TabPageProps) 
   // A browser would still let the keyboard into a tab that is merely covered.
   const covered = !useIsFocused() && Platform.OS === 'web';
   const header = (
-    <Cluster style={[styles.header, list && styles.aboveList]}>
+    <HStack style={[styles.header, list && styles.aboveList]}>
       <View style={styles.titles}>
-        <Copy variant="label" tone="neutral">
+        <Typography variant="label" tone="neutral">
           {label}
-        </Copy>
-        <Copy role="heading" variant="title">
+        </Typography>
+        <Typography role="heading" variant="title">
           {title}
-        </Copy>
+        </Typography>
       </View>
       {action}
       <RoundButton
@@ -39,7 +39,7 @@ export function TabPage({ label, title, action, list, children }: TabPageProps) 
         label={t('settings.title')}
         onPress={() => router.navigate('/settings')}
       />
-    </Cluster>
+    </HStack>
   );
   return (
     <View style={covered ? styles.hidden : styles.shown}>

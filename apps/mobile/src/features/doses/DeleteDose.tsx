@@ -2,7 +2,7 @@ import { deleteDose, type DoseEntry } from '@treatment-log/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { DeleteButton } from '@/features/common/DeleteButton';
 
 import { CountOverride } from './CountOverride';
@@ -23,7 +23,7 @@ export function DeleteDose({ dose, onDeleted }: DeleteDoseProps) {
       onDeleted={onDeleted}
     >
       {dose.draws.some(({ used }) => used > 0) && (
-        <Copy tone="neutral">{t('doses.deleteReturns')}</Copy>
+        <Typography tone="neutral">{t('doses.deleteReturns')}</Typography>
       )}
       <CountOverride
         ticked={deleteDose(dose.id, { despiteCount: true })}

@@ -13,7 +13,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { choicesOf } from '@/components/fields/Segments';
@@ -99,9 +99,9 @@ export function DoseForm({ dose }: DoseFormProps) {
           onPicked={prefill}
         />
         {dose?.occurrence && (
-          <Copy tone="neutral">
+          <Typography tone="neutral">
             {t('doses.scheduledFor', { when: showDayTime(dose.occurrence) })}
-          </Copy>
+          </Typography>
         )}
         {offer && (
           <Notice

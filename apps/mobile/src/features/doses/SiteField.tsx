@@ -2,7 +2,7 @@ import { foldName, sitesLastUsed } from '@treatment-log/domain';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
+import { VStack } from '@/components/Stacks';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { Pills } from '@/components/fields/Pills';
 import { FormText } from '@/components/form/FormText';
@@ -50,7 +50,7 @@ export function SiteField({ control, injection }: SiteFieldProps) {
     };
   });
   return (
-    <Pile gap="lg">
+    <VStack gap="lg">
       <FieldFrame label={t('doses.site')}>
         <Pills
           paired
@@ -61,6 +61,6 @@ export function SiteField({ control, injection }: SiteFieldProps) {
         />
       </FieldFrame>
       {text}
-    </Pile>
+    </VStack>
   );
 }

@@ -2,7 +2,7 @@ import { noteSchema, recordOccurrence, type Occurrence } from '@treatment-log/do
 import { z } from 'zod';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -34,7 +34,9 @@ export function SkipSheet({ occurrence, onClose }: SkipSheetProps) {
       onSave={save}
       onClose={onClose}
     >
-      <Copy tone="neutral">{t('doses.scheduledFor', { when: showDayTime(occurrence) })}</Copy>
+      <Typography tone="neutral">
+        {t('doses.scheduledFor', { when: showDayTime(occurrence) })}
+      </Typography>
       <FormText
         control={form.control}
         name="note"

@@ -12,7 +12,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { Notice } from '@/components/Notice';
 import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
@@ -81,7 +81,9 @@ export function TakeSheet({ occurrence, typed, onSaved, onClose }: TakeSheetProp
   );
   return (
     <FormSheet title={treatment.name} status={form.status} onSave={save} onClose={onClose}>
-      <Copy tone="neutral">{t('doses.scheduledFor', { when: showDayTime(occurrence) })}</Copy>
+      <Typography tone="neutral">
+        {t('doses.scheduledFor', { when: showDayTime(occurrence) })}
+      </Typography>
       {earlier && (
         <Notice
           message={

@@ -1,6 +1,6 @@
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { themedStyles } from '@/theme/palette';
 import { FONTS, SPACE, TYPE } from '@/theme/tokens';
 
@@ -9,9 +9,9 @@ const PARSER = MarkdownIt().disable(['image', 'link', 'autolink']);
 
 const RULES: RenderRules = {
   heading2: (node, children, _parents, styles) => (
-    <Copy key={node.key} role="heading" style={styles.heading2}>
+    <Typography key={node.key} role="heading" style={styles.heading2}>
       {children}
-    </Copy>
+    </Typography>
   ),
 };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Cluster, Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack, VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { StackPage } from '@/components/StackPage';
@@ -22,30 +22,30 @@ export function GuideReader({ id }: GuideReaderProps) {
   if (!guide) return <MissingRecord />;
   return (
     <StackPage title={t('learn.guideTitle')}>
-      <Pile>
-        <Copy variant="label" tone="neutral">
+      <VStack>
+        <Typography variant="label" tone="neutral">
           {t(`learn.categories.${guide.category}`)}
-        </Copy>
-        <Copy role="heading" variant="title">
+        </Typography>
+        <Typography role="heading" variant="title">
           {guide.title}
-        </Copy>
-        <Cluster>
+        </Typography>
+        <HStack>
           <StatusBadge label={t(`learn.evidence.${guide.evidence}`)} tone="accent" />
           <StatusBadge {...regulatoryBadge(guide)} />
-        </Cluster>
-        <Copy variant="caption">
+        </HStack>
+        <Typography variant="caption">
           {t('learn.reviewed', { date: showFullDate(guide.reviewedAt) })}
-        </Copy>
-        <Copy variant="caption">{t('learn.provenance')}</Copy>
-      </Pile>
+        </Typography>
+        <Typography variant="caption">{t('learn.provenance')}</Typography>
+      </VStack>
       <Panel>
         <GuideBody markdown={guide.body} />
       </Panel>
       <Panel heading={t('learn.references')}>
         {guide.references.map((reference) => (
-          <Copy key={reference} variant="caption" selectable>
+          <Typography key={reference} variant="caption" selectable>
             {reference}
-          </Copy>
+          </Typography>
         ))}
       </Panel>
       <Notice message={t('learn.disclaimer')} />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/components/BlankState';
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { TextBox } from '@/components/fields/TextBox';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
@@ -53,7 +53,7 @@ export function LearnTab() {
           message={t('learn.noMatchMessage')}
         />
       )}
-      <Copy variant="caption">{t('learn.provenance')}</Copy>
+      <Typography variant="caption">{t('learn.provenance')}</Typography>
     </TabPage>
   );
 }

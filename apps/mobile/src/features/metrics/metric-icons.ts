@@ -1,8 +1,8 @@
 import type { MetricType } from '@treatment-log/domain';
 
-import type { GlyphName } from '@/components/Glyph';
+import type { IconName } from '@/components/Icon';
 
-export const METRIC_ICONS: Record<MetricType, GlyphName> = {
+export const METRIC_ICONS: Record<MetricType, IconName> = {
   weight: 'scale-outline',
   waist: 'body-outline',
   hip: 'body-outline',

@@ -2,7 +2,7 @@ import { adherenceOf, historiesOf } from '@treatment-log/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { useNow } from '@/hooks/use-now';
@@ -28,7 +28,7 @@ export function AdherencePanel({ days }: AdherencePanelProps) {
   if (rows.length === 0) {
     return (
       <Panel heading={t('progress.adherence')}>
-        <Copy tone="neutral">{t('progress.noTreatments')}</Copy>
+        <Typography tone="neutral">{t('progress.noTreatments')}</Typography>
       </Panel>
     );
   }
@@ -54,7 +54,7 @@ export function AdherencePanel({ days }: AdherencePanelProps) {
           />
         ))}
       </Panel>
-      <Copy variant="caption">{t('progress.adherenceFormula')}</Copy>
+      <Typography variant="caption">{t('progress.adherenceFormula')}</Typography>
     </>
   );
 }

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { BigFigure } from '@/components/BigFigure';
-import { Cluster, Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack, VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { showNumber, showSigned } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
 
@@ -23,19 +23,19 @@ export function TrendFigures({ line, unit }: TrendFiguresProps) {
   const summary = summarise(line.points);
   if (!summary) return null;
   return (
-    <Pile>
+    <VStack>
       {line.name !== 'value' && (
-        <Cluster>
+        <HStack>
           <Svg width={26} height={4}>
             <Line {...lineLook(line, palette)} x1={0} x2={26} y1={2} y2={2} />
           </Svg>
-          <Copy variant="strong">{t(`metrics.${line.name}`)}</Copy>
-        </Cluster>
+          <Typography variant="strong">{t(`metrics.${line.name}`)}</Typography>
+        </HStack>
       )}
-      <Cluster gap="md">
+      <HStack gap="md">
         {(['min', 'max', 'average', 'change'] as const).map((stat) => (
           <View key={stat} accessible style={styles.figure}>
-            <Copy variant="caption">{t(`progress.stats.${stat}`)}</Copy>
+            <Typography variant="caption">{t(`progress.stats.${stat}`)}</Typography>
             <BigFigure
               variant="heading"
               value={(stat === 'change' ? showSigned : showNumber)(summary[stat])}
@@ -43,8 +43,8 @@ export function TrendFigures({ line, unit }: TrendFiguresProps) {
             />
           </View>
         ))}
-      </Cluster>
-    </Pile>
+      </HStack>
+    </VStack>
   );
 }
 

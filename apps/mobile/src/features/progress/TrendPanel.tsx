@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Cluster } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { useNow } from '@/hooks/use-now';
@@ -37,13 +37,13 @@ export function TrendPanel({ days }: TrendPanelProps) {
 
   return (
     <Panel>
-      <Cluster>
+      <HStack>
         <View style={styles.titles}>
-          <Copy role="heading" variant="heading">
+          <Typography role="heading" variant="heading">
             {name}
-          </Copy>
+          </Typography>
           {'metric' in subject && subject.metric === 'hydration' && (
-            <Copy variant="caption">{t('progress.perDay')}</Copy>
+            <Typography variant="caption">{t('progress.perDay')}</Typography>
           )}
         </View>
         <PillButton
@@ -53,7 +53,7 @@ export function TrendPanel({ days }: TrendPanelProps) {
           compact
           onPress={() => setChoosing(true)}
         />
-      </Cluster>
+      </HStack>
       {trend.lines.some(({ points }) => summarise(points)) ? (
         <>
           <TrendChart trend={trend} name={name} />
@@ -63,7 +63,7 @@ export function TrendPanel({ days }: TrendPanelProps) {
         </>
       ) : (
         <>
-          <Copy tone="neutral">{t('progress.tooFew')}</Copy>
+          <Typography tone="neutral">{t('progress.tooFew')}</Typography>
           <PillButton
             title={t(`log.add.${journal}`)}
             onPress={() => router.navigate(`/${journal}/new`)}

@@ -7,8 +7,8 @@ import {
 } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
 import { dotted, showAmount, showDate } from '@/i18n/format';
@@ -35,15 +35,15 @@ export function OverlapSheet({ draft, others, onChoose, onClose }: OverlapSheetP
   return (
     <Sheet title={t('schedules.overlapTitle')} onClose={onClose}>
       {others.map((other) => (
-        <Copy key={other.id} tone="neutral">
+        <Typography key={other.id} tone="neutral">
           {dotted(showAmount(other), showRegimen(other))}
-        </Copy>
+        </Typography>
       ))}
       {options.map(({ title, save }) => (
-        <Pile key={title}>
+        <VStack key={title}>
           <PillButton variant="outlined" title={title} onPress={() => onChoose(save)} />
           <ScheduleOutlook save={save} />
-        </Pile>
+        </VStack>
       ))}
     </Sheet>
   );

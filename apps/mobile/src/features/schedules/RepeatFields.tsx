@@ -2,11 +2,11 @@ import { LIMITS } from '@treatment-log/domain';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
+import { VStack } from '@/components/Stacks';
 import { ErrorLine } from '@/components/ErrorLine';
 import { PillButton } from '@/components/PillButton';
 import { FieldFrame } from '@/components/fields/FieldFrame';
-import { MomentField } from '@/components/fields/MomentField';
+import { DateTimeField } from '@/components/fields/DateTimeField';
 import { Pills } from '@/components/fields/Pills';
 import { useBinding } from '@/components/form/use-binding';
 import { showWeekday } from '@/i18n/format';
@@ -54,9 +54,9 @@ export function TimesField({ control }: RepeatFieldProps) {
   } = useBinding<ScheduleValues, string[], CheckedSchedule>({ control, name: 'times' });
   const unused = SUGGESTED_TIMES.find((time) => !times.includes(time));
   return (
-    <Pile>
+    <VStack>
       {times.map((time, index) => (
-        <MomentField
+        <DateTimeField
           key={index}
           mode="time"
           label={t('schedules.timeNumber', { number: index + 1 })}
@@ -81,6 +81,6 @@ export function TimesField({ control }: RepeatFieldProps) {
           onPress={() => pick([...times, unused])}
         />
       )}
-    </Pile>
+    </VStack>
   );
 }

@@ -17,7 +17,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { choicesOf } from '@/components/fields/Segments';
 import { SwitchRow } from '@/components/fields/SwitchRow';
@@ -73,7 +73,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
       outlook={draft && <ScheduleOutlook regimen={draft} save={write(draft)} />}
     >
       <Panel heading={treatment.name}>
-        {schedule && <Copy variant="caption">{t('schedules.editHint')}</Copy>}
+        {schedule && <Typography variant="caption">{t('schedules.editHint')}</Typography>}
         <FormText control={control} name="amount" inputMode="decimal" label={t('common.amount')} />
         <FormChoice
           control={control}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { ErrorLine } from '@/components/ErrorLine';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
@@ -39,7 +39,7 @@ export function EraseSheet({ onClose }: EraseSheetProps) {
   );
   return (
     <Sheet title={t('settings.erase')} footer={footer} onClose={onClose}>
-      <Copy tone="neutral">{t('settings.eraseMessage')}</Copy>
+      <Typography tone="neutral">{t('settings.eraseMessage')}</Typography>
       <TextBox
         label={t('settings.eraseLabel')}
         autoCapitalize="characters"

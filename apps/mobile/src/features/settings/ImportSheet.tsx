@@ -10,8 +10,8 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { ErrorLine } from '@/components/ErrorLine';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
@@ -54,13 +54,13 @@ export function ImportSheet({ backup: { records, exportedAt }, onClose }: Import
       onClose={() => busy || onClose()}
       footer={failure && <ErrorLine message={failure} />}
     >
-      <Copy>
+      <Typography>
         {t('backup.fileDate', { date: showFullDate(dateOf(exportedAt)), time: timeOf(exportedAt) })}
-      </Copy>
+      </Typography>
       {(['merge', 'replace'] as const).map((how) => (
-        <Pile key={how}>
-          <Copy variant="caption">{t(`backup.${how}Hint`)}</Copy>
-          <Copy variant="label">{describe(effects[how]) || t('backup.noEffect')}</Copy>
+        <VStack key={how}>
+          <Typography variant="caption">{t(`backup.${how}Hint`)}</Typography>
+          <Typography variant="label">{describe(effects[how]) || t('backup.noEffect')}</Typography>
           <PillButton
             title={t(`backup.${how}`)}
             variant={how === 'merge' ? 'filled' : 'outlined'}
@@ -68,7 +68,7 @@ export function ImportSheet({ backup: { records, exportedAt }, onClose }: Import
             disabled={busy}
             onPress={() => save(IMPORTS[how](records), finish)}
           />
-        </Pile>
+        </VStack>
       ))}
     </Sheet>
   );

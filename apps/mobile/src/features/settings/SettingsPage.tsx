@@ -2,7 +2,7 @@ import { changeSettings, UNIT_SYSTEMS } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { StackPage } from '@/components/StackPage';
@@ -38,8 +38,8 @@ export function SettingsPage() {
       <ReminderSettings />
       <DataSettings />
       <Panel heading={t('settings.about')}>
-        <Copy variant="caption">{t('common.disclaimer')}</Copy>
-        <Copy variant="caption">{`${t('common.localStorage')} ${t('settings.noCloud')}`}</Copy>
+        <Typography variant="caption">{t('common.disclaimer')}</Typography>
+        <Typography variant="caption">{`${t('common.localStorage')} ${t('settings.noCloud')}`}</Typography>
       </Panel>
     </StackPage>
   );

@@ -10,8 +10,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BigFigure } from '@/components/BigFigure';
-import { Cluster, Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack, VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -60,9 +60,9 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
       }
     >
       <Panel heading={supply.name}>
-        <Pile gap="xs">
-          <Copy variant="caption">{t('supplies.quantity')}</Copy>
-          <Cluster>
+        <VStack gap="xs">
+          <Typography variant="caption">{t('supplies.quantity')}</Typography>
+          <HStack>
             <BigFigure
               value={showNumber(supply.quantity)}
               unit={showStockUnit(supply.quantity, supply)}
@@ -70,11 +70,11 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
             {stockBadges(supply).map((badge) => (
               <StatusBadge key={badge.label} {...badge} />
             ))}
-          </Cluster>
-          <Copy variant="caption">
+          </HStack>
+          <Typography variant="caption">
             {estimate ?? t(supply.treatmentId ? 'supplies.noEstimate' : 'supplies.byHand')}
-          </Copy>
-        </Pile>
+          </Typography>
+        </VStack>
         <PillButton title={t('supplies.adjust')} onPress={() => setAdjusting(true)} />
       </Panel>
       <Panel variant="rows">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
-import { Cluster } from '@/components/Cluster';
+import { HStack } from '@/components/Stacks';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { RoundButton } from '@/components/RoundButton';
 import { usePalette } from '@/theme/palette';
@@ -24,10 +24,10 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
   const moveTo = (next: number) => onChange(Math.min(HIGHEST, Math.max(LOWEST, Math.round(next))));
   return (
     <FieldFrame label={t('symptoms.severity')}>
-      <Cluster aria-live="polite">
+      <HStack aria-live="polite">
         <BigFigure value={String(value)} unit={t('units.severity')} />
-      </Cluster>
-      <Cluster gap="md">
+      </HStack>
+      <HStack gap="md">
         <RoundButton
           icon="remove"
           variant="field"
@@ -57,7 +57,7 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
           label={t('symptoms.raise')}
           onPress={() => moveTo(value + 1)}
         />
-      </Cluster>
+      </HStack>
     </FieldFrame>
   );
 }

@@ -2,7 +2,7 @@ import { dateOf, nextOnAgenda, type Occurrence, type Records } from '@treatment-
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { ProgressRing } from '@/components/ProgressRing';
 import { showDayTime } from '@/i18n/format';
@@ -37,10 +37,10 @@ export function DaySummary({ records, occurrences, now }: DaySummaryProps) {
           icon={total > 0 && open.length === 0 ? 'checkmark' : 'time-outline'}
         />
         <View style={styles.words}>
-          <Copy variant="heading">
+          <Typography variant="heading">
             {total ? t('today.recordedOf', { recorded, total }) : t('today.nothingToday')}
-          </Copy>
-          <Copy variant="caption">{outlook()}</Copy>
+          </Typography>
+          <Typography variant="caption">{outlook()}</Typography>
         </View>
       </View>
     </Panel>

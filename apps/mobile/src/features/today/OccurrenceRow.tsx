@@ -11,8 +11,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Cluster, Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack, VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
 import { StatusBadge } from '@/components/StatusBadge';
@@ -53,21 +53,21 @@ export function OccurrenceRow({ occurrence, records, now, onRecord }: Occurrence
   const last = lastTakenDose(records, treatment.id);
   const about = spoken(treatment.name, when);
   return (
-    <Cluster testID="occurrence" gap="xs" style={styles.row}>
-      <Pile gap="xs" style={styles.words}>
-        <Copy variant="strong">{treatment.name}</Copy>
-        <Cluster gap="xs">
-          <Copy variant="caption" tone="plain">
+    <HStack testID="occurrence" gap="xs" style={styles.row}>
+      <VStack gap="xs" style={styles.words}>
+        <Typography variant="strong">{treatment.name}</Typography>
+        <HStack gap="xs">
+          <Typography variant="caption" tone="plain">
             {summary}
-          </Copy>
+          </Typography>
           <StatusBadge {...doseBadge(status)} />
-        </Cluster>
-        <Copy variant="small">
+        </HStack>
+        <Typography variant="small">
           {last ? t('doses.lastTaken', { ago: showAgo(last.at, now) }) : t('doses.neverTaken')}
-        </Copy>
-      </Pile>
+        </Typography>
+      </VStack>
       {isRecordable(records, occurrence, now) && (
-        <Cluster gap="xs" style={styles.actions}>
+        <HStack gap="xs" style={styles.actions}>
           <PillButton
             compact
             variant="text"
@@ -82,9 +82,9 @@ export function OccurrenceRow({ occurrence, records, now, onRecord }: Occurrence
             about={about}
             onPress={() => onRecord('take', occurrence)}
           />
-        </Cluster>
+        </HStack>
       )}
-    </Cluster>
+    </HStack>
   );
 }
 

@@ -9,8 +9,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -107,9 +107,9 @@ export function TodayTab() {
             </Panel>
           )}
           {occurrences.length === 0 && shown !== today && (
-            <Copy tone="neutral" centered>
+            <Typography tone="neutral" centered>
               {t('today.nothingOnDay')}
-            </Copy>
+            </Typography>
           )}
           {otherDoses.length > 0 && (
             <Panel variant="rows" heading={t('today.otherDoses')}>
@@ -118,7 +118,7 @@ export function TodayTab() {
               ))}
             </Panel>
           )}
-          <Pile gap="lg">
+          <VStack gap="lg">
             {records.schedules.length === 0 &&
               unscheduled.map(({ id, name }) => (
                 <Notice
@@ -136,7 +136,7 @@ export function TodayTab() {
               title={t('doses.logOneOff')}
               onPress={() => router.navigate('/doses/new')}
             />
-          </Pile>
+          </VStack>
         </>
       )}
       {sheet && <RecordSheet occurrence={sheet.occurrence} onClose={() => setSheet(null)} />}

@@ -10,7 +10,7 @@ import {
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { RoundButton } from '@/components/RoundButton';
 import { Tappable } from '@/components/Tappable';
 import { showDate, showMonth, showWeekday, spoken } from '@/i18n/format';
@@ -43,9 +43,9 @@ export function WeekStrip({ records, today, shown, onShow }: WeekStripProps) {
           label={t('today.previousWeek')}
           onPress={() => onShow(shiftDate(shown, -7))}
         />
-        <Copy variant="label" centered style={styles.month}>
+        <Typography variant="label" centered style={styles.month}>
           {showMonth(shown)}
-        </Copy>
+        </Typography>
         <RoundButton
           icon="chevron-forward"
           variant="bare"
@@ -73,12 +73,12 @@ export function WeekStrip({ records, today, shown, onShow }: WeekStripProps) {
               onPress={() => onShow(date)}
               style={[styles.day, date === shown && styles.chosen]}
             >
-              <Copy variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              <Typography variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
                 {showWeekday(weekdayOf(date), 'EEEEE')}
-              </Copy>
-              <Copy variant="strong" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              </Typography>
+              <Typography variant="strong" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
                 {Number(date.slice(8))}
-              </Copy>
+              </Typography>
               <View
                 style={[styles.dot, total > 0 && (recorded === total ? styles.done : styles.open)]}
               />

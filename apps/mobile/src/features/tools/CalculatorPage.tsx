@@ -3,8 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BigFigure } from '@/components/BigFigure';
-import { Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { StackPage } from '@/components/StackPage';
 import { showNumber } from '@/i18n/format';
@@ -32,23 +32,23 @@ export function CalculatorPage({ tool, results, errors, children }: CalculatorPa
     <StackPage title={t(`tools.${tool}.title`)}>
       <Panel>{children}</Panel>
       <Panel heading={t('tools.result')}>
-        <Pile aria-live="polite">
+        <VStack aria-live="polite">
           {results?.map(({ value, unit, note }) => (
-            <Pile key={unit} gap="xs">
+            <VStack key={unit} gap="xs">
               <BigFigure value={showNumber(roundResult(value))} unit={unit} />
-              {note && <Copy variant="caption">{note}</Copy>}
-            </Pile>
+              {note && <Typography variant="caption">{note}</Typography>}
+            </VStack>
           ))}
           {!results && (
-            <Copy tone="neutral">
+            <Typography tone="neutral">
               {t(errors.some(Boolean) ? 'tools.checkFields' : 'tools.fillFields')}
-            </Copy>
+            </Typography>
           )}
-        </Pile>
-        <Copy variant="caption">{t('tools.note')}</Copy>
+        </VStack>
+        <Typography variant="caption">{t('tools.note')}</Typography>
       </Panel>
       <Panel heading={t('tools.formula')}>
-        <Copy>{t(`tools.${tool}.formula`, FACTORS)}</Copy>
+        <Typography>{t(`tools.${tool}.formula`, FACTORS)}</Typography>
       </Panel>
     </StackPage>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
+import { VStack } from '@/components/Stacks';
 import { choicesOf, Segments } from '@/components/fields/Segments';
 import { TextBox } from '@/components/fields/TextBox';
 
@@ -19,7 +19,7 @@ export function OperandField<Unit extends string>(props: OperandFieldProps<Unit>
   const { t } = useTranslation();
   const { label, operand, unitLabel, conflict } = props;
   return (
-    <Pile>
+    <VStack>
       <TextBox
         label={t('common.withUnit', { label, unit: operand.unit })}
         inputMode="decimal"
@@ -35,6 +35,6 @@ export function OperandField<Unit extends string>(props: OperandFieldProps<Unit>
           onChange={operand.setUnit}
         />
       )}
-    </Pile>
+    </VStack>
   );
 }

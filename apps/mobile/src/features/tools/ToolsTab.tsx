@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { TabPage } from '@/features/common/TabPage';
@@ -23,7 +23,7 @@ export function ToolsTab() {
           />
         ))}
       </Panel>
-      <Copy variant="caption">{t('common.disclaimer')}</Copy>
+      <Typography variant="caption">{t('common.disclaimer')}</Typography>
     </TabPage>
   );
 }

@@ -12,8 +12,8 @@ import {
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Cluster, Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { HStack, VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
@@ -59,27 +59,27 @@ export function TreatmentDetail({ treatment }: TreatmentDetailProps) {
       }
     >
       <Panel>
-        <Pile>
-          <Copy role="heading" variant="heading">
+        <VStack>
+          <Typography role="heading" variant="heading">
             {name}
-          </Copy>
-          <Cluster>
+          </Typography>
+          <HStack>
             <StatusBadge {...treatmentBadge(treatment)} />
-            <Copy variant="caption">
+            <Typography variant="caption">
               {dotted(
                 t(`treatments.forms.${treatment.form}`),
                 treatment.unit,
                 concentration !== null && `${showNumber(concentration)} ${concentrationUnit ?? ''}`,
               )}
-            </Copy>
-          </Cluster>
-          <Copy>
+            </Typography>
+          </HStack>
+          <Typography>
             {next
               ? t('treatments.nextDose', { when: showDayTime(next) })
               : t(status === 'active' ? 'treatments.noNextDose' : 'treatments.haltedNote')}
-          </Copy>
-          {notes !== '' && <Copy variant="caption">{notes}</Copy>}
-        </Pile>
+          </Typography>
+          {notes !== '' && <Typography variant="caption">{notes}</Typography>}
+        </VStack>
         <PillButton
           variant={status === 'active' ? 'outlined' : 'filled'}
           title={t(`treatments.${STATUS_ACTIONS[status]}`)}

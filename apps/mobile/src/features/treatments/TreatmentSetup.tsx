@@ -2,7 +2,7 @@ import { suppliesOf, type LocalDate, type TreatmentHistory } from '@treatment-lo
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@/components/Copy';
+import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
@@ -23,7 +23,9 @@ export function TreatmentSetup({ history: { treatment, schedules }, today }: Tre
   return (
     <>
       <Panel heading={t('schedules.heading')}>
-        {schedules.length === 0 && <Copy tone="neutral">{t('schedules.emptyHint')}</Copy>}
+        {schedules.length === 0 && (
+          <Typography tone="neutral">{t('schedules.emptyHint')}</Typography>
+        )}
         {schedules.map((schedule) => (
           <ListRow
             key={schedule.id}
@@ -43,7 +45,7 @@ export function TreatmentSetup({ history: { treatment, schedules }, today }: Tre
         />
       </Panel>
       <Panel heading={t('supplies.heading')}>
-        {supplies.length === 0 && <Copy tone="neutral">{t('supplies.emptyHint')}</Copy>}
+        {supplies.length === 0 && <Typography tone="neutral">{t('supplies.emptyHint')}</Typography>}
         {supplies.map((supply) => (
           <SupplyRow key={supply.id} supply={supply} />
         ))}

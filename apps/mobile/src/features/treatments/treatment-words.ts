@@ -1,9 +1,9 @@
 import type { Treatment } from '@treatment-log/domain';
 
-import type { GlyphName } from '@/components/Glyph';
+import type { IconName } from '@/components/Icon';
 import { t } from '@/i18n';
 
-export const FORM_ICONS: Record<Treatment['form'], GlyphName> = {
+export const FORM_ICONS: Record<Treatment['form'], IconName> = {
   injection: 'eyedrop-outline',
   tablet: 'ellipse-outline',
   capsule: 'medical-outline',

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Pile } from '@/components/Cluster';
-import { Copy } from '@/components/Copy';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
 import { ErrorLine } from '@/components/ErrorLine';
 import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Page';
@@ -33,19 +33,19 @@ export function Welcome() {
   );
   return (
     <Page footer={footer}>
-      <Pile gap="md" style={styles.hero}>
+      <VStack gap="md" style={styles.hero}>
         <Image
           aria-hidden
           source={require('../../../assets/branding/icon.png')}
           style={styles.mark}
         />
-        <Copy role="heading" variant="title" centered>
+        <Typography role="heading" variant="title" centered>
           {t('common.appName')}
-        </Copy>
-        <Copy tone="neutral" centered>
+        </Typography>
+        <Typography tone="neutral" centered>
           {t('welcome.purpose')}
-        </Copy>
-      </Pile>
+        </Typography>
+      </VStack>
       <Panel variant="rows">
         <ListRow
           icon="school-outline"

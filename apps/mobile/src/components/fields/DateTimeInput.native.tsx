@@ -6,16 +6,16 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { showDate, spoken } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
 
-import { Copy } from '../Copy';
+import { Typography } from '../Typography';
 import { Tappable } from '../Tappable';
 import { useFieldStyles } from './FieldFrame';
-import type { MomentInputProps } from './moment-props';
+import type { DateTimeInputProps } from './date-time-props';
 
 // No clock changes on this day, so the picker can show any time of day on it.
 const STEADY_DAY = '2024-01-17';
 
 /** The system's picker: a dialog on Android, the compact control on iOS. It hides no dates. */
-export function MomentInput({ mode, label, value, invalid, onChange }: MomentInputProps) {
+export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTimeInputProps) {
   const { t } = useTranslation();
   const field = useFieldStyles();
   const { scheme, tones } = usePalette();
@@ -54,7 +54,7 @@ export function MomentInput({ mode, label, value, invalid, onChange }: MomentInp
   const shown = value && mode === 'date' ? showDate(value) : value || t('common.notSet');
   return (
     <Tappable aria-label={spoken(label, shown)} onPress={open} style={box}>
-      <Copy tone={value ? 'plain' : 'neutral'}>{shown}</Copy>
+      <Typography tone={value ? 'plain' : 'neutral'}>{shown}</Typography>
     </Tappable>
   );
 }

@@ -3,14 +3,14 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/palette';
 import { inkOf, TYPE, type Ink } from '@/theme/tokens';
 
-interface CopyProps extends TextProps {
+interface TypographyProps extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: Ink;
   centered?: boolean;
 }
 
 /** All text. Captions and small print are grey unless given a tone. */
-export function Copy({ variant = 'body', tone, centered, style, ...props }: CopyProps) {
+export function Typography({ variant = 'body', tone, centered, style, ...props }: TypographyProps) {
   const shade = tone ?? (variant === 'caption' || variant === 'small' ? 'neutral' : 'plain');
   const color = inkOf(usePalette(), shade);
   return (

@@ -1,4 +1,4 @@
-export interface MomentInputProps {
+export interface DateTimeInputProps {
   mode: 'date' | 'time';
   label: string;
   /** "2027-01-04" or "08:00"; empty if nothing is chosen. */

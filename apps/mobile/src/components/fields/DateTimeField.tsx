@@ -4,20 +4,20 @@ import { SPACE } from '@/theme/tokens';
 
 import { RoundButton } from '../RoundButton';
 import { FieldFrame, type FieldWords } from './FieldFrame';
-import type { MomentInputProps } from './moment-props';
-import { MomentInput } from './MomentInput';
+import type { DateTimeInputProps } from './date-time-props';
+import { DateTimeInput } from './DateTimeInput';
 
-export interface MomentFieldProps extends FieldWords, MomentInputProps {
+export interface DateTimeFieldProps extends FieldWords, DateTimeInputProps {
   remove?: false | { label: string; onPress: () => void };
 }
 
 /** A date or a time. */
-export function MomentField({ hint, error, remove, ...input }: MomentFieldProps) {
+export function DateTimeField({ hint, error, remove, ...input }: DateTimeFieldProps) {
   return (
     <FieldFrame label={input.label} hint={hint} error={error}>
       <View style={styles.row}>
         <View style={styles.input}>
-          <MomentInput invalid={!!error} {...input} />
+          <DateTimeInput invalid={!!error} {...input} />
         </View>
         {remove && <RoundButton icon="close" variant="bare" {...remove} />}
       </View>

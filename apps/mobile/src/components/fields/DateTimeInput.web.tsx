@@ -5,7 +5,7 @@ import { usePalette } from '@/theme/palette';
 import { TYPE } from '@/theme/tokens';
 
 import { useFieldStyles } from './FieldFrame';
-import type { MomentInputProps } from './moment-props';
+import type { DateTimeInputProps } from './date-time-props';
 
 /** Stands for a half-typed date, which the browser reports as empty, so that it is refused. */
 const UNFINISHED = 'unfinished';
@@ -22,7 +22,7 @@ const BARE = {
   width: '100%',
 } as const;
 
-export function MomentInput({ mode, label, value, invalid, onChange }: MomentInputProps) {
+export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTimeInputProps) {
   const field = useFieldStyles();
   const { scheme, text } = usePalette();
   const [focused, setFocused] = useState(false);

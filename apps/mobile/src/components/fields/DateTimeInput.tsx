@@ -1,2 +1,2 @@
 // The bundler picks the .native or .web file. This one is for the type checker.
-export { MomentInput } from './MomentInput.native';
+export { DateTimeInput } from './DateTimeInput.native';
