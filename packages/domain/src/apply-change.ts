@@ -1,5 +1,5 @@
 import type { Change, Edits } from './change';
-import { carryDoseIndex } from './doses/dose-index';
+import { carryDoseIndex } from './history/dose-index';
 import type { Records } from './model/records';
 import { byEntryTime, compareText, insertSorted, withoutIds, type Order } from './sorted';
 

@@ -1,7 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
-
 /** A calendar date, "2027-01-04". It belongs to no zone, and dates compare as text. */
 export type LocalDate = string;
 /** A wall-clock time, "08:00". */
@@ -18,46 +14,66 @@ export const minutesOf = (time: LocalTime) =>
  * The instant of a wall-clock time in the current zone. A time that the clocks skip falls just
  * after the gap, and one that they repeat is its first passing.
  */
-export function instantOf(date: LocalDate, time: LocalTime): Date {
-  const [year, month, day] = date.split('-');
-  return new Date(Number(year), Number(month) - 1, Number(day), 0, minutesOf(time));
-}
+export const instantOf = (date: LocalDate, time: LocalTime) => new Date(`${date}T${time}`);
 
 /** Clocks never change at noon, so it stands safely for a whole day. */
 export const noonOf = (date: LocalDate) => instantOf(date, '12:00');
 
-export const dateOf = (instant: Date | string): LocalDate =>
-  formatISO(new Date(instant), { representation: 'date' });
-
-export const timeOf = (instant: Date | string): LocalTime =>
-  formatISO(new Date(instant), { representation: 'time' }).slice(0, 5);
-
-/** A moment as the local clock showed it, which reads the same after travel. */
+/** A moment as a clock showed it, which reads the same after travel. */
 export interface WallClock {
   date: LocalDate;
   time: LocalTime;
 }
 
-export const wallClockOf = (instant: Date): WallClock => ({
-  date: dateOf(instant),
-  time: timeOf(instant),
-});
+/** Minutes east of UTC in the current zone. Subtracting from zero avoids -0. */
+export const utcOffsetAt = (instant: Date) => 0 - instant.getTimezoneOffset();
+
+export function wallClockOf(instant: Date, utcOffset = utcOffsetAt(instant)): WallClock {
+  const text = new Date(instant.getTime() + utcOffset * MINUTE_MS).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+export const dateOf = (instant: Date | string): LocalDate => wallClockOf(new Date(instant)).date;
+
+export const timeOf = (instant: Date | string): LocalTime => wallClockOf(new Date(instant)).time;
 
 export const isAfterOnClock = (a: WallClock, b: WallClock) =>
   a.date === b.date ? a.time > b.time : a.date > b.date;
 
-export const shiftDate = (date: LocalDate, days: number) => dateOf(addDays(noonOf(date), days));
+// Dates are counted on the UTC calendar, whose days are all as long, so no zone is ever consulted.
+const dayNumberOf = (date: LocalDate) => Date.parse(date) / DAY_MS;
+const dateAt = (dayNumber: number) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
-export const daysBetween = (from: LocalDate, to: LocalDate) =>
-  differenceInCalendarDays(noonOf(to), noonOf(from));
+export const shiftDate = (date: LocalDate, days: number) =>
+  days === 0 ? date : dateAt(dayNumberOf(date) + days);
+
+export const daysBetween = (from: LocalDate, to: LocalDate) => dayNumberOf(to) - dayNumberOf(from);
 
 /** 0 is Sunday. */
-export const weekdayOf = (date: LocalDate) => noonOf(date).getDay();
+export const weekdayOf = (date: LocalDate) => new Date(date).getUTCDay();
+
+const monthNumberOf = (date: LocalDate) =>
+  Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+
+/** Counts months by their names: 31 January to 1 February is one. */
+export const monthsBetween = (from: LocalDate, to: LocalDate) =>
+  monthNumberOf(to) - monthNumberOf(from);
+
+/** The same day of another month, or the last day of a shorter one. */
+export function shiftMonths(date: LocalDate, months: number): LocalDate {
+  const [year, month] = [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months];
+  const sameDay = Date.UTC(year, month, Number(date.slice(8)));
+  return dateAt(Math.min(sameDay, Date.UTC(year, month + 1, 0)) / DAY_MS);
+}
 
 export const laterOf = (a: string, b: string) => (a > b ? a : b);
+export const earlierOf = (a: string, b: string) => (a < b ? a : b);
 
 /** Every date from `from` through `to`. */
 export function datesBetween(from: LocalDate, to: LocalDate): LocalDate[] {
-  const first = noonOf(from);
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => dateOf(addDays(first, day)));
+  const dates: LocalDate[] = [];
+  for (let day = dayNumberOf(from), last = dayNumberOf(to); day <= last; day++) {
+    dates.push(dateAt(day));
+  }
+  return dates;
 }

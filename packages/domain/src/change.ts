@@ -1,6 +1,12 @@
-import type { CollectionName, RecordOf, Records } from './model/records';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordOf,
+  type Records,
+} from './model/records';
 import type { Settings } from './model/settings';
 import type { Refusal } from './problems';
+import { withoutIds } from './sorted';
 
 export interface Edits<Item> {
   add?: readonly Item[];
@@ -22,7 +28,7 @@ export interface Accepted {
   change: Change;
   /** The record that was added or edited. */
   id?: string;
-  /** Puts back what a delete removed, whatever has happened since. */
+  /** Takes back this change alone, whatever has happened since. */
   undo?: Command;
 }
 
@@ -50,4 +56,32 @@ export function edited<Item extends { updatedAt: string }>(
 ): Item {
   const stamp = Math.max(now.getTime(), Date.parse(item.updatedAt) + 1);
   return { ...item, ...fields, updatedAt: new Date(stamp).toISOString() };
+}
+
+type AnyEdits = Edits<{ id: string }>;
+
+function combineEdits(first: AnyEdits, second: AnyEdits): AnyEdits {
+  const { add = [], replace = [], remove = [] } = first;
+  const [replaced, removed] = [second.replace ?? [], second.remove ?? []];
+  const superseded = [...replaced, ...removed];
+  const replacingStored = withoutIds(replaced, add);
+  return {
+    add: [
+      ...withoutIds(add, superseded),
+      ...withoutIds(replaced, replacingStored),
+      ...(second.add ?? []),
+    ],
+    replace: [...withoutIds(replace, superseded), ...replacingStored],
+    remove: [...remove, ...withoutIds(removed, add)],
+  };
+}
+
+/** One change that does what two do in turn. */
+export function followedBy(first: Change, second: Change): Change {
+  const shared = COLLECTION_NAMES.filter((name) => first[name] && second[name]);
+  const combined = shared.map((name) => [
+    name,
+    combineEdits(first[name] ?? {}, second[name] ?? {}),
+  ]);
+  return { ...first, ...second, ...Object.fromEntries(combined) };
 }

@@ -1,8 +1,13 @@
 import type { DoseUnit } from './model/fields';
 
-const MICROGRAMS: Partial<Record<DoseUnit, number>> = { mg: 1000, mcg: 1 };
+export interface DoseAmount {
+  amount: number;
+  unit: DoseUnit;
+}
 
-/** Only mg and mcg convert. IU measures activity, not mass. */
+const MICROGRAMS: Partial<Record<DoseUnit, number>> = { g: 1_000_000, mg: 1000, mcg: 1 };
+
+/** Only g, mg and mcg convert. IU measures activity, not mass. */
 export function convertDose(amount: number, from: DoseUnit, to: DoseUnit): number | null {
   if (from === to) return amount;
   const [fromSize, toSize] = [MICROGRAMS[from], MICROGRAMS[to]];

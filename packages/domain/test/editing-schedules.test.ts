@@ -56,7 +56,7 @@ describe.each(['01-04', '01-05'])('today, on a schedule created on %s', (created
 
     test('after ending the schedule', () => {
       const { world } = withDay(hours, createdOn);
-      world.addSchedule({ times: timesIn(replacement) }, { endOthers: true });
+      world.addSchedule({ times: timesIn(replacement) }, { endEarlier: true });
       expect(world.unrecorded()).toEqual(timesIn(left));
     });
   });
@@ -118,7 +118,7 @@ inEveryZone(() => {
     world.takeOnTime('01-18 08:00');
     world.at('02-01 07:00').editSchedule(id, { amount: 0.5 });
     world.at('03-01 07:00').editSchedule(id, { amount: 1 });
-    const amountOn = (date: string) => world.occurrence(`${date} 08:00`).version.amount;
+    const amountOn = (date: string) => world.occurrence(`${date} 08:00`).amount;
     expect(['01-25', '02-01', '02-22', '03-01'].map(amountOn)).toEqual([0.25, 0.5, 0.5, 1]);
   });
 
@@ -141,14 +141,14 @@ function withMondayTakenOnSunday() {
 describe('a dose recorded early', () => {
   test('covers Sunday on a schedule that replaces its own', () => {
     const { world } = withMondayTakenOnSunday();
-    world.addSchedule({ pattern: 'weekly' }, { endOthers: true });
+    world.addSchedule({ pattern: 'weekly' }, { endEarlier: true });
     expect([world.unrecorded(), world.next()]).toEqual([[], '01-24 08:00']);
   });
 
   test('covers its own day on a stepped-up schedule that starts then', () => {
     const { world } = withMondayTakenOnSunday();
     const stepUp = { pattern: 'weekly', amount: 2, startDate: day('01-18') } as const;
-    world.addSchedule(stepUp, { endOthers: true });
+    world.addSchedule(stepUp, { endEarlier: true });
     expect(world.next()).toBe('01-25 08:00');
   });
 

@@ -128,7 +128,7 @@ describe('a schedule', () => {
     [{ endDate: '2027-01-03' }, 'endDate'],
   ])('with %j is refused at %s', (fields, field) => {
     const world = new World();
-    const outcome = world.attempt(addSchedule(scheduleDraft(world.treatmentId, fields)));
+    const outcome = world.attempt(saveSchedule(null, scheduleDraft(world.treatmentId, fields)));
     expect(outcome).toMatchObject({ ok: false, field });
   });
 
@@ -178,7 +178,7 @@ describe('a second schedule', () => {
   test('can end the first on the day before it starts', () => {
     const world = new World();
     world.addSchedule();
-    world.addSchedule(february, { endOthers: true });
+    world.addSchedule(february, { endEarlier: true });
     expect([world.unrecorded('01-31'), world.unrecorded('02-01')]).toEqual([['08:00'], ['09:00']]);
   });
 
@@ -197,7 +197,7 @@ describe('a second schedule', () => {
   test('from the earliest possible date leaves the first with a valid end', () => {
     const world = new World();
     world.addSchedule();
-    world.addSchedule({ startDate: '1970-01-01', times: ['09:00'] }, { endOthers: true });
+    world.addSchedule({ startDate: '1970-01-01', times: ['09:00'] }, { endEarlier: true });
     expect(world.unrecorded()).toEqual(['09:00']);
     expect(world.exported().schedules).toHaveLength(2);
   });

@@ -31,7 +31,7 @@ test('steps that follow one another do not add up', () => {
   world.addSupply(4);
   world.addSchedule({ pattern: 'weekly' });
   for (const start of ['01-08', '02-01']) {
-    world.addSchedule({ pattern: 'weekly', startDate: day(start) }, { endOthers: true });
+    world.addSchedule({ pattern: 'weekly', startDate: day(start) }, { endEarlier: true });
   }
   expect(outlook(world)?.daysLeft).toBe(28);
 });

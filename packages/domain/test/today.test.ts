@@ -60,7 +60,7 @@ inEveryZone(() => {
   test('a missed last dose leaves after 7 days, before a replacement comes due beside it', () => {
     const world = new World();
     world.addSchedule({ pattern: 'weekly' });
-    world.addSchedule({ pattern: 'weekly', startDate: day('01-11') }, { endOthers: true });
+    world.addSchedule({ pattern: 'weekly', startDate: day('01-11') }, { endEarlier: true });
     expect(world.at('01-10 23:59').earlier()).toEqual(['01-04 08:00 overdue']);
     expect(world.at('01-11 07:00').earlier()).toEqual([]);
   });

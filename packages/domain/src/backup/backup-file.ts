@@ -8,11 +8,11 @@ import {
   type Records,
 } from '../model/records';
 import { settingsSchema } from '../model/settings';
+import { FORMAT_VERSION, upgradeRecord } from '../upgrade';
 import { findBrokenRecord, type RecordFault } from './integrity';
 import { withStandIns } from './stand-ins';
 
 const FORMAT = 'treatment-log';
-export const BACKUP_VERSION = 1;
 /** Ten years at ten doses a day make about 35 MB. */
 export const BACKUP_LIMIT_MB = 200;
 
@@ -41,17 +41,18 @@ const escaped = (character: string) =>
 
 /** Pure ASCII, so that no editor's choice of code page can alter a name or a note. */
 export function writeBackup(records: Records, now: Date): string {
-  const header = { format: FORMAT, version: BACKUP_VERSION, exportedAt: now.toISOString() };
+  const header = { format: FORMAT, version: FORMAT_VERSION, exportedAt: now.toISOString() };
   return JSON.stringify({ ...header, ...withStandIns(records) }).replace(NOT_ASCII, escaped);
 }
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
-const outlineSchema = z.object({
-  exportedAt: instantSchema,
-  settings: settingsSchema,
-  ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(z.unknown())])),
-});
+const outlineSchema = (version: number) =>
+  z.object({
+    exportedAt: instantSchema,
+    settings: z.preprocess((old) => upgradeRecord('settings', old, version), settingsSchema),
+    ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(z.unknown())])),
+  });
 const labelSchema = z.union([
   z.object({ name: z.string().min(1) }).transform(({ name }) => name),
   z.object({ id: z.string().min(1) }).transform(({ id }) => id),
@@ -78,8 +79,8 @@ export function readBackup(text: string): Backup | BackupFault {
   }
   const version = headerSchema.safeParse(json).data?.version;
   if (!version) return { code: 'notABackup' };
-  if (version > BACKUP_VERSION) return { code: 'newerVersion', version };
-  const outline = outlineSchema.safeParse(json);
+  if (version > FORMAT_VERSION) return { code: 'newerVersion', version };
+  const outline = outlineSchema(version).safeParse(json);
   if (!outline.success) return badField(outline.error);
 
   // One record at a time, so that the first bad one ends the work.
@@ -87,7 +88,7 @@ export function readBackup(text: string): Backup | BackupFault {
   for (const name of COLLECTION_NAMES) {
     const items = (parts as Record<string, unknown>)[name] as unknown[];
     for (const [index, item] of items.entries()) {
-      const parsed = RECORD_SCHEMAS[name].safeParse(item);
+      const parsed = RECORD_SCHEMAS[name].safeParse(upgradeRecord(name, item, version));
       if (!parsed.success) return badField(parsed.error, placeOf(name, index, item));
       items[index] = parsed.data;
     }

@@ -1,6 +1,6 @@
 import { isScheduled } from '../model/dose';
 import { COLLECTION_NAMES, type CollectionName, type Collections } from '../model/records';
-import { recordedKeyOf } from '../occurrences/slots';
+import { recordedKeyOf } from '../patterns/slots';
 import { exact } from '../units';
 
 export type RecordFault =

@@ -1,8 +1,8 @@
 import { isScheduled, type DoseEntry } from '../model/dose';
 import { findById, type Collections } from '../model/records';
-import { historyOf } from '../occurrences/history';
-import { coveredKeyOf } from '../occurrences/occurrences';
-import { recordedKeyOf } from '../occurrences/slots';
+import { coveredKeyOf } from '../cover/cover';
+import { historyOf } from '../history/history';
+import { recordedKeyOf } from '../patterns/slots';
 import { groupBy, withoutIds } from '../sorted';
 import { idsOf } from './integrity';
 

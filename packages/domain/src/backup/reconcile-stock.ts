@@ -1,14 +1,14 @@
 import { applyChange } from '../apply-change';
 import type { Context } from '../change';
-import { dosesOf } from '../doses/dose-index';
+import { dosesOf } from '../history/dose-index';
 import type { DoseEntry } from '../model/dose';
 import { findById, type Collections, type Records } from '../model/records';
 import type { SupplyItem } from '../model/supply';
 import { groupBy } from '../sorted';
 import { moveStock } from '../supplies/ledger';
+import { recountStock } from '../supplies/recount';
 import { exact } from '../units';
 import { ledgerTotals } from './integrity';
-import { replayStock } from './replay-stock';
 
 const ledgersOf = ({ adjustments }: Collections) => groupBy(adjustments, (one) => one.supplyId);
 
@@ -50,7 +50,7 @@ export function reconcileStock(
       ledger.length === homeLedgers.get(supply.id)?.length &&
       isSameSet(doses, dosesDrawingOn(home, supply));
 
-    const replay = untouched ? null : replayStock(supply, ledger, doses);
+    const replay = untouched ? null : recountStock(supply, ledger, doses);
     for (const dose of doses) {
       const draw = replay?.draws.get(dose.id);
       if (!draw) continue;

@@ -1,44 +1,72 @@
-import { accept, type Command } from '../change';
-import { isScheduled, type DoseEntry } from '../model/dose';
+import { applyChange } from '../apply-change';
+import { accept, edited, type Command, type Context } from '../change';
+import { coveredKeyOf, coverOn, slotCoveredBy } from '../cover/cover';
+import { keepingPlaces, tiedTo } from '../cover/keep-places';
+import { dosesOf } from '../history/dose-index';
+import { historyOf } from '../history/history';
+import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import { findById, type Records } from '../model/records';
 import type { Treatment } from '../model/treatment';
-import { historyOf } from '../occurrences/history';
-import { coveredKeyOf } from '../occurrences/occurrences';
-import { recordedKeyOf } from '../occurrences/slots';
+import { recordedKeyOf } from '../patterns/slots';
 import { refuse } from '../problems';
 import { withoutIds } from '../sorted';
 import { redrawStock, settleStock } from '../supplies/settle-stock';
-import { dosesOf } from './dose-index';
+import { writeEach } from './write-dose';
 
-/** Whether a dose recorded since the delete has taken this one's occurrence. */
-function wasRecordedAgain(then: Records, now: Records, treatment: Treatment, dose: DoseEntry) {
-  if (!isScheduled(dose)) return false;
+/** Deletes those of the doses that are still there, and returns what each drew. */
+export const removeDoses =
+  (doses: readonly { id: string }[], { despiteCount = false } = {}): Command =>
+  (records, context) => {
+    const ids = new Set(doses.map(({ id }) => id));
+    const present = records.doses.filter(({ id }) => ids.has(id)).reverse();
+    if (present.length === 0) return refuse('notFound');
+    const outcome = writeEach(records, present, (dose, { supplies }) => {
+      const { change } = settleStock(supplies, dose, null, despiteCount, context);
+      return accept({ ...change, doses: { remove: [dose] } });
+    });
+    return outcome.ok ? accept(keepingPlaces(records, outcome.change, context)) : outcome;
+  };
+
+/** The dose as it can come back, in the place that it had. Null if another has taken that place. */
+function inOldPlace(
+  [then, now]: [Records, Records],
+  treatment: Treatment,
+  dose: ScheduledDose,
+  context: Context,
+): ScheduledDose | null {
   const scheduled = (records: Records) => dosesOf(records.doses, treatment.id).byOccurrence;
+  const slot = slotCoveredBy(historyOf({ ...now, doses: then.doses }, treatment), dose);
+  const [ownKey, history] = [recordedKeyOf(dose), historyOf(now, treatment)];
+  const place = slot?.key ?? ownKey;
   const newcomers = withoutIds(scheduled(now), scheduled(then));
+  if (newcomers.some((other) => coveredKeyOf(history, other) === place)) return null;
 
-  const place = coveredKeyOf(historyOf({ ...now, doses: then.doses }, treatment), dose);
-  const history = historyOf(now, treatment);
-  return newcomers.some(
-    (other) =>
-      recordedKeyOf(other) === recordedKeyOf(dose) || coveredKeyOf(history, other) === place,
-  );
+  const ownKeyIsTaken = scheduled(now).some((other) => recordedKeyOf(other) === ownKey);
+  if (!slot || place === ownKey) return ownKeyIsTaken ? null : dose;
+  const restored = historyOf(applyChange(now, { doses: { add: [dose] } }), treatment);
+  if (!ownKeyIsTaken && coveredKeyOf(restored, dose) === place) return dose;
+  const holder = coverOn(history, slot.date).slots.find(({ key }) => key === place)?.dose;
+  if (holder && recordedKeyOf(holder) === place) return null;
+  return edited(tiedTo(history, dose, slot), {}, context);
 }
 
 export const deleteDose =
-  (id: string, { despiteCount = false } = {}): Command =>
+  (id: string, options?: { despiteCount: boolean }): Command =>
   (then, context) => {
-    const dose = findById(then.doses, id);
-    if (!dose) return refuse('notFound');
-    const returned = settleStock(then, dose, null, despiteCount, context).change;
+    const outcome = removeDoses([{ id }], options)(then, context);
+    const deleted = outcome.ok && outcome.change.doses?.remove?.[0];
+    if (!deleted) return outcome;
 
-    const undo: Command = (records, undoContext) => {
-      const treatment = findById(records.treatments, dose.treatmentId);
+    const undo: Command = (now, undoContext) => {
+      const treatment = findById(now.treatments, deleted.treatmentId);
       if (!treatment) return refuse('notFound');
-      if (findById(records.doses, id) || wasRecordedAgain(then, records, treatment, dose)) {
-        return refuse('alreadyLogged');
-      }
-      const { draws, change } = redrawStock(records, dose, returned, undoContext);
-      return accept({ ...change, doses: { add: [{ ...dose, draws }] } });
+      const dose: DoseEntry | null = isScheduled(deleted)
+        ? inOldPlace([then, now], treatment, deleted, undoContext)
+        : deleted;
+      if (!dose || findById(now.doses, id)) return refuse('alreadyLogged');
+      const { draws, change } = redrawStock(now.supplies, dose, outcome.change, undoContext);
+      const restoring = { ...change, doses: { add: [{ ...dose, draws }] } };
+      return accept(keepingPlaces(now, restoring, undoContext));
     };
-    return accept({ ...returned, doses: { remove: [dose] } }, { undo });
+    return { ...outcome, undo };
   };

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { accept, edited, newIdentity, type Command } from '../change';
 import { deletion } from '../deletion';
-import { futureProblem } from '../entry-time';
+import { entryTime, futureProblem } from '../entry-time';
 import { metricSchema, storedUnitOf, type MetricEntry } from '../model/metric';
 import { findById } from '../model/records';
 import { symptomSchema, type SymptomEntry } from '../model/symptom';
@@ -12,7 +12,9 @@ type Journal = 'symptoms' | 'metrics';
 type Entry = SymptomEntry | MetricEntry;
 
 /** Without `at`, a new entry is at the instant of saving and an edited one keeps its time. */
-type Input<Item> = Omit<Item, 'id' | 'createdAt' | 'updatedAt' | 'at' | 'unit'> & { at?: Date };
+type Input<Item> = Omit<Item, 'id' | 'createdAt' | 'updatedAt' | 'at' | 'utcOffset' | 'unit'> & {
+  at?: Date;
+};
 
 const saveEntry =
   (journal: Journal, schema: z.ZodType<Entry>, id: string | null, input: { at?: Date }): Command =>
@@ -22,9 +24,11 @@ const saveEntry =
     const problem = input.at && futureProblem(input.at, context.now);
     if (problem) return { ok: false, problem, field: 'at' };
 
-    const at = input.at?.toISOString() ?? stored?.at ?? context.now.toISOString();
-    const base = stored ? edited(stored, {}, context) : newIdentity(context);
-    const entry = schema.safeParse({ ...base, ...input, at });
+    const { at, ...fields } = input;
+    const base = stored
+      ? edited(stored, {}, context)
+      : { ...newIdentity(context), ...entryTime(context.now) };
+    const entry = schema.safeParse({ ...base, ...fields, ...(at && entryTime(at, stored)) });
     if (!entry.success) return refuseInvalid(entry.error);
     const edits = stored ? { replace: [entry.data] } : { add: [entry.data] };
     return accept({ [journal]: edits }, { id: base.id });

@@ -5,6 +5,7 @@ import {
   amountSchema,
   dateSchema,
   doseUnitSchema,
+  entryTimeShape,
   identity,
   idSchema,
   instantSchema,
@@ -55,7 +56,7 @@ export const doseSchema = z
     occurrence: doseOccurrenceSchema.nullable(),
     oneOff: z.boolean(),
     /** The entry's place in time. A skipped dose has one too. */
-    at: instantSchema,
+    ...entryTimeShape,
     takenAt: instantSchema.nullable(),
     ...doseDetailsSchema.shape,
     draws: z.array(drawSchema),

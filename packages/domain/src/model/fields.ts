@@ -12,9 +12,14 @@ export const LIMITS = {
   storedQuantity: 1_000_000_000,
   timesPerDay: 6,
   intervalDays: 365,
+  intervalMonths: 12,
+  steps: 52,
+  useWithinDays: 3650,
 } as const;
 
-export const DOSE_UNITS = ['mg', 'mcg', 'mL', 'IU', 'tablet'] as const;
+/** Every form offers these. */
+export const COMMON_DOSE_UNITS = ['mg', 'mcg', 'mL', 'IU', 'tablet'] as const;
+export const DOSE_UNITS = [...COMMON_DOSE_UNITS, 'capsule', 'patch', 'pump', 'drop', 'g'] as const;
 export type DoseUnit = (typeof DOSE_UNITS)[number];
 
 export const idSchema = z.string().min(1).max(100);
@@ -35,3 +40,9 @@ export const amountSchema = z.number().positive().max(LIMITS.amount);
 export const quantitySchema = z.number().min(0).max(LIMITS.storedQuantity);
 
 export const identity = { id: idSchema, createdAt: instantSchema, updatedAt: instantSchema };
+
+export const entryTimeShape = {
+  at: instantSchema,
+  /** Minutes east of UTC where the entry was made. Without it, the entry shows the local time. */
+  utcOffset: z.number().min(-1440).max(1440).optional(),
+};

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { flag } from '../problems';
-import { identity, instantSchema, noteSchema } from './fields';
+import { entryTimeShape, identity, noteSchema } from './fields';
 
 const girth = { unit: 'cm', min: 10, max: 300, whole: false } as const;
 const rating = { unit: 'score', min: 1, max: 5, whole: true } as const;
@@ -51,7 +51,7 @@ export const metricSchema = z
     diastolic: rangeSchema(PRESSURE_RANGES.diastolic).nullable(),
     pulse: rangeSchema(PRESSURE_RANGES.pulse).nullable(),
     unit: z.string(),
-    at: instantSchema,
+    ...entryTimeShape,
     note: noteSchema,
   })
   .superRefine(({ type, value, systolic, diastolic, unit }, context) => {

@@ -14,6 +14,10 @@ export const settingsSchema = z.object({
   lastExportAt: instantSchema.nullable(),
   /** The time zone that the user last acknowledged. */
   knownZone: nameSchema.nullable(),
+  /** The keys of recent missed occurrences that the user chose to leave unrecorded. */
+  leftUnrecorded: z.array(z.string()),
+  /** The schedules whose end the user last acknowledged. */
+  endsSeen: z.array(z.string()),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -25,4 +29,6 @@ export const DEFAULT_SETTINGS: Settings = {
   remindersEnabled: true,
   lastExportAt: null,
   knownZone: null,
+  leftUnrecorded: [],
+  endsSeen: [],
 };

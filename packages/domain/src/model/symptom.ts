@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { identity, instantSchema, nameSchema, noteSchema } from './fields';
+import { entryTimeShape, identity, nameSchema, noteSchema } from './fields';
 
 export const symptomSchema = z.object({
   ...identity,
   name: nameSchema,
   severity: z.int().min(0).max(10),
-  at: instantSchema,
+  ...entryTimeShape,
   notes: noteSchema,
 });
 

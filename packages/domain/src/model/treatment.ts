@@ -30,6 +30,8 @@ export const treatmentDraftSchema = z.object({
   concentration: concentrationSchema.nullable(),
   concentrationUnit: unitNameSchema.nullable(),
   notes: noteSchema,
+  /** Taken when needed, so it wants no schedule. */
+  asNeeded: z.boolean(),
 });
 
 const pauseSchema = z.object({
@@ -41,6 +43,8 @@ export const treatmentSchema = z.object({
   ...identity,
   ...treatmentDraftSchema.shape,
   status: z.enum(['active', 'paused', 'archived']),
+  /** The status that restoring it from the archive gives back. */
+  restoresTo: z.enum(['active', 'paused']),
   /** Time spent archived is a pause too. */
   pauses: z.array(pauseSchema),
 });

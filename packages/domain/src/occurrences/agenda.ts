@@ -1,81 +1,75 @@
-import { dateOf, datesBetween, instantOf, shiftDate, type LocalDate } from '../calendar';
+import { DAY_MS, type LocalDate } from '../calendar';
+import { clockOf } from '../entry-time';
+import { historiesOf, type TreatmentHistory } from '../history/history';
 import type { DoseEntry } from '../model/dose';
-import { dateSchema } from '../model/fields';
-import { findById, type Records } from '../model/records';
-import { byEntryTime, entriesFrom } from '../sorted';
-import { earlierOf } from './earlier';
-import { historiesOf, historyOf, type TreatmentHistory } from './history';
+import type { Records } from '../model/records';
+import { byEntryTime, entriesFrom, groupBy } from '../sorted';
 import {
   inTimeOrder,
-  isListed,
-  LOOKAHEAD_DAYS,
-  nextUnrecorded,
-  nextUnrecordedOf,
+  isOpen,
   occurrencesOn,
   resolveDay,
+  statusOf,
   type Occurrence,
 } from './occurrences';
-import { keyOf, type OccurrenceRef } from './slots';
+import { nextUnrecorded } from './search';
+
+/** The entries whose own clock showed a date, wherever they were made. */
+export function entriesOn(doses: readonly DoseEntry[], date: LocalDate) {
+  const midnight = Date.parse(date);
+  const nearby = entriesFrom(doses, new Date(midnight - DAY_MS), new Date(midnight + 2 * DAY_MS));
+  return nearby.filter((dose) => clockOf(dose).date === date);
+}
+
+export const occurrencesOfAll = (histories: readonly TreatmentHistory[], date: LocalDate) =>
+  histories.flatMap((history) => occurrencesOn(history, date)).sort(inTimeOrder);
 
 export interface DayAgenda {
   occurrences: Occurrence[];
-  /** One-off doses, and doses whose occurrence is no longer scheduled. */
+  /** One-off doses, doses taken for another day, and those whose occurrence has gone. */
   otherDoses: DoseEntry[];
 }
 
-export function agendaFor(records: Records, date: LocalDate): DayAgenda {
-  const days = historiesOf(records).map((history) => resolveDay(history, date));
-  const midnight = (day: LocalDate) => instantOf(day, '00:00');
-  const entries = entriesFrom(records.doses, midnight(date), midnight(shiftDate(date, 1)));
-  return {
-    occurrences: days.flatMap((day) => day.occurrences.filter(isListed)).sort(inTimeOrder),
-    otherDoses: [
-      ...entries.filter((dose) => dose.oneOff),
-      ...days.flatMap((day) => day.loose),
-    ].sort(byEntryTime),
-  };
+export function agendaOf(histories: readonly TreatmentHistory[], date: LocalDate): DayAgenda {
+  const occurrences = occurrencesOfAll(histories, date);
+  const inRows = new Set<DoseEntry | null>(occurrences.map(({ dose }) => dose));
+  const otherDoses = histories.flatMap((history) => [
+    ...resolveDay(history, date).otherDoses,
+    ...entriesOn(history.doses.byTime, date).filter(
+      (dose) => (dose.oneOff || dose.status === 'taken') && !inRows.has(dose),
+    ),
+  ]);
+  return { occurrences, otherDoses: [...new Set(otherDoses)].sort(byEntryTime) };
 }
 
-/** The first unrecorded occurrence of any treatment from a date on. */
+export const agendaFor = (records: Records, date: LocalDate) =>
+  agendaOf(historiesOf(records), date);
+
+/** The first open occurrence of any treatment from a date on. */
 export const nextOnAgenda = (records: Records, from: LocalDate) =>
   historiesOf(records)
     .flatMap((history) => nextUnrecorded(history, from) ?? [])
     .sort(inTimeOrder)[0] ?? null;
 
-/** Today and the 30 days after it. */
-export const lookAhead = (history: TreatmentHistory, today: LocalDate) =>
-  datesBetween(today, shiftDate(today, LOOKAHEAD_DAYS)).flatMap((date) =>
-    occurrencesOn(history, date),
-  );
+/** Occurrences in time order, gathered under their date and time. */
+export const byTimeOfDay = (occurrences: readonly Occurrence[]) => [
+  ...groupBy(occurrences, ({ date, time }) => `${date} ${time}`).values(),
+];
 
-export function findOccurrence(records: Records, ref: OccurrenceRef): Occurrence | null {
-  const schedule = findById(records.schedules, ref.scheduleId);
-  const treatment = findById(records.treatments, schedule?.treatmentId);
-  // A ref can come from a link, and whatever is found here can end up stored on a dose.
-  if (!treatment || !dateSchema.safeParse(ref.date).success) return null;
-  const key = keyOf(ref);
-  return occurrencesOn(historyOf(records, treatment), ref.date).find((o) => o.key === key) ?? null;
+export type DayMark = 'none' | 'ahead' | 'missed' | 'partial' | 'complete';
+
+/** How far some occurrences have been recorded. */
+export function tallyOf(occurrences: readonly Occurrence[], now: Date) {
+  const open = occurrences.filter(isOpen);
+  const recorded = occurrences.filter(({ dose }) => dose).length;
+  const waiting = open.filter((occurrence) => statusOf(occurrence, now) !== 'upcoming').length;
+  return { recorded, total: recorded + open.length, waiting };
 }
 
-/** Past days, today and each schedule's next occurrence can be recorded; later ones not yet. */
-export function isRecordable(records: Records, occurrence: Occurrence, now: Date): boolean {
-  const today = dateOf(now);
-  if (occurrence.date <= today || occurrence.dose) return true;
-  const schedule = findById(records.schedules, occurrence.scheduleId);
-  const history = historyOf(records, occurrence.treatment);
-  const next = schedule && nextUnrecordedOf(history, schedule, shiftDate(today, 1));
-  return next?.key === occurrence.key;
-}
-
-/** The unrecorded occurrence, on Today or tomorrow, that a one-off dose may really be for. */
-export function occurrenceToOffer(history: TreatmentHistory, now: Date): Occurrence | null {
-  const today = dateOf(now);
-  const distance = ({ at }: Occurrence) => Math.abs(at.getTime() - now.getTime());
-  const nearest = (list: Occurrence[]) =>
-    list.filter(({ dose }) => !dose).sort((a, b) => distance(a) - distance(b))[0];
-  return (
-    nearest([...earlierOf(history, now), ...occurrencesOn(history, today)]) ??
-    nearest(occurrencesOn(history, shiftDate(today, 1))) ??
-    null
-  );
+export function markOf(occurrences: readonly Occurrence[], today: LocalDate): DayMark {
+  const recorded = occurrences.some(({ dose }) => dose);
+  const open = occurrences.find(isOpen);
+  if (!open) return recorded ? 'complete' : 'none';
+  if (recorded) return 'partial';
+  return open.date < today ? 'missed' : 'ahead';
 }

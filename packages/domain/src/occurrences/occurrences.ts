@@ -1,47 +1,50 @@
-import { HOUR_MS, isAfterOnClock, shiftDate, type LocalDate } from '../calendar';
+import { HOUR_MS, instantOf, isAfterOnClock, type LocalDate, type LocalTime } from '../calendar';
+import { coverOn } from '../cover/cover';
+import type { CoveredSlot } from '../cover/same-day-cover';
+import { perHistory, type TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
-import type { Schedule } from '../model/schedule';
+import type { DoseUnit } from '../model/fields';
+import type { ScheduleVersion } from '../model/schedule';
 import type { Treatment } from '../model/treatment';
-import { nextDateOf } from '../schedules/pattern';
+import { amountAtTime, amountsOn } from '../patterns/amounts';
+import { isWaived, wasForeseen } from '../patterns/slots';
 import { compareText } from '../sorted';
-import { earlyCover } from './early-cover';
-import type { TreatmentHistory } from './history';
-import { coverSameDay, type CoveredSlot } from './same-day-cover';
-import { recordedKeyOf, wasForeseen } from './slots';
 
-export interface Occurrence extends CoveredSlot {
-  treatment: Treatment;
+/** One scheduled time on one date, with its amount and the dose that covers it. */
+export class Occurrence implements CoveredSlot {
+  readonly scheduleId: string;
+  readonly date: LocalDate;
+  readonly time: LocalTime;
+  readonly key: string;
+  readonly version: ScheduleVersion;
+  readonly dose: ScheduledDose | null;
+  readonly amount: number;
+  readonly unit: DoseUnit;
+  readonly treatment: Treatment;
+
+  constructor({ scheduleId, date, time, key, version, dose }: CoveredSlot, treatment: Treatment) {
+    this.scheduleId = scheduleId;
+    this.date = date;
+    this.time = time;
+    this.key = key;
+    this.version = version;
+    this.dose = dose;
+    this.amount = amountAtTime(amountsOn(version, date), time);
+    this.unit = version.unit;
+    this.treatment = treatment;
+  }
+
+  /** Its instant in the current zone. Never stored, as occurrences are cached and zones change. */
+  get at(): Date {
+    return instantOf(this.date, this.time);
+  }
 }
 
-export type OccurrenceStatus = 'upcoming' | 'due' | 'overdue' | 'taken' | 'skipped';
+/** `whilePaused`: earlier on the day of resuming. It can be recorded, but is never asked for. */
+export type OccurrenceStatus = 'upcoming' | 'due' | 'overdue' | 'whilePaused' | 'taken' | 'skipped';
 
 export const LOOKAHEAD_DAYS = 30;
 const DUE_FOR_MS = 4 * HOUR_MS;
-
-/** One date in full, pauses aside: its occurrences, and its doses that cover no occurrence. */
-export function resolveDay(history: TreatmentHistory, date: LocalDate) {
-  const { slots, loose } = coverSameDay(history, date);
-  const early = earlyCover(history);
-  const { treatment } = history;
-  return {
-    occurrences: slots.map((slot): Occurrence => ({
-      ...slot,
-      treatment,
-      dose: slot.dose ?? early.get(slot.key) ?? null,
-    })),
-    loose: loose.filter((dose) => ![...early.values()].includes(dose)),
-  };
-}
-
-/** The key of the occurrence that a dose covers now, or of its own if it covers none. */
-export function coveredKeyOf(history: TreatmentHistory, dose: ScheduledDose): string {
-  const sameDay = coverSameDay(history, dose.occurrence.date).slots;
-  return (
-    sameDay.find((slot) => slot.dose?.id === dose.id)?.key ??
-    [...earlyCover(history)].find(([, early]) => early.id === dose.id)?.[0] ??
-    recordedKeyOf(dose)
-  );
-}
 
 /** Whether it falls between the day of a pause and the moment of resuming. */
 const wasPaused = (occurrence: Occurrence) =>
@@ -50,26 +53,48 @@ const wasPaused = (occurrence: Occurrence) =>
       from <= occurrence.date && !(resumed && isAfterOnClock(occurrence, resumed)),
   );
 
-/**
- * The day of resuming lists all of its occurrences, as the day of saving a schedule does. So does
- * what is left of the day before, for someone who resumes and then flies west.
- */
-export const isListed = ({ dose, treatment, date, at }: Occurrence) =>
-  dose !== null ||
-  (treatment.status === 'active' &&
-    treatment.pauses.every(
-      ({ from, resumed }) =>
-        date < from ||
-        (resumed && (date >= resumed.date || at.getTime() >= Date.parse(resumed.at))),
-    ));
+/** What is left of the day before resuming is ahead too, for someone who then flies west. */
+const isAfterResuming = (occurrence: Occurrence) =>
+  occurrence.treatment.pauses.every(
+    ({ from, resumed }) =>
+      occurrence.date < from ||
+      (resumed &&
+        (occurrence.date >= resumed.date || occurrence.at.getTime() >= Date.parse(resumed.at))),
+  );
+
+/** The day of resuming lists all of its occurrences, as the day of saving a schedule does. */
+export const isListed = (occurrence: Occurrence) =>
+  occurrence.dose !== null ||
+  (occurrence.treatment.status === 'active' && isAfterResuming(occurrence));
+
+const isWhilePaused = (occurrence: Occurrence) =>
+  occurrence.treatment.pauses.some(
+    ({ resumed }) => resumed?.date === occurrence.date && occurrence.time <= resumed.time,
+  );
+
+/** Of a listed occurrence: whether it still asks to be recorded. */
+export const isOpen = (occurrence: Occurrence) => !occurrence.dose && !isWhilePaused(occurrence);
+
+/** One date in full, pauses aside: its occurrences, and its doses that cover no occurrence. */
+export const resolveDay = perHistory((history, date: LocalDate) => {
+  const { slots, otherDoses } = coverOn(history, date);
+  const occurrences = slots
+    .filter((slot) => slot.dose !== null || !isWaived(slot))
+    .map((slot) => new Occurrence(slot, history.treatment));
+  return { occurrences, otherDoses };
+});
 
 export const occurrencesOn = (history: TreatmentHistory, date: LocalDate) =>
   resolveDay(history, date).occurrences.filter(isListed);
 
-export function statusOf({ dose, at }: Occurrence, now: Date): OccurrenceStatus {
-  if (dose) return dose.status;
-  if (now < at) return 'upcoming';
-  return now.getTime() - at.getTime() < DUE_FOR_MS ? 'due' : 'overdue';
+export const isPastDue = ({ at }: Occurrence, now: Date) =>
+  now.getTime() - at.getTime() >= DUE_FOR_MS;
+
+export function statusOf(occurrence: Occurrence, now: Date): OccurrenceStatus {
+  if (occurrence.dose) return occurrence.dose.status;
+  if (isWhilePaused(occurrence)) return 'whilePaused';
+  if (isPastDue(occurrence, now)) return 'overdue';
+  return now < occurrence.at ? 'upcoming' : 'due';
 }
 
 export const isMissed = (occurrence: Occurrence, now: Date) =>
@@ -77,34 +102,3 @@ export const isMissed = (occurrence: Occurrence, now: Date) =>
 
 export const inTimeOrder = (a: Occurrence, b: Occurrence) =>
   compareText(a.date, b.date) || compareText(a.time, b.time);
-
-/** Ends a search that a wrong clock or an edited file would otherwise make endless. */
-const MOST_DATES_SEARCHED = 1000;
-
-type Filter = (occurrence: Occurrence) => boolean;
-
-/** A schedule's first unrecorded occurrence from a date on, however far away. */
-export function nextUnrecordedOf(
-  history: TreatmentHistory,
-  schedule: Schedule,
-  from: LocalDate,
-  passes: Filter = () => true,
-): Occurrence | null {
-  if (history.treatment.status !== 'active') return null;
-  let date = nextDateOf(schedule, from);
-  for (let searched = 0; date && searched < MOST_DATES_SEARCHED; searched++) {
-    const found = occurrencesOn(history, date).find(
-      (occurrence) =>
-        occurrence.scheduleId === schedule.id && !occurrence.dose && passes(occurrence),
-    );
-    if (found) return found;
-    date = nextDateOf(schedule, shiftDate(date, 1));
-  }
-  return null;
-}
-
-/** The treatment's first unrecorded occurrence from a date on. */
-export const nextUnrecorded = (history: TreatmentHistory, from: LocalDate, passes?: Filter) =>
-  history.schedules
-    .flatMap((schedule) => nextUnrecordedOf(history, schedule, from, passes) ?? [])
-    .sort(inTimeOrder)[0] ?? null;

@@ -1,7 +1,7 @@
 import { dateOf, datesBetween, shiftDate, type LocalDate } from '../calendar';
-import type { TreatmentHistory } from '../occurrences/history';
+import type { TreatmentHistory } from '../history/history';
 import { isMissed, resolveDay } from '../occurrences/occurrences';
-import { addedOn } from '../schedules/pattern';
+import { addedOn } from '../patterns/versions';
 
 export interface Adherence {
   taken: number;
@@ -27,8 +27,8 @@ export function adherenceOf(history: TreatmentHistory, days: number, now: Date):
   const from = rangeStart(days, now);
   const counts = { taken: 0, skipped: 0, missed: 0 };
   for (const date of datesBetween(from, dateOf(now))) {
-    const { occurrences, loose } = resolveDay(history, date);
-    for (const dose of loose) counts[dose.status]++;
+    const { occurrences, otherDoses } = resolveDay(history, date);
+    for (const dose of otherDoses) counts[dose.status]++;
     for (const occurrence of occurrences) {
       if (occurrence.dose) counts[occurrence.dose.status]++;
       else if (isMissed(occurrence, now)) counts.missed++;

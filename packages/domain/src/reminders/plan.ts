@@ -1,14 +1,9 @@
 import { dateOf, shiftDate, timeOf, type LocalDate } from '../calendar';
 import { findById, type Records } from '../model/records';
-import { lookAhead } from '../occurrences/agenda';
-import { historiesOf, type TreatmentHistory } from '../occurrences/history';
-import {
-  LOOKAHEAD_DAYS,
-  nextUnrecordedOf,
-  occurrencesOn,
-  type Occurrence,
-} from '../occurrences/occurrences';
-import { hasEnded } from '../schedules/pattern';
+import { historiesOf, type TreatmentHistory } from '../history/history';
+import { LOOKAHEAD_DAYS, occurrencesOn, type Occurrence } from '../occurrences/occurrences';
+import { lookAhead, nextUnrecordedOf } from '../occurrences/search';
+import { hasEnded } from '../patterns/versions';
 import { groupBy } from '../sorted';
 
 export interface PlannedReminder {

@@ -1,4 +1,5 @@
 import type { Change, Context } from '../change';
+import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
 import type { SupplyAdjustment, SupplyItem } from '../model/supply';
 import { exact } from '../units';
@@ -11,13 +12,13 @@ export type Movement = { supply: SupplyItem } & Omit<SupplyAdjustment, 'id' | 's
  */
 export function moveStock(movements: readonly Movement[], { now, newId }: Context): Change {
   const at = now.toISOString();
+  const moved = new Map<string, SupplyItem>();
+  for (const { supply, delta } of movements) {
+    const quantity = exact((moved.get(supply.id) ?? supply).quantity + delta);
+    moved.set(supply.id, { ...supply, quantity });
+  }
   return {
-    supplies: {
-      replace: movements.map(({ supply, delta }) => ({
-        ...supply,
-        quantity: exact(supply.quantity + delta),
-      })),
-    },
+    supplies: { replace: [...moved.values()] },
     adjustments: {
       add: movements.map(({ supply, ...why }) => ({
         id: newId(),
@@ -33,6 +34,8 @@ export interface LedgerLine {
   adjustment: SupplyAdjustment;
   /** What was left after it. */
   balance: number;
+  /** The dose that it is about, if that still exists. */
+  dose?: DoseEntry;
 }
 
 /** A supply's latest adjustments with the running count, newest first. */
@@ -45,5 +48,12 @@ export function ledgerOf(records: Records, supply: SupplyItem, count: number): L
     lines.push({ adjustment, balance });
     balance = exact(balance - adjustment.delta);
   }
-  return lines;
+
+  const wanted = new Set(lines.flatMap(({ adjustment }) => adjustment.doseId ?? []));
+  const doses = new Map<string | undefined, DoseEntry>();
+  records.doses.findLast((dose) => {
+    if (wanted.has(dose.id)) doses.set(dose.id, dose);
+    return doses.size === wanted.size;
+  });
+  return lines.map((line) => ({ ...line, dose: doses.get(line.adjustment.doseId) }));
 }

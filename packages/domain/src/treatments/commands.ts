@@ -3,10 +3,10 @@ import { accept, edited, newIdentity, type Command, type Context } from '../chan
 import { deletion } from '../deletion';
 import { findById } from '../model/records';
 import { treatmentDraftSchema, type Treatment, type TreatmentDraft } from '../model/treatment';
-import { historyOf } from '../occurrences/history';
+import { historyOf } from '../history/history';
 import { refuse, refuseInvalid } from '../problems';
 import { withAdjustments } from '../supplies/commands';
-import { suppliesOf } from '../supplies/outlook';
+import { suppliesOf } from '../supplies/levels';
 
 export const addTreatment =
   (draft: TreatmentDraft): Command =>
@@ -17,6 +17,7 @@ export const addTreatment =
       ...newIdentity(context),
       ...fields.data,
       status: 'active',
+      restoresTo: 'active',
       pauses: [],
     };
     return accept({ treatments: { add: [treatment] } }, { id: treatment.id });
@@ -42,6 +43,7 @@ export function editTreatment(id: string, draft: TreatmentDraft): Command {
 const halt = (id: string, status: 'paused' | 'archived') =>
   changeTreatment(id, (treatment, { now }) => ({
     status,
+    restoresTo: treatment.status === 'archived' ? treatment.restoresTo : treatment.status,
     pauses:
       treatment.status === 'active'
         ? [...treatment.pauses, { from: dateOf(now), resumed: null }]
@@ -50,7 +52,7 @@ const halt = (id: string, status: 'paused' | 'archived') =>
 
 export const pauseTreatment = (id: string) => halt(id, 'paused');
 
-/** Resumes a paused treatment, or restores an archived one. The cycle keeps its dates. */
+/** The cycle keeps its dates. */
 export const resumeTreatment = (id: string) =>
   changeTreatment(id, ({ pauses }, { now }) => {
     const resumed = { ...wallClockOf(now), at: now.toISOString() };
@@ -59,6 +61,14 @@ export const resumeTreatment = (id: string) =>
       pauses: pauses.map((pause) => (pause.resumed ? pause : { ...pause, resumed })),
     };
   });
+
+/** Gives an archived treatment the status that it had. */
+export const restoreTreatment =
+  (id: string): Command =>
+  (records, context) => {
+    const wasPaused = findById(records.treatments, id)?.restoresTo === 'paused';
+    return (wasPaused ? pauseTreatment : resumeTreatment)(id)(records, context);
+  };
 
 export const archiveTreatment =
   (id: string): Command =>

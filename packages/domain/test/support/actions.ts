@@ -22,7 +22,17 @@ const choices = {
   amount: fc.constantFrom(1, 1, 2, 0.3),
   flag: fc.boolean(),
   times: fc.subarray(HOURS, { minLength: 1, maxLength: 3 }),
-  pattern: fc.constantFrom('daily', 'daily', 'daily', 'everyNDays', 'weekly', 'weekdays'),
+  pattern: fc.constantFrom(
+    'daily',
+    'daily',
+    'daily',
+    'everyNDays',
+    'everyNDays',
+    'weekly',
+    'weekdays',
+    'monthly',
+    'cycle',
+  ),
 };
 
 const oneOf = (list, { pick }) => list[pick % list.length];
@@ -31,6 +41,8 @@ const ago = (world: World, { hours }) => new Date(world.now.getTime() - hours * 
 const regimen = (world: World, c) => ({
   pattern: c.pattern,
   intervalDays: 2,
+  intervalMonths: 1,
+  cycle: { onDays: 2, offDays: 1 },
   weekdays: [c.pick % 7, 3],
   startDate: dayOf(world, c),
 });
@@ -46,9 +58,10 @@ const on = (collection, act) => (world: World, c) => {
   const item = oneOf(world.records[collection], c);
   return item && act(item, c, world);
 };
+const answers = ({ flag, pick }) => ({ endEarlier: flag, goOn: pick % 2 === 0 });
 const editSchedule = (fields) =>
   on('schedules', (schedule, c, world) =>
-    domain.editSchedule(schedule.id, { ...schedule, ...fields(world, c) }),
+    domain.saveSchedule(schedule.id, world.draftOf(schedule.id, fields(world, c)), answers(c)),
   );
 const editDose = (fields) =>
   on('doses', (dose, c, world) =>
@@ -64,6 +77,16 @@ const editDose = (fields) =>
 const ACTIONS = {
   take: (world, c) => record(world, c, 'taken'),
   skip: (world, c) => record(world, c, 'skipped'),
+  recordAll: (world, c) =>
+    domain.recordMany(
+      world
+        .agenda(dayOf(world, c))
+        .occurrences.map((one) => domain.asScheduled(one, c.pick % 4 ? 'taken' : 'skipped')),
+    ),
+  assignOneOff: on('doses', (dose, c, world) => {
+    const occurrence = oneOf(world.agenda(dayOf(world, c)).occurrences, c);
+    return occurrence && domain.assignDose(dose.id, occurrence);
+  }),
   takeOneOff: (world, c) =>
     domain.recordOneOff(world.treatmentId, doseInput({ at: ago(world, c), despiteCount: c.flag })),
   editAmount: editDose(({ amount }) => ({ amount })),
@@ -73,18 +96,35 @@ const ACTIONS = {
   undo: (world, c) => oneOf(undosOf(world), c),
   pause: (world, c) =>
     (c.flag ? domain.archiveTreatment : domain.pauseTreatment)(world.treatmentId),
-  resume: (world) => domain.resumeTreatment(world.treatmentId),
+  resume: (world, c) =>
+    (c.flag ? domain.restoreTreatment : domain.resumeTreatment)(world.treatmentId),
   addSchedule: (world, c) =>
-    domain.addSchedule(scheduleDraft(world.treatmentId, { ...regimen(world, c), times: c.times }), {
-      endOthers: c.flag,
-    }),
+    domain.saveSchedule(
+      null,
+      scheduleDraft(world.treatmentId, { ...regimen(world, c), times: c.times }),
+      answers(c),
+    ),
   editTimes: editSchedule((_world, { times }) => ({ times })),
   editPattern: editSchedule(regimen),
   stepUp: editSchedule((_world, { amount }) => ({ amount })),
+  addStep: editSchedule((world, { amount, pick, times }) => ({
+    steps: [
+      { from: domain.shiftDate(world.today, 1 + (pick % 4)), amount, amountAt: { [times[0]]: 2 } },
+    ],
+  })),
+  countFromDose: (world, c) => {
+    const move = oneOf(domain.movesOnOffer(world.history, world.today), c);
+    return move && domain.countFromDose(move.dose.id);
+  },
   editEndDate: editSchedule((world, c) => ({ endDate: c.flag ? dayOf(world, c) : null })),
   endSchedule: on('schedules', ({ id }) => domain.endSchedule(id)),
   deleteSchedule: on('schedules', ({ id }) => domain.deleteSchedule(id)),
-  restock: on('supplies', ({ id }, c) => domain.restockSupply(id, c.amount)),
+  restock: on('supplies', ({ id }, c) =>
+    domain.restockSupply(id, c.amount, { coversShortfall: c.flag }),
+  ),
+  openNewOne: on('supplies', ({ id }, c, world) =>
+    domain.openNewOne(id, { quantity: c.hours, openedOn: world.today, spareId: null }),
+  ),
   count: on('supplies', ({ id }, c) => domain.countSupply(id, c.hours - 1)),
   editRate: on('supplies', (supply, c) =>
     domain.editSupply(supply.id, { ...supply, perDoseUse: c.amount }),
@@ -109,6 +149,7 @@ const WEIGHTS: Partial<Record<Kind, number>> = {
   resume: 2,
   addSchedule: 2,
   undo: 2,
+  countFromDose: 2,
   deleteDose: 2,
 };
 

@@ -7,6 +7,7 @@ export const treatmentDraft = (fields: Partial<TreatmentDraft> = {}): TreatmentD
   concentration: null,
   concentrationUnit: null,
   notes: '',
+  asNeeded: false,
   ...fields,
 });
 
@@ -21,6 +22,10 @@ export const scheduleDraft = (
   pattern: 'daily',
   weekdays: [],
   intervalDays: null,
+  intervalMonths: null,
+  cycle: null,
+  amountAt: {},
+  steps: [],
   times: ['08:00'],
   startDate: '2027-01-04',
   endDate: null,
@@ -34,6 +39,8 @@ export const supplyDraft = (fields: Partial<SupplyDraft> = {}): SupplyDraft => (
   lowThreshold: 0,
   perDoseUse: 1,
   perAmount: null,
+  openedOn: null,
+  useWithinDays: null,
   ...fields,
 });
 

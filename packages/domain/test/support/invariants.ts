@@ -57,4 +57,4 @@ export function expectEachDoseDrawnOnce({ records }: World) {
   });
 }
 
-export const CHANGES_TO_SUPPLIES = ['count', 'editRate', 'addSupply', 'deleteSupply'];
+export const CHANGES_TO_SUPPLIES = ['count', 'openNewOne', 'editRate', 'addSupply', 'deleteSupply'];

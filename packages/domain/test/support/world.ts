@@ -64,13 +64,19 @@ export class World {
     return this.run(domain.addTreatment(treatmentDraft(fields))).id;
   }
 
-  addSchedule(fields: Partial<ScheduleDraft> = {}, options = { endOthers: false }) {
+  addSchedule(fields: Partial<ScheduleDraft> = {}, answers: domain.ScheduleAnswers = {}) {
     const draft = scheduleDraft(this.treatmentId, { startDate: this.today, ...fields });
-    return this.run(domain.addSchedule(draft, options)).id;
+    return this.run(domain.saveSchedule(null, draft, answers)).id;
   }
 
-  editSchedule(id: string, fields: Partial<ScheduleDraft>) {
-    this.run(domain.editSchedule(id, { ...this.schedule(id), ...fields }));
+  editSchedule(id: string, fields: Partial<ScheduleDraft>, answers: domain.ScheduleAnswers = {}) {
+    return this.run(domain.saveSchedule(id, this.draftOf(id, fields), answers)).id;
+  }
+
+  /** A schedule as its form would hand it in, with these fields changed. */
+  draftOf(id: string, fields: Partial<ScheduleDraft> = {}): ScheduleDraft {
+    const schedule = this.schedule(id);
+    return { ...domain.editablePart(schedule, this.today, schedule), ...fields };
   }
 
   addSupply(quantity: number, fields: Partial<SupplyDraft> = {}) {

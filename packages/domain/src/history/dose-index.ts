@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../calendar';
 import type { Edits } from '../change';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import { byEntryTime, compareText, groupBy, insertSorted, withoutIds, type Order } from '../sorted';
@@ -6,13 +7,13 @@ import { byEntryTime, compareText, groupBy, insertSorted, withoutIds, type Order
 export interface TreatmentDoses {
   byTime: readonly DoseEntry[];
   byOccurrence: readonly ScheduledDose[];
-  /** Those recorded before their day, which an edit can move to another. */
-  recordedEarly: readonly ScheduledDose[];
+  /** Those taken before their day, which an edit can move to another. */
+  takenEarly: readonly ScheduledDose[];
 }
 
 type DoseIndex = ReadonlyMap<string, TreatmentDoses>;
 
-const NO_DOSES: TreatmentDoses = { byTime: [], byOccurrence: [], recordedEarly: [] };
+const NO_DOSES: TreatmentDoses = { byTime: [], byOccurrence: [], takenEarly: [] };
 const indexes = new WeakMap<readonly DoseEntry[], DoseIndex>();
 
 // Fully ordered, so that a restart resolves moved doses exactly as before.
@@ -21,7 +22,16 @@ const byOccurrence: Order<ScheduledDose> = (a, b) =>
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
-const isEarly = ({ occurrence }: ScheduledDose) => occurrence.recordedOn < occurrence.date;
+/** Only an instant this early on the UTC calendar can lie on an earlier day somewhere. */
+const couldBeEarly = ({ at, occurrence }: ScheduledDose) => at < `${occurrence.date}T12`;
+
+const isEarly = (dose: ScheduledDose) =>
+  dose.status === 'taken' && couldBeEarly(dose) && isBeforeItsDay(dose);
+
+function isBeforeItsDay({ at, utcOffset, occurrence: { date, recordedOn } }: ScheduledDose) {
+  if (utcOffset === undefined) return recordedOn < date;
+  return Date.parse(at) + utcOffset * MINUTE_MS < Date.parse(date);
+}
 
 const byTreatment = (doses: readonly DoseEntry[]) => groupBy(doses, (dose) => dose.treatmentId);
 
@@ -32,7 +42,7 @@ function buildIndex(doses: readonly DoseEntry[]): DoseIndex {
     index.set(treatmentId, {
       byTime,
       byOccurrence: scheduled,
-      recordedEarly: scheduled.filter(isEarly),
+      takenEarly: scheduled.filter(isEarly),
     });
   }
   indexes.set(doses, index);
@@ -59,7 +69,7 @@ export function carryDoseIndex(
     index.set(treatmentId, {
       byTime,
       byOccurrence: withoutIds(own.byOccurrence, leaving),
-      recordedEarly: withoutIds(own.recordedEarly, leaving),
+      takenEarly: withoutIds(own.takenEarly, leaving),
     });
   }
   for (const [treatmentId, arriving] of byTreatment([...replace, ...add])) {
@@ -68,7 +78,7 @@ export function carryDoseIndex(
     index.set(treatmentId, {
       byTime: insertSorted(own.byTime, arriving, byEntryTime),
       byOccurrence: insertSorted(own.byOccurrence, scheduled, byOccurrence),
-      recordedEarly: insertSorted(own.recordedEarly, scheduled.filter(isEarly), byOccurrence),
+      takenEarly: insertSorted(own.takenEarly, scheduled.filter(isEarly), byOccurrence),
     });
   }
   indexes.set(after, index);

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { dosesOf, type TreatmentDoses } from '../doses/dose-index';
+import { dosesOf, type TreatmentDoses } from './dose-index';
 import type { Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
 import type { Treatment } from '../model/treatment';
@@ -37,4 +37,16 @@ export function dosesRecordedFor({ doses: { byOccurrence } }: TreatmentHistory, 
     firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date >= date),
     firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date > date),
   );
+}
+
+/** Remembers a result for each history and key. A history never changes, so none goes stale. */
+export function perHistory<Key, Result>(compute: (history: TreatmentHistory, key: Key) => Result) {
+  const caches = new WeakMap<TreatmentHistory, Map<Key, Result>>();
+  return (history: TreatmentHistory, key: Key): Result => {
+    let cache = caches.get(history);
+    if (!cache) caches.set(history, (cache = new Map()));
+    let result = cache.get(key);
+    if (result === undefined) cache.set(key, (result = compute(history, key)));
+    return result;
+  };
 }

@@ -1,9 +1,9 @@
 import type { LocalDate } from '../calendar';
+import { dosesRecordedFor, perHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
+import { slotsOf, type Slot } from '../patterns/slots';
 import { compareText, groupBy } from '../sorted';
-import { dosesRecordedFor, type TreatmentHistory } from './history';
 import { pairTimes } from './pair-times';
-import { recordedKeyOf, slotsOf, type Slot } from './slots';
 
 export interface CoveredSlot extends Slot {
   dose: ScheduledDose | null;
@@ -12,7 +12,7 @@ export interface CoveredSlot extends Slot {
 export interface DayCover {
   slots: CoveredSlot[];
   /** Doses recorded for this date that cover none of its slots. */
-  loose: ScheduledDose[];
+  otherDoses: ScheduledDose[];
 }
 
 type DayTime = Pick<Slot, 'scheduleId' | 'time'>;
@@ -58,17 +58,22 @@ const dayAsSeenBy = ({ scheduleId, occurrence }: ScheduledDose) =>
   JSON.stringify([scheduleId, occurrence.dayTimes, occurrence.alongside]);
 
 /** One date's slots in time order, each with the dose recorded for that date that covers it. */
-export function coverSameDay(history: TreatmentHistory, date: LocalDate): DayCover {
+export const coverSameDay = perHistory((history, date: LocalDate): DayCover => {
   const doses = dosesRecordedFor(history, date);
-  const byKey = new Map(doses.map((dose) => [recordedKeyOf(dose), dose]));
-  const slots = history.schedules
-    .flatMap((schedule) => slotsOf(schedule, date))
-    .map((slot) => ({ ...slot, dose: byKey.get(slot.key) ?? null }))
-    .sort((a, b) => compareText(a.time, b.time));
-  const coversNothing = (dose: ScheduledDose) => !slots.some((slot) => slot.dose === dose);
-
-  for (const group of groupBy(doses.filter(coversNothing), dayAsSeenBy).values()) {
-    coverMovedTimes(slots, group);
+  const slots: CoveredSlot[] = [];
+  for (const schedule of history.schedules) {
+    for (const slot of slotsOf(schedule, date)) {
+      const dose = doses.find(({ scheduleId, occurrence: { time } }) =>
+        isSameTime({ scheduleId, time }, slot),
+      );
+      slots.push(Object.assign(slot, { dose: dose ?? null }));
+    }
   }
-  return { slots, loose: doses.filter(coversNothing) };
-}
+  if (history.schedules.length > 1) slots.sort((a, b) => compareText(a.time, b.time));
+
+  const coversNothing = (dose: ScheduledDose) => !slots.some((slot) => slot.dose === dose);
+  const moved = doses.filter(coversNothing);
+  if (moved.length === 0) return { slots, otherDoses: moved };
+  for (const group of groupBy(moved, dayAsSeenBy).values()) coverMovedTimes(slots, group);
+  return { slots, otherDoses: moved.filter(coversNothing) };
+});

@@ -1,7 +1,8 @@
-import { instantOf, isAfterOnClock, type LocalDate, type LocalTime } from '../calendar';
+import { isAfterOnClock, type LocalDate, type LocalTime } from '../calendar';
 import type { ScheduledDose } from '../model/dose';
 import type { Schedule, ScheduleVersion } from '../model/schedule';
-import { isScheduledOn, versionOn } from '../schedules/pattern';
+import { fallsOn } from './pattern';
+import { hasEnded, versionOn } from './versions';
 
 /** What identifies an occurrence, in any zone. */
 export interface OccurrenceRef {
@@ -13,9 +14,7 @@ export interface OccurrenceRef {
 /** An occurrence as its schedule alone defines it. */
 export interface Slot extends OccurrenceRef {
   key: string;
-  /** Its instant in the current zone. */
-  at: Date;
-  /** The version that governs its date, and so gives its amount and unit. */
+  /** The version that governs its date. */
   version: ScheduleVersion;
 }
 
@@ -26,16 +25,21 @@ export const recordedKeyOf = ({ scheduleId, occurrence }: ScheduledDose) =>
   keyOf({ scheduleId, date: occurrence.date, time: occurrence.time });
 
 export function slotsOf(schedule: Schedule, date: LocalDate): Slot[] {
-  if (!isScheduledOn(schedule, date)) return [];
   const version = versionOn(schedule, date);
+  if (hasEnded(schedule, date) || !fallsOn(version, date)) return [];
   const scheduleId = schedule.id;
-  return version.times.map((time) => {
-    const key = keyOf({ scheduleId, date, time });
-    return { scheduleId, date, time, key, at: instantOf(date, time), version };
-  });
+  return version.times.map((time) => ({
+    scheduleId,
+    date,
+    time,
+    key: keyOf({ scheduleId, date, time }),
+    version,
+  }));
 }
 
+export const isWaived = ({ date, version }: Slot) => version.waivedOn === date;
+
 /** Whether its time came after the version that added it was saved. */
-export const wasForeseen = ({ date, time, version }: Slot) =>
-  isAfterOnClock({ date, time }, version.saved) ||
-  version.inherited.some((kept) => kept.date === date && kept.time === time);
+export const wasForeseen = ({ date, time, version: { saved, inherited } }: Slot) =>
+  isAfterOnClock({ date, time }, saved) ||
+  inherited.some((kept) => kept.date === date && kept.time === time);

@@ -1,0 +1,40 @@
+import { accept, edited, type Command } from '../change';
+import { keepingPlaces } from '../cover/keep-places';
+import { entryTime } from '../entry-time';
+import type { DoseEntry } from '../model/dose';
+import { findById } from '../model/records';
+import { refuse } from '../problems';
+import { writeDose, type DoseInput } from './write-dose';
+
+/** Taking a scheduled dose that was skipped is a new recording in all but its id. */
+export const isTakingSkipped = (dose: DoseEntry, status: DoseInput['status']) =>
+  !dose.oneOff && dose.status === 'skipped' && status === 'taken';
+
+/** Makes a dose the skip that it was, with its time and reason. */
+const backToSkipped =
+  (skip: DoseEntry, despiteCount?: boolean): Command =>
+  (records, context) => {
+    const dose = findById(records.doses, skip.id);
+    if (!dose) return refuse('notFound');
+    const placement = edited(dose, { at: skip.at, utcOffset: skip.utcOffset }, context);
+    return writeDose(records, dose, placement, { ...skip, at: undefined, despiteCount }, context);
+  };
+
+/** Only a one-off dose can move to another treatment. */
+export const editDose =
+  (id: string, input: DoseInput & { treatmentId?: string }): Command =>
+  (records, context) => {
+    const dose = findById(records.doses, id);
+    if (!dose) return refuse('notFound');
+    const { treatmentId = dose.treatmentId } = input;
+    if (!dose.oneOff && treatmentId !== dose.treatmentId) return refuse('invalid', 'treatmentId');
+
+    const anew = isTakingSkipped(dose, input.status);
+    const time = anew ? entryTime(input.at ?? context.now) : input.at && entryTime(input.at, dose);
+    const note = anew && input.note === dose.note ? '' : input.note;
+    const placement = edited(dose, { treatmentId, ...time }, context);
+    const outcome = writeDose(records, dose, placement, { ...input, note }, context);
+    if (!outcome.ok) return outcome;
+    const undo = anew ? backToSkipped(dose, input.despiteCount) : undefined;
+    return accept(keepingPlaces(records, outcome.change, context), { id, undo });
+  };

@@ -1,0 +1,70 @@
+// What keeps a dose from being booked twice, or against the wrong occurrence.
+import { dateOf, shiftDate, type LocalDate } from '../calendar';
+import { historyOf } from '../history/history';
+import type { DoseEntry } from '../model/dose';
+import type { Records } from '../model/records';
+import type { Treatment } from '../model/treatment';
+import { gapBeside } from '../occurrences/neighbours';
+import { occurrencesOn, resolveDay, type Occurrence } from '../occurrences/occurrences';
+import { isRecordable } from '../occurrences/search';
+import { nextDateOf, previousDateOf } from '../patterns/versions';
+import { entriesFrom } from '../sorted';
+
+const distanceTo = (at: Date) => (other: { at: Date | string }) =>
+  Math.abs(new Date(other.at).getTime() - at.getTime());
+
+function nearestTo<Item extends { at: Date | string }>(at: Date, items: Item[]): Item | null {
+  const distance = distanceTo(at);
+  return items.sort((a, b) => distance(a) - distance(b))[0] ?? null;
+}
+
+/** A taken dose nearer to `at` than half the gap between this occurrence and the one before it. */
+export function closeDoseTo(records: Records, occurrence: Occurrence, at: Date): DoseEntry | null {
+  const history = historyOf(records, occurrence.treatment);
+  const reach = gapBeside(history, occurrence, 'before') / 2;
+  const [from, to] = [new Date(at.getTime() - reach + 1), new Date(at.getTime() + reach)];
+  // Another schedule's dose of the same minute is meant to be taken with this one.
+  const together = resolveDay(history, occurrence.date)
+    .occurrences.filter(({ time }) => time === occurrence.time)
+    .map(({ dose }) => dose?.id);
+  const close = entriesFrom(history.doses.byTime, from, to).filter(
+    ({ id, status }) => status === 'taken' && !together.includes(id),
+  );
+  return nearestTo(at, close);
+}
+
+/** The other unrecorded occurrence that a dose could be for, once the user has set another date. */
+export function rivalOn(
+  records: Records,
+  occurrence: Occurrence,
+  { date, at }: { date: LocalDate; at: Date },
+): Occurrence | null {
+  if (date === occurrence.date) return null;
+  const rivals = occurrencesOn(historyOf(records, occurrence.treatment), date).filter(
+    ({ scheduleId, dose }) => scheduleId === occurrence.scheduleId && !dose,
+  );
+  return nearestTo(at, rivals);
+}
+
+/** The unrecorded occurrence that a one-off dose at `at` may really be for. */
+export function occurrenceToOffer(
+  records: Records,
+  treatment: Treatment,
+  at: Date,
+  now: Date,
+): Occurrence | null {
+  const history = historyOf(records, treatment);
+  const day = dateOf(at);
+  const candidates = history.schedules.flatMap((schedule) => {
+    const [before, after] = [shiftDate(day, -1), shiftDate(day, 1)];
+    const isNear = (one: Occurrence) =>
+      one.date === day ||
+      distanceTo(at)(one) <=
+        gapBeside(history, one, at < one.at ? 'before' : 'after', [schedule]) / 2;
+    return [previousDateOf(schedule, before), day, nextDateOf(schedule, after)]
+      .flatMap((date) => (date ? occurrencesOn(history, date) : []))
+      .filter((one) => one.scheduleId === schedule.id && !one.dose)
+      .filter((one) => isNear(one) && isRecordable(records, one, now));
+  });
+  return nearestTo(at, candidates);
+}

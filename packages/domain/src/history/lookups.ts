@@ -1,0 +1,55 @@
+import { DAY_MS } from '../calendar';
+import type { Records } from '../model/records';
+import type { Treatment } from '../model/treatment';
+import { foldName } from '../names';
+import { compareText, firstIndexWhere } from '../sorted';
+import { convertDose, exact, type DoseAmount } from '../units';
+import { dosesOf } from './dose-index';
+
+type Doses = Pick<Records, 'doses'>;
+
+/** Oldest first. */
+export const dosesOfTreatment = (records: Doses, treatmentId: string) =>
+  dosesOf(records.doses, treatmentId).byTime;
+
+/** One-off doses count too. */
+export const lastTakenDose = (records: Doses, treatmentId: string) =>
+  dosesOfTreatment(records, treatmentId).findLast((dose) => dose.status === 'taken');
+
+/** Newest first. */
+export const recentDoses = (records: Doses, treatmentId: string, count: number) =>
+  dosesOfTreatment(records, treatmentId).slice(-count).reverse();
+
+/** What was taken in the last 24 hours: one total for each kind of unit that was used. */
+export function totalsOfLastDay(records: Doses, treatmentId: string, now: Date): DoseAmount[] {
+  const doses = dosesOfTreatment(records, treatmentId);
+  const since = new Date(now.getTime() - DAY_MS).toISOString();
+  const totals: DoseAmount[] = [];
+  for (const dose of doses.slice(firstIndexWhere(doses, ({ at }) => at > since))) {
+    if (dose.status !== 'taken') continue;
+    const inUnitOf = ({ unit }: DoseAmount) => convertDose(dose.amount, dose.unit, unit);
+    const total = totals.find((one) => inUnitOf(one) !== null);
+    if (total) total.amount = exact(total.amount + (inUnitOf(total) ?? 0));
+    else totals.push({ amount: dose.amount, unit: dose.unit });
+  }
+  return totals;
+}
+
+/** Far more than a rotation of sites, yet the same work after ten years as after one. */
+const SITE_MEMORY = 200;
+
+/** The sites used, most recent first. The body is shared, so all treatments of a form count. */
+export function sitesLastUsed(
+  records: Pick<Records, 'doses' | 'treatments'>,
+  form: Treatment['form'],
+) {
+  const uses = records.treatments
+    .filter((treatment) => treatment.form === form)
+    .flatMap(({ id }) => recentDoses(records, id, SITE_MEMORY))
+    .flatMap(({ site, at, status }) => (site && status === 'taken' ? [{ site, at }] : []))
+    .sort((a, b) => compareText(b.at, a.at));
+  const spellings = new Set<string>();
+  const names = new Set<string>();
+  const isNew = (seen: Set<string>, text: string) => seen.size < seen.add(text).size;
+  return uses.filter(({ site }) => isNew(spellings, site) && isNew(names, foldName(site)));
+}

@@ -1,0 +1,94 @@
+import { dateOf, daysBetween, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { accept, edited, type Command } from '../change';
+import { slotCoveredBy } from '../cover/cover';
+import { clockOf } from '../entry-time';
+import { historyOf, type TreatmentHistory } from '../history/history';
+import type { ScheduledDose } from '../model/dose';
+import { findById } from '../model/records';
+import type { Pattern, Regimen, Schedule } from '../model/schedule';
+import { resolveDay } from '../occurrences/occurrences';
+import { amountsOn } from '../patterns/amounts';
+import { firstDateFrom } from '../patterns/pattern';
+import { nextDateOf, versionOn } from '../patterns/versions';
+import { refuse } from '../problems';
+import { newVersion, versionsBy } from './revise';
+
+const MOVABLE: Record<Pattern, boolean> = {
+  daily: false,
+  weekdays: false,
+  everyNDays: true,
+  weekly: true,
+  monthly: true,
+  cycle: false,
+};
+
+export interface Move {
+  schedule: Schedule;
+  dose: ScheduledDose;
+  takenOn: LocalDate;
+  /** How many days after its own the dose was taken; negative if early. */
+  days: number;
+  regimen: Regimen;
+}
+
+/** The pattern counted from the day taken, with the later steps shifted as far. */
+function shifted(schedule: Schedule, ownDate: LocalDate, days: number): Regimen {
+  const { amount, amountAt } = amountsOn(schedule, ownDate);
+  const steps = schedule.steps
+    .filter(({ from }) => from > ownDate)
+    .map((step) => ({ ...step, from: shiftDate(step.from, days) }));
+  return { ...schedule, amount, amountAt, steps, startDate: shiftDate(ownDate, days) };
+}
+
+function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate): Move | null {
+  if (!MOVABLE[schedule.pattern] || schedule.intervalDays === 1) return null;
+  const dose = history.doses.byOccurrence.findLast(({ scheduleId }) => scheduleId === schedule.id);
+  const ownDate = dose?.status === 'taken' && slotCoveredBy(history, dose)?.date;
+  if (!dose || !ownDate) return null;
+
+  const takenOn = clockOf(dose).date;
+  const days = daysBetween(ownDate, takenOn);
+  // The pattern has been moved since, by hand or from this very dose.
+  if (days === 0 || versionOn(schedule, ownDate).startDate !== schedule.startDate) return null;
+  const regimen = shifted(schedule, ownDate, days);
+  const next = nextDateOf(schedule, shiftDate(ownDate, 1));
+  const movedNext = firstDateFrom(regimen, shiftDate(takenOn, 1));
+  if (!next || next <= takenOn || next < today || movedNext < today) return null;
+
+  const isDayDone = resolveDay(history, ownDate).occurrences.every(
+    (occurrence) => occurrence.scheduleId !== schedule.id || occurrence.dose,
+  );
+  return isDayDone ? { schedule, dose, takenOn, days, regimen } : null;
+}
+
+/** Each schedule whose latest dose was taken on another day than its own, until its next dose. */
+export const movesOnOffer = (history: TreatmentHistory, today: LocalDate): Move[] =>
+  history.treatment.status === 'active'
+    ? history.schedules.flatMap((schedule) => moveOf(history, schedule, today) ?? [])
+    : [];
+
+/** Shifts the pattern, the later steps and the end date, so that they count from a dose. */
+export const countFromDose =
+  (doseId: string): Command =>
+  (records, context) => {
+    const today = dateOf(context.now);
+    const treatment = findById(records.treatments, findById(records.doses, doseId)?.treatmentId);
+    const moves = treatment ? movesOnOffer(historyOf(records, treatment), today) : [];
+    const move = moves.find(({ dose }) => dose.id === doseId);
+    if (!move) return refuse('cannotMove');
+
+    // An early dose's own day goes, and it covers the day taken. A late dose keeps its own day.
+    const { schedule, takenOn, days, regimen } = move;
+    const effectiveFrom = days < 0 ? takenOn : laterOf(takenOn, today);
+    const moved = edited(
+      schedule,
+      {
+        ...newVersion(regimen, effectiveFrom, context.now),
+        waivedOn: takenOn,
+        earlierVersions: versionsBy(schedule, shiftDate(effectiveFrom, -1)),
+        endDate: schedule.endDate && shiftDate(schedule.endDate, days),
+      },
+      context,
+    );
+    return accept({ schedules: { replace: [moved] } }, { id: schedule.id });
+  };

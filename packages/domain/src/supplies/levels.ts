@@ -1,0 +1,63 @@
+import { daysBetween, shiftDate, type LocalDate } from '../calendar';
+import type { Command } from '../change';
+import { historyOf } from '../history/history';
+import { findById, type Records } from '../model/records';
+import type { SupplyItem } from '../model/supply';
+import { nextUnrecorded } from '../occurrences/search';
+import { tryOut } from '../sequence';
+import type { DoseAmount } from '../units';
+import { stockNeeded } from './rate';
+import { isEnoughFor } from './stock-rules';
+
+const USE_BY_NOTICE_DAYS = 3;
+
+export const suppliesOf = (records: Pick<Records, 'supplies'>, treatmentId: string | null) =>
+  records.supplies.filter((supply) => supply.treatmentId === treatmentId);
+
+/** Supplies that doses leave alone, from which a new one of `supply` could be taken. */
+export const sparesFor = (records: Records, supply: SupplyItem) =>
+  suppliesOf(records, supply.treatmentId).filter(
+    ({ id, perDoseUse, quantity }) => id !== supply.id && perDoseUse === 0 && quantity > 0,
+  );
+
+export const isTooLittleFor = (dose: DoseAmount, supply: SupplyItem) =>
+  !isEnoughFor(stockNeeded(supply, dose), supply.quantity);
+
+export type StockLevel = 'enough' | 'low' | 'empty';
+
+/** Too little for the next dose is low, whatever the threshold. */
+export function stockLevel(records: Records, supply: SupplyItem, today: LocalDate): StockLevel {
+  if (supply.quantity === 0) return 'empty';
+  if (supply.quantity <= supply.lowThreshold) return 'low';
+  const treatment = findById(records.treatments, supply.treatmentId);
+  if (!treatment) return 'enough';
+  const history = historyOf(records, treatment);
+  const next = treatment.asNeeded ? history.doses.byTime.at(-1) : nextUnrecorded(history, today);
+  return next && isTooLittleFor(next, supply) ? 'low' : 'enough';
+}
+
+/** An archived treatment needs no supplies. */
+const suppliesInUse = (records: Records) =>
+  records.supplies.filter(
+    ({ treatmentId }) => findById(records.treatments, treatmentId)?.status !== 'archived',
+  );
+
+export const lowSupplies = (records: Records, today: LocalDate) =>
+  suppliesInUse(records).filter((supply) => stockLevel(records, supply, today) !== 'enough');
+
+/** The last day of the period on the user's label. */
+export const useByOf = ({ openedOn, useWithinDays }: SupplyItem): LocalDate | null =>
+  openedOn && useWithinDays ? shiftDate(openedOn, useWithinDays) : null;
+
+/** The supplies with stock left whose use-by date is at most three days off, or has passed. */
+export const suppliesNearUseBy = (records: Records, today: LocalDate) =>
+  suppliesInUse(records).flatMap((supply) => {
+    const useBy = supply.quantity > 0 && useByOf(supply);
+    return useBy && daysBetween(today, useBy) <= USE_BY_NOTICE_DAYS ? [{ supply, useBy }] : [];
+  });
+
+/** The supplies that a command moves only if told to, because a count stands in the way. */
+export const suppliesHeldByCount = (records: Records, despiteCount: Command, now: Date) =>
+  (tryOut(records, despiteCount, now)?.change.adjustments?.add ?? [])
+    .filter(({ detail }) => detail === 'beforeCount')
+    .flatMap(({ supplyId }) => findById(records.supplies, supplyId) ?? []);
