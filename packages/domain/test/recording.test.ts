@@ -153,9 +153,10 @@ describe('a dose', () => {
 test('a one-off dose is offered an unrecorded occurrence of Today or tomorrow, never given it', () => {
   const world = new World();
   world.addSchedule({ pattern: 'weekly', startDate: day('01-06') });
-  const offered = (moment: string) => occurrenceToOffer(world.history, local(moment))?.date;
+  const offered = (moment: string) =>
+    occurrenceToOffer(world.records, world.history.treatment, local(moment), local(moment))?.date;
   const moments = ['01-04 20:00', '01-05 20:00', '01-06 20:00', '01-08 20:00'];
-  expect(moments.map(offered)).toEqual([undefined, ...Array(3).fill(day('01-06'))]);
+  expect(moments.map(offered)).toEqual(Array(4).fill(day('01-06')));
   world.at('01-06 08:00').takeOneOff();
   expect(world.unrecorded()).toEqual(['08:00']);
 });
@@ -166,7 +167,7 @@ test('each injection site knows when it was last used, by any treatment', () => 
   world.treatmentId = world.addTreatment();
   world.at('01-05 08:00').takeOneOff({ site: ' left THIGH ' });
   world.editDose(world.takeOneOff({ site: 'Abdomen' }), { status: 'skipped' });
-  expect([...sitesLastUsed(world.records).values()]).toEqual([
+  expect(sitesLastUsed(world.records, 'injection')).toEqual([
     { site: 'left THIGH', at: local('01-05 08:00').toISOString() },
   ]);
 });

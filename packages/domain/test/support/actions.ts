@@ -176,9 +176,9 @@ export function perform(world: World, action: Action) {
 /** Two doses a day from a vial, with needles, a day before New York's clocks change. */
 export function startingWorld(stock = 4) {
   setZone('America/New_York');
-  const world = new World('03-13 07:00');
+  const world = new World('03-01 07:00');
   world.addSupply(stock);
   world.addSupply(stock, { perDoseUse: 0.25, perAmount: { amount: 1, unit: 'mg' } });
-  world.addSchedule({ times: ['08:00', '20:00'] });
+  world.at('03-13 07:00').addSchedule({ times: ['08:00', '20:00'] });
   return world;
 }

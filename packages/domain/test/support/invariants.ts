@@ -1,4 +1,4 @@
-import { datesBetween, shiftDate } from '../../src';
+import { datesBetween, resolveDay, shiftDate } from '../../src';
 import type { World } from './world';
 
 /** Every day on which a random run can have put a dose. */
@@ -36,7 +36,7 @@ export function expectEachDoseOnce(world: World) {
     occurrence ? [`${scheduleId} ${occurrence.date} ${occurrence.time}`] : [],
   );
   const shown = daysInPlay(world).flatMap((date) => {
-    const { occurrences, otherDoses } = world.agenda(date);
+    const { occurrences, otherDoses } = resolveDay(world.history, date);
     return [...occurrences.flatMap(({ dose }) => dose ?? []), ...otherDoses].map(({ id }) => id);
   });
   expect([...repeatsIn(recordedFor), ...repeatsIn(shown)]).toEqual([]);
