@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
-import { instantSchema, nameSchema } from './fields';
+import { idSchema, instantSchema, nameSchema, wallClockSchema } from './fields';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+export const REMINDER_INTERVALS = [10, 15, 30, 60] as const;
+
+/** An occurrence, and when its reminder comes again. */
+const snoozeSchema = wallClockSchema.extend({ scheduleId: idSchema, until: instantSchema });
 
 export const settingsSchema = z.object({
   acceptedWelcome: z.boolean(),
@@ -11,6 +16,15 @@ export const settingsSchema = z.object({
   unitSystem: z.enum(UNIT_SYSTEMS),
   /** Whether a new schedule starts with its reminder on. */
   remindersEnabled: z.boolean(),
+  followUps: z.boolean(),
+  /** Minutes from a reminder to its follow-up, and the length of a snooze. */
+  reminderInterval: z.literal(REMINDER_INTERVALS),
+  namesInReminders: z.boolean(),
+  snoozes: z.array(snoozeSchema),
+  /** When the user last answered the request to allow Android's exact alarms. */
+  exactAlarmsAskedAt: instantSchema.nullable(),
+  /** Whether the note that reminders need the phone app was dismissed from Today. */
+  browserNoteDismissed: z.boolean(),
   lastExportAt: instantSchema.nullable(),
   /** The time zone that the user last acknowledged. */
   knownZone: nameSchema.nullable(),
@@ -27,8 +41,20 @@ export const DEFAULT_SETTINGS: Settings = {
   acceptedAt: null,
   unitSystem: 'metric',
   remindersEnabled: true,
+  followUps: true,
+  reminderInterval: 30,
+  namesInReminders: false,
+  snoozes: [],
+  exactAlarmsAskedAt: null,
+  browserNoteDismissed: false,
   lastExportAt: null,
   knownZone: null,
   leftUnrecorded: [],
   endsSeen: [],
 };
+
+/** The user's choices, which an import can bring. The rest describes this device. */
+export function preferencesOf(settings: Settings) {
+  const { unitSystem, remindersEnabled, followUps, reminderInterval, namesInReminders } = settings;
+  return { unitSystem, remindersEnabled, followUps, reminderInterval, namesInReminders };
+}

@@ -13,7 +13,8 @@ export const acceptWelcome =
     return changeSettings({ acceptedWelcome: true, acceptedAt, knownZone })(records, context);
   };
 
-/** What outlives "Delete all data": the welcome stays accepted. */
-export function settingsAfterErasing({ acceptedWelcome, acceptedAt, knownZone }: Settings) {
-  return { ...DEFAULT_SETTINGS, acceptedWelcome, acceptedAt, knownZone };
+/** What outlives "Delete all data": questions about this device stay answered. */
+export function settingsAfterErasing(settings: Settings): Settings {
+  const { acceptedWelcome, acceptedAt, knownZone, exactAlarmsAskedAt } = settings;
+  return { ...DEFAULT_SETTINGS, acceptedWelcome, acceptedAt, knownZone, exactAlarmsAskedAt };
 }
