@@ -20,7 +20,9 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
     <ListRow icon="notifications-outline" title={label} captions={[hint]}>
       <Switch
         {...ON_THE_WEB}
-        aria-label={label}
+        // On phones, Switch ignores `aria-label`.
+        accessibilityLabel={label}
+        accessibilityHint={hint}
         value={value}
         onValueChange={onChange}
         thumbColor={LIGHT.card}

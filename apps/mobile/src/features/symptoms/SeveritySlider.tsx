@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { BigFigure } from '@/components/BigFigure';
 import { HStack } from '@/components/Stacks';
@@ -17,11 +17,24 @@ interface SeveritySliderProps {
   onChange: (severity: number) => void;
 }
 
+/** The phones' slider ignores `aria-*`, and the browser's ignores `accessibilityValue`. */
+const describe = (label: string, now: number, text: string) =>
+  Platform.OS === 'web'
+    ? {
+        'aria-label': label,
+        'aria-valuemin': LOWEST,
+        'aria-valuemax': HIGHEST,
+        'aria-valuenow': now,
+        'aria-valuetext': text,
+      }
+    : { accessibilityLabel: label, accessibilityValue: { min: LOWEST, max: HIGHEST, now, text } };
+
 /** The buttons are also the keyboard's way in: a browser gives the slider none. */
 export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
   const { t } = useTranslation();
   const { line, tones } = usePalette();
   const moveTo = (next: number) => onChange(Math.min(HIGHEST, Math.max(LOWEST, Math.round(next))));
+  const spokenValue = t('symptoms.severityOf', { severity: String(value) });
   return (
     <FieldFrame label={t('symptoms.severity')}>
       <HStack aria-live="polite">
@@ -35,11 +48,7 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
           onPress={() => moveTo(value - 1)}
         />
         <Slider
-          aria-label={t('symptoms.severity')}
-          aria-valuemin={LOWEST}
-          aria-valuemax={HIGHEST}
-          aria-valuenow={value}
-          aria-valuetext={t('symptoms.severityOf', { severity: String(value) })}
+          {...describe(t('symptoms.severity'), value, spokenValue)}
           minimumValue={LOWEST}
           maximumValue={HIGHEST}
           step={1}
