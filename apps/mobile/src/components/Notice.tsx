@@ -1,11 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spoken } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
 import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
 
 import { Typography } from './Typography';
 import { Icon, type IconName } from './Icon';
 import { PillButton } from './PillButton';
+import { RoundButton } from './RoundButton';
 import { Tappable } from './Tappable';
 
 interface NoticeProps {
@@ -14,10 +17,13 @@ interface NoticeProps {
   icon?: IconName;
   /** With a title, a button under the message. Without one, the whole notice is the button. */
   action?: { title?: string; onPress: () => void };
+  /** Adds a button that closes it. */
+  onDismiss?: () => void;
 }
 
-export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) {
-  const style = [styles.notice, { backgroundColor: usePalette().tones[tone].tint }];
+export function Notice({ message, tone = 'accent', icon, action, onDismiss }: NoticeProps) {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().tones[tone].tint;
   const content = (
     <>
       <Icon name={icon ?? 'information-circle-outline'} tone={tone} />
@@ -31,16 +37,30 @@ export function Notice({ message, tone = 'accent', icon, action }: NoticeProps) 
       </View>
     </>
   );
-  if (!action || action.title) return <View style={style}>{content}</View>;
   return (
-    <Tappable aria-label={message} onPress={action.onPress} style={style}>
-      {content}
-      <Icon name="chevron-forward" size={18} tone={tone} />
-    </Tappable>
+    <View style={[styles.notice, { backgroundColor }]}>
+      {action && !action.title ? (
+        <Tappable aria-label={message} onPress={action.onPress} style={styles.body}>
+          {content}
+          {!onDismiss && <Icon name="chevron-forward" size={18} tone={tone} />}
+        </Tappable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {onDismiss && (
+        <RoundButton
+          icon="close"
+          variant="bare"
+          label={spoken(t('common.dismiss'), message)}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADIUS.field, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md },
+  notice: { alignItems: 'flex-start', borderRadius: RADIUS.field, flexDirection: 'row' },
+  body: { flex: 1, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md },
   words: { alignItems: 'flex-start', flex: 1, gap: SPACE.sm },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme/palette';
 import { COLUMN, SPACE } from '@/theme/tokens';
 
+import { Snackbar } from './Snackbar';
+
 // A page with only text has nothing else that a browser's keyboard could scroll it from.
-const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
 
 interface PageProps extends PropsWithChildren {
   /** Stays put above the content. */
@@ -23,6 +26,7 @@ export function Page({ header, footer, clearance, list, children }: PageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = clearance ?? (footer ? SPACE.lg : insets.bottom + SPACE.xl);
+  const focused = useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.ground, { paddingTop: insets.top }]}>
       {header}
@@ -37,6 +41,7 @@ export function Page({ header, footer, clearance, list, children }: PageProps) {
           {children}
         </ScrollView>
       )}
+      {focused && <Snackbar clearance={footer ? 0 : paddingBottom - SPACE.sm} />}
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
           {footer}

@@ -29,7 +29,7 @@ export function PillButton(props: PillButtonProps) {
     <Tappable
       aria-label={about ? `${title}, ${about}` : title}
       aria-busy={busy}
-      disabled={props.disabled}
+      disabled={props.disabled || busy}
       onPress={props.onPress}
       style={[
         styles.pill,

@@ -9,6 +9,7 @@ interface RoundButtonProps {
   label: string;
   variant?: 'card' | 'field' | 'filled' | 'bare';
   disabled?: boolean;
+  repeatable?: boolean;
   onPress: () => void;
 }
 

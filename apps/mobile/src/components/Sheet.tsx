@@ -8,13 +8,15 @@ import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { Typography } from './Typography';
+import { KEYBOARD_SCROLLABLE } from './Page';
 import { RoundButton } from './RoundButton';
+import { claimTap } from './second-tap';
 
 const SLIDE = { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' };
 // A browser slides it on the main thread, where a stutter would make a quick tap miss.
 const SLIDE_FROM = Platform.OS === 'web' ? 0 : SIZE.dock;
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
@@ -22,7 +24,7 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered. Never put one in another: closing both can freeze iOS. */
 export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,25 +46,24 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
         <View
           style={[styles.outside, { minHeight: insets.top + SPACE.lg }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => claimTap(event) && onClose()}
         />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom, transform: [{ translateY }] }]}
         >
           <View style={styles.handle} />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <View style={styles.header}>
-              <Typography role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Typography>
-              <RoundButton
-                icon="close"
-                variant="field"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </View>
+          <View style={styles.header}>
+            <Typography role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Typography>
+            <RoundButton icon="close" variant="field" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            {...KEYBOARD_SCROLLABLE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -93,7 +94,13 @@ const useStyles = themedStyles((palette) => ({
     width: 40,
   },
   content: { gap: SPACE.lg, paddingBottom: SPACE.sm, paddingHorizontal: SIZE.gutter },
-  header: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.xs },
+  header: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: SPACE.md,
+    paddingBottom: SPACE.sm,
+    paddingHorizontal: SIZE.gutter,
+  },
   title: { flex: 1, paddingTop: SPACE.sm },
   footer: { gap: SPACE.sm, paddingHorizontal: SIZE.gutter, paddingTop: SPACE.sm },
 }));

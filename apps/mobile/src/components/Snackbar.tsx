@@ -1,48 +1,54 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { spoken } from '@/i18n/format';
 import { themedStyles } from '@/theme/palette';
 import { COLUMN, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { Typography } from './Typography';
-import { hideSnack, snacks, type Snack } from './snackbar-queue';
-import { useDockClearance } from './TabDock';
+import { hideSnack, snacks, type Snack, type SnackAction } from './snackbar-queue';
 import { Tappable } from './Tappable';
+import { Typography } from './Typography';
 
-function SnackRow({ id, message, action }: Snack & { id: number }) {
+function SnackRow({ id, message, action, offer }: Snack & { id: number }) {
   const styles = useStyles();
-  useAnnouncement(spoken(message, action?.title));
-  return (
-    <View style={[styles.bar, !action && styles.passive]}>
-      <Typography variant="caption" tone="onFilled" numberOfLines={4} style={styles.message}>
-        {message}
+  const button = ({ title, onPress }: SnackAction) => (
+    <Tappable
+      aria-label={spoken(title, message)}
+      style={styles.action}
+      onPress={() => {
+        hideSnack(id);
+        onPress();
+      }}
+    >
+      <Typography variant="strong" tone="onFilled">
+        {title}
       </Typography>
-      {action && (
-        <Tappable
-          aria-label={spoken(action.title, message)}
-          style={styles.action}
-          onPress={() => {
-            hideSnack(id);
-            action.onPress();
-          }}
-        >
-          <Typography variant="strong" tone="onFilled">
-            {action.title}
-          </Typography>
-        </Tappable>
-      )}
+    </Tappable>
+  );
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <Typography variant="caption" tone="onFilled" style={styles.message}>
+          {message}
+        </Typography>
+        {action && button(action)}
+      </View>
+      {offer && button(offer)}
     </View>
   );
 }
 
-/** Mounted once, above every screen. */
-export function Snackbar() {
+interface SnackbarProps {
+  /** The room to leave beneath it. */
+  clearance: number;
+}
+
+/** It takes its room from the foot of a page's content, so that it covers nothing and moves nothing. */
+export function Snackbar({ clearance }: SnackbarProps) {
   const styles = useStyles();
   const { shown } = useStore(snacks);
   return (
-    <View role="status" style={[styles.anchor, { bottom: useDockClearance() - SPACE.sm }]}>
+    <View role="status" style={shown.length > 0 && [styles.room, { paddingBottom: clearance }]}>
       {shown.map((snack) => (
         <SnackRow key={snack.id} {...snack} />
       ))}
@@ -51,16 +57,9 @@ export function Snackbar() {
 }
 
 const useStyles = themedStyles((palette) => ({
-  anchor: { ...COLUMN, gap: SPACE.sm, pointerEvents: 'box-none', position: 'absolute' },
-  bar: {
-    alignItems: 'center',
-    backgroundColor: palette.text,
-    borderRadius: RADIUS.field,
-    flexDirection: 'row',
-    minHeight: SIZE.button,
-  },
-  // A mere message must not block the next row's button.
-  passive: { pointerEvents: 'none' },
+  room: { ...COLUMN, gap: SPACE.sm, paddingTop: SPACE.sm },
+  bar: { backgroundColor: palette.text, borderRadius: RADIUS.field },
+  line: { alignItems: 'center', flexDirection: 'row', minHeight: SIZE.button },
   message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
 }));

@@ -22,6 +22,11 @@ interface TabDockProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
 export function TabDock({ tabs, state, navigation }: TabDockProps) {
   const styles = useStyles();
   const current = state.routes[state.index]?.name;
+  function open(route: string) {
+    const target = state.routes.find(({ name }) => name === route)?.key;
+    const press = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!press.defaultPrevented) navigation.navigate(route);
+  }
   return (
     <View style={[styles.anchor, { bottom: useDockOffset() }]}>
       <View role="tablist" style={styles.dock}>
@@ -34,7 +39,7 @@ export function TabDock({ tabs, state, navigation }: TabDockProps) {
               role="tab"
               aria-label={title}
               aria-selected={selected}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => open(route)}
               style={styles.tab}
             >
               <Icon name={icon} size={23} tone={tone} />

@@ -11,14 +11,25 @@ import {
 
 import { SIZE } from '@/theme/tokens';
 
+import { claimTap } from './second-tap';
+
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** Meant to be tapped many times in a row, as a stepper is. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
-/** Anything that can be pressed: big enough for a thumb, and dimmed under it. */
-export function Tappable({ role = 'button', style, disabled, onPress, ...props }: TappableProps) {
+/** Anything that can be pressed: big enough for a thumb, dimmed under it, and deaf to a double tap. */
+export function Tappable({
+  role = 'button',
+  style,
+  disabled,
+  repeatable,
+  onPress,
+  ...props
+}: TappableProps) {
   // In a browser the space bar presses only buttons, unless told otherwise.
   const onKeyDown = (event: KeyboardEvent) => {
     if (event.key !== ' ') return;
@@ -31,7 +42,7 @@ export function Tappable({ role = 'button', style, disabled, onPress, ...props }
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => (repeatable || claimTap(event)) && onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

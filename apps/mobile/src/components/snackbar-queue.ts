@@ -1,10 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand';
+
+import { spoken } from '@/i18n/format';
 
 const SHOWN_FOR_MS = 5000;
 
+export interface SnackAction {
+  title: string;
+  onPress: () => void;
+}
+
 export interface Snack {
   message: string;
-  action?: { title: string; onPress: () => void };
+  action?: SnackAction;
+  /** A second thing to do, on a line of its own. */
+  offer?: SnackAction;
 }
 
 export const snacks = createStore<{ shown: (Snack & { id: number })[] }>(() => ({ shown: [] }));
@@ -20,5 +30,6 @@ export function showSnack(snack: Snack) {
   snacks.setState(({ shown }) => ({
     shown: [...shown.filter(({ action }) => action), { ...snack, id }],
   }));
+  AccessibilityInfo.announceForAccessibility(spoken(snack.message, snack.action?.title));
   setTimeout(() => hideSnack(id), SHOWN_FOR_MS);
 }

@@ -1,11 +1,9 @@
 import {
   checkWith,
-  dateSchema,
-  instantOf,
-  timeSchema,
+  instantOnClock,
   typedNumberSchema,
-  type LocalDate,
-  type LocalTime,
+  wallClockSchema,
+  type EntryTime,
   type Problem,
 } from '@treatment-log/domain';
 import { z } from 'zod';
@@ -30,12 +28,9 @@ export const choiceField = <const Choices extends readonly string[]>(choices: Ch
   z.string().pipe(z.enum(choices));
 
 /** Null until the user picks something, which leaves the time to the moment of saving. */
-export type PickedTime = { date: LocalDate; time: LocalTime } | null;
-
-export const entryTimeField = (rule: (at: Date) => Problem | null) =>
-  z
-    .object({ date: dateSchema, time: timeSchema })
-    .transform(({ date, time }) => instantOf(date, time))
+export const entryTimeField = (rule: (at: Date) => Problem | null, stored?: EntryTime) =>
+  wallClockSchema
+    .transform((clock) => instantOnClock(clock, stored))
     .superRefine(checkWith(rule))
     .nullable()
     .transform((at) => at ?? undefined);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Command } from '@treatment-log/domain';
+import type { Accepted, Command } from '@treatment-log/domain';
 import { useEffect, useState } from 'react';
 import {
   useForm,
@@ -58,9 +58,9 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     values,
     status,
     finish,
-    save: (command: Command, onSaved?: () => void) =>
-      save(command, () => {
-        onSaved?.();
+    save: (command: Command, onSaved?: (saved: Accepted) => void) =>
+      save(command, (saved) => {
+        onSaved?.(saved);
         finish();
       }),
     /** The checked values, or undefined while any field is wrong. */

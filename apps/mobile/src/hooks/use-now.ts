@@ -1,27 +1,42 @@
-import { MINUTE_MS } from '@treatment-log/domain';
+import { dateOf, MINUTE_MS } from '@treatment-log/domain';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 // Polling, unlike a timer to the next minute, also notices a clock that was set or slept.
 const POLL_MS = 1000;
 
-let current = { stamp: '', now: new Date() };
+let current = { stamp: '', now: new Date(), today: '' };
 
 function readClock() {
   const now = new Date();
   const stamp = `${Math.floor(now.getTime() / MINUTE_MS)} ${now.getTimezoneOffset()}`;
-  if (stamp !== current.stamp) current = { stamp, now };
-  return current.now;
+  if (stamp !== current.stamp) current = { stamp, now, today: dateOf(now) };
+  return current;
 }
 
-function watchClock(onChange: () => void) {
-  const timer = setInterval(onChange, POLL_MS);
-  const foreground = AppState.addEventListener('change', onChange);
-  return () => {
+const watchers = new Set<() => void>();
+let stopPolling = () => {};
+
+function startPolling() {
+  const tell = () => watchers.forEach((onChange) => onChange());
+  const timer = setInterval(tell, POLL_MS);
+  const foreground = AppState.addEventListener('change', tell);
+  stopPolling = () => {
     clearInterval(timer);
     foreground.remove();
   };
 }
 
+function watchClock(onChange: () => void) {
+  if (watchers.add(onChange).size === 1) startPolling();
+  return () => {
+    watchers.delete(onChange);
+    if (watchers.size === 0) stopPolling();
+  };
+}
+
 /** The time, renewed each minute, on a zone change and on return from the background. */
-export const useNow = () => useSyncExternalStore(watchClock, readClock);
+export const useNow = () => useSyncExternalStore(watchClock, () => readClock().now);
+
+/** For what changes with the date alone. */
+export const useToday = () => useSyncExternalStore(watchClock, () => readClock().today);

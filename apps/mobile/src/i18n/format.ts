@@ -1,23 +1,25 @@
 import {
+  clockOf,
   dateOf,
   DAY_MS,
   daysBetween,
   HOUR_MS,
+  isFromElsewhere,
   MINUTE_MS,
-  noonOf,
-  timeOf,
+  shiftDate,
   writeNumber,
-  type DecimalMark,
+  type DoseAmount,
   type DoseUnit,
+  type EntryTime,
   type LocalDate,
   type LocalTime,
+  type WallClock,
 } from '@treatment-log/domain';
-import { format } from 'date-fns/format';
-import { getLocales } from 'expo-localization';
 
 import { t } from '.';
+import { decimalMark, firstWeekday, uses24HourClock, writerOf } from './locale';
 
-export const decimalMark: DecimalMark = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+export { decimalMark, firstWeekday, uses24HourClock };
 
 export const showNumber = (value: number) => writeNumber(value, decimalMark);
 
@@ -28,8 +30,10 @@ export const numberText = (value: number | null | undefined) =>
 export const showSigned = (value: number) =>
   `${value < 0 ? '−' : value > 0 ? '+' : ''}${showNumber(Math.abs(value))}`;
 
-export const showAmount = ({ amount, unit }: { amount: number; unit: DoseUnit }) =>
-  `${showNumber(amount)} ${unit === 'tablet' ? t('units.tablets', { count: amount }) : unit}`;
+export const showUnit = (unit: DoseUnit, count: number) => t(`units.${unit}`, { count });
+
+export const showAmount = ({ amount, unit }: DoseAmount) =>
+  `${showNumber(amount)} ${showUnit(unit, amount)}`;
 
 /** Joins the parts of a caption, leaving out the empty ones. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
@@ -39,36 +43,77 @@ export const dotted = (...parts: (string | false | null | undefined)[]) =>
 export const spoken = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(', ');
 
+function dateStyle(options: Intl.DateTimeFormatOptions) {
+  return { thisYear: writerOf(options), withYear: writerOf({ ...options, year: 'numeric' }) };
+}
+
 const DATE_STYLES = {
-  short: 'd MMM',
-  weekday: 'EEE d MMM',
-  long: 'EEEE d MMMM',
-} as const;
+  short: dateStyle({ day: 'numeric', month: 'short' }),
+  weekday: dateStyle({ weekday: 'short', day: 'numeric', month: 'short' }),
+  long: dateStyle({ weekday: 'long', day: 'numeric', month: 'long' }),
+};
 
 /** The year is named unless it is this one. */
 export function showDate(date: LocalDate, style: keyof typeof DATE_STYLES = 'weekday') {
-  const year = date.slice(0, 4) === dateOf(new Date()).slice(0, 4) ? '' : ' yyyy';
-  return format(noonOf(date), DATE_STYLES[style] + year);
+  const isThisYear = date.slice(0, 4) === dateOf(new Date()).slice(0, 4);
+  return DATE_STYLES[style][isThisYear ? 'thisYear' : 'withYear'](date);
 }
 
-export const showFullDate = (date: LocalDate) => format(noonOf(date), 'd MMMM yyyy');
+export const showFullDate = writerOf({ day: 'numeric', month: 'long', year: 'numeric' });
 
-export const showMonth = (date: LocalDate) => format(noonOf(date), 'MMMM yyyy');
+export const showMonth = writerOf({ month: 'long', year: 'numeric' });
 
-/** 0 is Sunday, as 7 January 2024 was. */
-export const showWeekday = (weekday: number, width: 'EEE' | 'EEEE' | 'EEEEE' = 'EEE') =>
-  format(new Date(2024, 0, 7 + weekday, 12), width);
+const A_SUNDAY = '2024-01-07';
+const WEEKDAY_WIDTHS = {
+  narrow: writerOf({ weekday: 'narrow' }),
+  short: writerOf({ weekday: 'short' }),
+  long: writerOf({ weekday: 'long' }),
+};
 
-export function showDay(date: LocalDate) {
-  const nearby = [t('common.yesterday'), t('common.today'), t('common.tomorrow')];
-  return nearby[daysBetween(dateOf(new Date()), date) + 1] ?? showDate(date);
+/** 0 is Sunday. */
+export const showWeekday = (weekday: number, width: keyof typeof WEEKDAY_WIDTHS = 'short') =>
+  WEEKDAY_WIDTHS[width](shiftDate(A_SUNDAY, weekday));
+
+/** In the order in which the device's calendar shows them. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6].map((place) => (firstWeekday + place) % 7);
+
+const writeTime = writerOf({
+  hour: uses24HourClock ? '2-digit' : 'numeric',
+  minute: '2-digit',
+  hourCycle: uses24HourClock ? 'h23' : 'h12',
+});
+
+/** Keeps words on one line. */
+export const unbroken = (text: string) => text.replace(/\s/g, '\u00a0');
+
+export const showTime = (time: LocalTime) => unbroken(writeTime(`${A_SUNDAY}T${time}Z`));
+
+const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+/** `today` comes from `useToday`, so that the words move on at midnight. */
+export function showDay(date: LocalDate, today: LocalDate) {
+  const nearby = NEARBY_DAYS[daysBetween(today, date) + 1];
+  return nearby ? t(`common.${nearby}`) : showDate(date);
 }
 
-/** Times are 24-hour everywhere, so that morning and evening cannot be confused. */
-export const showDayTime = ({ date, time }: { date: LocalDate; time: LocalTime }) =>
-  `${showDay(date)} ${time}`;
+export const showDayTime = ({ date, time }: WallClock, today: LocalDate) =>
+  `${showDay(date, today)} ${showTime(time)}`;
 
-export const showInstant = (at: string) => showDayTime({ date: dateOf(at), time: timeOf(at) });
+/** "UTC−5", "UTC+5:30". */
+export function showUtcOffset(minutes: number) {
+  const [hours, rest] = [Math.floor(Math.abs(minutes) / 60), Math.abs(minutes) % 60];
+  return `UTC${minutes < 0 ? '−' : '+'}${hours}${rest ? `:${rest}` : ''}`;
+}
+
+/** The time where the entry was made, marked if that is elsewhere. `dayShown` goes without saying. */
+export function showEntryTime(entry: EntryTime, today: LocalDate, dayShown?: LocalDate) {
+  const clock = clockOf(entry);
+  const time = clock.date === dayShown ? showTime(clock.time) : showDayTime(clock, today);
+  if (!isFromElsewhere(entry)) return time;
+  return t('common.inZone', { time, zone: showUtcOffset(entry.utcOffset ?? 0) });
+}
+
+export const showInstant = (at: string, today: LocalDate) => showEntryTime({ at }, today);
 
 export function showDuration(ms: number) {
   if (ms < HOUR_MS) return t('common.minutes', { count: Math.floor(ms / MINUTE_MS) });

@@ -1,12 +1,19 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { common, problems, units } from './en/common';
-import { doses, today } from './en/doses';
+import { backup } from './en/backup';
+import { common, units } from './en/common';
+import { doses } from './en/doses';
 import { log, metrics, progress, symptoms } from './en/journal';
+import { problems } from './en/problems';
 import { learn, tools } from './en/reference';
-import { backup, reminders, settings, startup, welcome } from './en/settings';
-import { schedules, supplies, treatments } from './en/treatments';
+import { reminders } from './en/reminders';
+import { schedules } from './en/schedules';
+import { settings, welcome } from './en/settings';
+import { startup } from './en/storage';
+import { supplies } from './en/supplies';
+import { today } from './en/today';
+import { treatments } from './en/treatments';
 
 const english = {
   backup,

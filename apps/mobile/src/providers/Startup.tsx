@@ -8,7 +8,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
-import { Snackbar } from '@/components/Snackbar';
 import { fileService } from '@/device/files';
 import { loadRecords } from '@/store/load-records';
 import { recordsStore } from '@/store/records-store';
@@ -49,7 +48,6 @@ export function Startup({ children }: PropsWithChildren) {
   return (
     <ThemeRoot>
       {children}
-      <Snackbar />
       <ReminderKeeper />
     </ThemeRoot>
   );

@@ -74,6 +74,9 @@ export const SIZE = {
   column: 640,
 } as const;
 
+/** A tap this soon after another, and this near it, is the same tap made twice. */
+export const DOUBLE_TAP = { ms: 450, radius: 24 } as const;
+
 export const FONTS = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold' } as const;
 
 export const TYPE = {

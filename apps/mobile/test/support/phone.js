@@ -22,6 +22,10 @@ jest.mock('@react-native-community/datetimepicker', () =>
     ? { DateTimePickerAndroid: { open() {} } }
     : jest.requireActual('@react-native-community/datetimepicker'),
 );
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));

@@ -1,8 +1,8 @@
 import {
-  addSchedule,
   addSupply,
   addTreatment,
   recordOccurrence,
+  saveSchedule,
   type Command,
   type ScheduleDraft,
 } from '@treatment-log/domain';
@@ -37,19 +37,32 @@ export async function addRoutine(run, { schedule, quantity = 10, lowThreshold = 
       concentration: null,
       concentrationUnit: null,
       notes: '',
+      asNeeded: false,
     }),
   );
   const treatmentId = records().treatments[0].id;
-  const supply = { name: 'Pens', unit: 'pens', lowThreshold, perDoseUse: 1, perAmount: null };
+  const supply = {
+    name: 'Pens',
+    unit: 'pens',
+    lowThreshold,
+    perDoseUse: 1,
+    perAmount: null,
+    openedOn: null,
+    useWithinDays: null,
+  };
   await run(addSupply(treatmentId, supply, quantity));
   await run(
-    addSchedule({
+    saveSchedule(null, {
       treatmentId,
       amount: 0.25,
       unit: 'mg',
       pattern: 'daily',
       weekdays: [],
       intervalDays: null,
+      intervalMonths: null,
+      cycle: null,
+      amountAt: {},
+      steps: [],
       times: ['08:00'],
       startDate: '2027-01-04',
       endDate: null,

@@ -22,7 +22,7 @@ interface SegmentsProps<Value> {
   choices: Choice<Value>[];
   value: Value | null;
   /** Lays the choices out in even columns, for labels too long for one line. */
-  columns?: 2 | 3;
+  columns?: 2 | 3 | 4;
   onChange: (value: Value) => void;
   /** Goes to the first choice, so that a form can move to it. */
   ref?: Ref<View>;
@@ -80,5 +80,6 @@ const useStyles = themedStyles((palette) => ({
   },
   of2: { flexBasis: '50%' },
   of3: { minWidth: '33%' },
+  of4: { flexGrow: 0, minWidth: '25%' },
   chosen: { backgroundColor: palette.raised, borderColor: palette.tones.neutral.ink },
 }));

@@ -9,7 +9,10 @@ import { FieldFrame, useFieldStyles, type FieldWords } from './FieldFrame';
 export interface TextBoxProps
   extends
     FieldWords,
-    Pick<TextInputProps, 'inputMode' | 'multiline' | 'autoCapitalize' | 'autoCorrect'> {
+    Pick<
+      TextInputProps,
+      'inputMode' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus'
+    > {
   value: string;
   onChange: (text: string) => void;
   onBlur?: () => void;

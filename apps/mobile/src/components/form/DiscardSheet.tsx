@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { VStack } from '../Stacks';
-import { Typography } from '../Typography';
 import { PillButton } from '../PillButton';
-import { Sheet } from '../Sheet';
+import { Sheet, type SheetProps } from '../Sheet';
+import { Typography } from '../Typography';
 
-interface DiscardSheetProps {
+interface DiscardProps {
   onStay: () => void;
   onDiscard: () => void;
 }
 
-export function DiscardSheet({ onStay, onDiscard }: DiscardSheetProps) {
+/** The question as the contents of a sheet, so that one that is already open can ask it. */
+export function useDiscardQuestion({ onStay, onDiscard }: DiscardProps): SheetProps {
   const { t } = useTranslation();
-  return (
-    <Sheet title={t('common.discardTitle')} onClose={onStay}>
-      <Typography tone="neutral">{t('common.discardMessage')}</Typography>
-      <VStack>
+  return {
+    title: t('common.discardTitle'),
+    onClose: onStay,
+    children: <Typography tone="neutral">{t('common.discardMessage')}</Typography>,
+    footer: (
+      <>
         <PillButton title={t('common.keepEditing')} onPress={onStay} />
         <PillButton
           title={t('common.discard')}
@@ -23,7 +25,11 @@ export function DiscardSheet({ onStay, onDiscard }: DiscardSheetProps) {
           tone="danger"
           onPress={onDiscard}
         />
-      </VStack>
-    </Sheet>
-  );
+      </>
+    ),
+  };
+}
+
+export function DiscardSheet(props: DiscardProps) {
+  return <Sheet {...useDiscardQuestion(props)} />;
 }

@@ -7,7 +7,7 @@ import { useBinding, type Binding } from './use-binding';
 interface FormChoiceProps<Values extends FieldValues, Output>
   extends Binding<Values, string, Output>, Omit<FieldWords, 'error'> {
   choices: Choice<string>[];
-  columns?: 2 | 3;
+  columns?: 2 | 3 | 4;
   onPicked?: (value: string) => void;
 }
 

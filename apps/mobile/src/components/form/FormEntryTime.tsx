@@ -1,23 +1,30 @@
-import { dateOf, timeOf } from '@treatment-log/domain';
+import {
+  clockOf,
+  isFromElsewhere,
+  wallClockOf,
+  type EntryTime,
+  type WallClock,
+} from '@treatment-log/domain';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PickedTime } from '@/hooks/field-schemas';
 import { useNow } from '@/hooks/use-now';
+import { showUtcOffset } from '@/i18n/format';
 
 import { HStack, VStack } from '../Stacks';
+import { Typography } from '../Typography';
 import { ErrorLine } from '../ErrorLine';
 import { DateTimeField } from '../fields/DateTimeField';
 import { useBinding, type Binding } from './use-binding';
 
 interface FormEntryTimeProps<Values extends FieldValues, Output> extends Binding<
   Values,
-  PickedTime,
+  WallClock | null,
   Output
 > {
-  /** The time of the entry being edited. A new entry follows the clock until one is picked. */
-  stored?: string;
+  /** The entry being edited. A new entry follows the clock until one is picked. */
+  stored?: EntryTime;
 }
 
 const NARROWEST = { date: 164, time: 132 };
@@ -28,14 +35,15 @@ export function FormEntryTime<Values extends FieldValues, Output>(
   const { t } = useTranslation();
   const now = useNow();
   const { fontScale } = useWindowDimensions();
-  const { value, error, pick } = useBinding<Values, PickedTime, Output>(props);
-  const untouched = { date: dateOf(props.stored ?? now), time: timeOf(props.stored ?? now) };
+  const { value, error, pick } = useBinding<Values, WallClock | null, Output>(props);
+  const { stored } = props;
+  const untouched = stored ? clockOf(stored) : wallClockOf(now);
   const shown = value ?? untouched;
 
   function change(part: 'date' | 'time', text: string) {
     const next = { ...shown, [part]: text };
     // Back at the stored time counts as untouched, which keeps its exact instant.
-    const asStored = props.stored && next.date === untouched.date && next.time === untouched.time;
+    const asStored = stored && next.date === untouched.date && next.time === untouched.time;
     pick(asStored ? null : next);
   }
   return (
@@ -53,6 +61,11 @@ export function FormEntryTime<Values extends FieldValues, Output>(
           </View>
         ))}
       </HStack>
+      {stored && isFromElsewhere(stored) && (
+        <Typography variant="caption">
+          {t('common.enteredElsewhere', { zone: showUtcOffset(stored.utcOffset ?? 0) })}
+        </Typography>
+      )}
       {error && <ErrorLine message={error} />}
     </VStack>
   );

@@ -13,7 +13,7 @@ const ROOMY_HEIGHT = 700;
 interface FormPageProps extends PropsWithChildren<SaveBarProps> {
   title: string;
   /** What saving would lead to. It sits by Save, where it cannot be missed, if there is room. */
-  outlook?: ReactNode;
+  preview?: ReactNode;
   /** Where to go when the form has finished, if not back. */
   onFinished?: () => void;
 }
@@ -22,7 +22,8 @@ interface FormPageProps extends PropsWithChildren<SaveBarProps> {
 export function FormPage({
   title,
   status,
-  outlook,
+  preview,
+  saveTitle,
   onSave,
   onFinished = goBack,
   children,
@@ -41,13 +42,13 @@ export function FormPage({
       title={title}
       footer={
         <>
-          {roomy && outlook}
-          <SaveBar status={status} onSave={onSave} />
+          {roomy && preview}
+          <SaveBar status={status} saveTitle={saveTitle} onSave={onSave} />
         </>
       }
     >
       {children}
-      {!roomy && outlook}
+      {!roomy && preview}
       {guard.asking && <DiscardSheet onStay={guard.stay} onDiscard={guard.leave} />}
     </StackPage>
   );

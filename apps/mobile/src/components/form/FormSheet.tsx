@@ -1,17 +1,21 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Sheet } from '../Sheet';
-import { DiscardSheet } from './DiscardSheet';
+import { useDiscardQuestion } from './DiscardSheet';
 import { SaveBar, type SaveBarProps } from './SaveBar';
 
 interface FormSheetProps extends PropsWithChildren<SaveBarProps> {
   title: string;
+  /** In place of Save, for a form that has more than one way to finish. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A form in a sheet. It asks before dropping changes, and closes when it has finished. */
-export function FormSheet({ title, status, onSave, onClose, children }: FormSheetProps) {
+export function FormSheet({ title, footer, onClose, children, ...bar }: FormSheetProps) {
+  const { status } = bar;
   const [asking, setAsking] = useState(false);
+  const question = useDiscardQuestion({ onStay: () => setAsking(false), onDiscard: onClose });
   const close = useEffectEvent(onClose);
   useEffect(() => {
     if (status.finished) close();
@@ -23,14 +27,10 @@ export function FormSheet({ title, status, onSave, onClose, children }: FormShee
     if (status.dirty) setAsking(true);
     else onClose();
   }
+  if (asking) return <Sheet {...question} />;
   return (
-    <Sheet
-      title={title}
-      footer={<SaveBar status={status} onSave={onSave} />}
-      onClose={requestClose}
-    >
+    <Sheet title={title} footer={footer ?? <SaveBar {...bar} />} onClose={requestClose}>
       {children}
-      {asking && <DiscardSheet onStay={() => setAsking(false)} onDiscard={onClose} />}
     </Sheet>
   );
 }

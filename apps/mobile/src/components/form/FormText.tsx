@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { TextBox, type TextBoxProps } from '../fields/TextBox';
 import { useBinding, type Binding } from './use-binding';
 
-type FormTextProps<Values extends FieldValues, Output> = Binding<Values, string, Output> &
+export type FormTextProps<Values extends FieldValues, Output> = Binding<Values, string, Output> &
   Omit<TextBoxProps, 'value' | 'onChange' | 'error'>;
 
 export function FormText<Values extends FieldValues, Output>({

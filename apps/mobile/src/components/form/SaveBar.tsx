@@ -7,16 +7,18 @@ import { PillButton } from '../PillButton';
 
 export interface SaveBarProps {
   status: FormStatus;
+  /** The button's words, if not "Save". */
+  saveTitle?: string;
   onSave: () => void;
 }
 
-export function SaveBar({ status: { blocked, failure, busy }, onSave }: SaveBarProps) {
+export function SaveBar({ status: { blocked, failure, busy }, saveTitle, onSave }: SaveBarProps) {
   const { t } = useTranslation();
   const problem = blocked ? t('common.checkFields') : failure;
   return (
     <>
       {problem && <ErrorLine message={problem} />}
-      <PillButton title={t('common.save')} busy={busy} onPress={onSave} />
+      <PillButton title={saveTitle ?? t('common.save')} busy={busy} onPress={onSave} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Accepted, Command } from '@treatment-log/domain';
 
-import { showSnack } from '@/components/snackbar-queue';
+import { showSnack, type SnackAction } from '@/components/snackbar-queue';
 import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/problems';
 import { dispatch } from '@/store/records-store';
@@ -12,7 +12,7 @@ export async function dispatchOrTell(command: Command) {
 }
 
 /** An undo that fails to save is offered again, since it holds the only copy. */
-export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>) {
+export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>, offer?: SnackAction) {
   if (!undo) return;
   const onPress = async () => {
     const saved = await dispatch(undo);
@@ -21,5 +21,5 @@ export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>) {
       offerUndo(describeProblem(saved.problem), { undo });
     else showSnack({ message: describeProblem(saved.problem) });
   };
-  showSnack({ message, action: { title: t('common.undo'), onPress } });
+  showSnack({ message, action: { title: t('common.undo'), onPress }, offer });
 }

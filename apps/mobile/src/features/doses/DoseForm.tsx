@@ -3,7 +3,6 @@ import {
   DOSE_UNITS,
   editDose,
   findById,
-  historyOf,
   lastTakenDose,
   occurrenceToOffer,
   recordOneOff,
@@ -22,7 +21,7 @@ import { FormEntryTime } from '@/components/form/FormEntryTime';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useNow } from '@/hooks/use-now';
+import { useNow, useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { NoTreatments } from '@/features/common/NoTreatments';
 import { StackPage } from '@/components/StackPage';
@@ -31,7 +30,7 @@ import { showDayTime } from '@/i18n/format';
 import { CountOverride } from './CountOverride';
 import { DeleteDose } from './DeleteDose';
 import { doseFormSchema, doseValuesFrom, type CheckedDose, type DoseValues } from './dose-values';
-import { announceTaken } from './dose-words';
+import { announceRecorded } from './announce';
 import { SiteField } from './SiteField';
 import { TakeSheet } from './TakeSheet';
 
@@ -42,6 +41,7 @@ interface DoseFormProps {
 
 export function DoseForm({ dose }: DoseFormProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const now = useNow();
   const records = useRecords();
   const [offered, setOffered] = useState<Occurrence | null>(null);
@@ -82,9 +82,9 @@ export function DoseForm({ dose }: DoseFormProps) {
   const write = (input: CheckedDose) =>
     dose ? editDose(dose.id, input) : recordOneOff(input.treatmentId, input);
   const save = form.handleSubmit((input) =>
-    form.save(write(input), () => treatment && !dose && announceTaken(treatment)),
+    form.save(write(input), dose ? undefined : announceRecorded),
   );
-  const offer = !dose && treatment && occurrenceToOffer(historyOf(records, treatment), now);
+  const offer = !dose && treatment && occurrenceToOffer(records, treatment, output?.at ?? now, now);
   const { at, site, note, amount, unit } = values;
 
   return (
@@ -100,12 +100,15 @@ export function DoseForm({ dose }: DoseFormProps) {
         />
         {dose?.occurrence && (
           <Typography tone="neutral">
-            {t('doses.scheduledFor', { when: showDayTime(dose.occurrence) })}
+            {t('doses.scheduledFor', { when: showDayTime(dose.occurrence, today) })}
           </Typography>
         )}
         {offer && (
           <Notice
-            message={t('doses.offer', { name: offer.treatment.name, when: showDayTime(offer) })}
+            message={t('doses.offer', {
+              name: offer.treatment.name,
+              when: showDayTime(offer, today),
+            })}
             action={{ title: t('doses.offerAction'), onPress: () => setOffered(offer) }}
           />
         )}
@@ -117,7 +120,7 @@ export function DoseForm({ dose }: DoseFormProps) {
             choices={choicesOf(DOSE_STATUSES, (status) => t(`doses.status.${status}`))}
           />
         )}
-        <FormEntryTime control={control} name="at" stored={dose?.at} />
+        <FormEntryTime control={control} name="at" stored={dose} />
         <FormText control={control} name="amount" inputMode="decimal" label={t('common.amount')} />
         <FormChoice
           control={control}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { dotted, showAmount, showDayTime, showInstant } from '@/i18n/format';
 
@@ -14,11 +15,12 @@ interface DoseRowProps {
 
 export function DoseRow({ dose }: DoseRowProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const treatment = findById(useRecords().treatments, dose.treatmentId);
   const when =
     dose.status === 'skipped' && dose.occurrence
-      ? showDayTime(dose.occurrence)
-      : showInstant(dose.at);
+      ? showDayTime(dose.occurrence, today)
+      : showInstant(dose.at, today);
   return (
     <ListRow
       title={treatment?.name ?? t('doses.unknownTreatment')}

@@ -34,15 +34,15 @@ export function SiteField({ control, injection }: SiteFieldProps) {
   );
   if (!injection) return text;
 
-  const used = sitesLastUsed(records);
+  const used = sitesLastUsed(records, 'injection');
   const usual: string[] = Object.values(t('doses.sites', { returnObjects: true }));
-  const own = [...used.values()]
+  const own = used
     .map(({ site }) => site)
     .filter((site) => !usual.some((name) => foldName(name) === foldName(site)));
   const sites = [...usual, ...own.slice(0, OWN_SITES_SHOWN)];
   const chosen = sites.filter((site) => foldName(site) === foldName(field.value));
   const choices = sites.map((site) => {
-    const at = used.get(foldName(site))?.at;
+    const at = used.find((use) => foldName(use.site) === foldName(site))?.at;
     return {
       value: site,
       label: site,

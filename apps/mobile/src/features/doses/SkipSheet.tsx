@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { showSnack } from '@/components/snackbar-queue';
+import { useToday } from '@/hooks/use-now';
 import { showDayTime } from '@/i18n/format';
 
 const schema = z.object({ note: noteSchema });
@@ -18,6 +19,7 @@ interface SkipSheetProps {
 
 export function SkipSheet({ occurrence, onClose }: SkipSheetProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const form = useCheckedForm({ note: '' }, () => schema);
   const { name } = occurrence.treatment;
   const { amount, unit } = occurrence.version;
@@ -35,7 +37,7 @@ export function SkipSheet({ occurrence, onClose }: SkipSheetProps) {
       onClose={onClose}
     >
       <Typography tone="neutral">
-        {t('doses.scheduledFor', { when: showDayTime(occurrence) })}
+        {t('doses.scheduledFor', { when: showDayTime(occurrence, today) })}
       </Typography>
       <FormText
         control={form.control}

@@ -3,8 +3,7 @@ import {
   historyOf,
   nextUnrecorded,
   recordOccurrence,
-  statusOf,
-  stockLevel,
+  needsTimeChosen,
   suppliesOf,
   wallClockOf,
   type Occurrence,
@@ -20,6 +19,7 @@ import { FormEntryTime } from '@/components/form/FormEntryTime';
 import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { showDayTime } from '@/i18n/format';
 
@@ -31,7 +31,8 @@ import {
   type CheckedDose,
   type DoseValues,
 } from './dose-values';
-import { announceTaken, namesOf } from './dose-words';
+import { announceRecorded } from './announce';
+import { namesOf } from './dose-words';
 import { SiteField } from './SiteField';
 
 interface TakeSheetProps {
@@ -45,16 +46,16 @@ interface TakeSheetProps {
 /** The confirm sheet. */
 export function TakeSheet({ occurrence, typed, onSaved, onClose }: TakeSheetProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const records = useRecords();
   const [opened] = useState(() => new Date());
-  const { treatment, version, dose } = occurrence;
+  const { treatment, amount, unit, dose } = occurrence;
   const earlier = occurrence.date < dateOf(opened);
   // For a gap in an earlier day, "now" is no safe guess.
-  const asksWhen =
-    earlier && !typed?.at && statusOf({ ...occurrence, dose: null }, opened) === 'overdue';
+  const asksWhen = earlier && !typed?.at && needsTimeChosen(occurrence, opened);
 
   const start = doseValuesFrom({
-    ...(dose ?? version),
+    ...(dose ?? { amount, unit }),
     treatmentId: treatment.id,
     status: 'taken',
   });
@@ -69,25 +70,27 @@ export function TakeSheet({ occurrence, typed, onSaved, onClose }: TakeSheetProp
       at: input.when === 'scheduled' ? occurrence.at : input.at,
     });
   const save = form.handleSubmit((input) =>
-    form.save(record(input), () => {
-      announceTaken(treatment);
+    form.save(record(input), (saved) => {
+      announceRecorded(saved);
       onSaved?.();
     }),
   );
 
   const next = earlier && nextUnrecorded(historyOf(records, treatment), dateOf(opened));
   const empty = namesOf(
-    suppliesOf(records, treatment.id).filter((supply) => stockLevel(supply) === 'empty'),
+    suppliesOf(records, treatment.id).filter((supply) => supply.quantity === 0),
   );
   return (
     <FormSheet title={treatment.name} status={form.status} onSave={save} onClose={onClose}>
       <Typography tone="neutral">
-        {t('doses.scheduledFor', { when: showDayTime(occurrence) })}
+        {t('doses.scheduledFor', { when: showDayTime(occurrence, today) })}
       </Typography>
       {earlier && (
         <Notice
           message={
-            next ? t('doses.nextScheduled', { when: showDayTime(next) }) : t('doses.noneScheduled')
+            next
+              ? t('doses.nextScheduled', { when: showDayTime(next, today) })
+              : t('doses.noneScheduled')
           }
         />
       )}

@@ -53,7 +53,7 @@ export function MetricForm({ entry }: MetricFormProps) {
         <ReadingFields control={control} type={values.type} system={unitSystem} />
       </Panel>
       <Panel>
-        <FormEntryTime control={control} name="at" stored={entry?.at} />
+        <FormEntryTime control={control} name="at" stored={entry} />
         <FormText
           control={control}
           name="note"

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { showInstant, showNumber } from '@/i18n/format';
+import { showEntryTime, showNumber } from '@/i18n/format';
 
 import { METRIC_ICONS } from './metric-icons';
 
@@ -14,6 +15,7 @@ interface MetricRowProps {
 
 export function MetricRow({ entry }: MetricRowProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const { id, type, value, systolic, diastolic, pulse } = entry;
   const { unit, toShown } = displayUnit(storedUnitOf(type), useRecords().settings.unitSystem);
   const reading =
@@ -23,7 +25,7 @@ export function MetricRow({ entry }: MetricRowProps) {
       icon={METRIC_ICONS[type]}
       title={t(`metrics.types.${type}`)}
       captions={[
-        showInstant(entry.at),
+        showEntryTime(entry, today),
         pulse !== null && t('metrics.pulseOf', { pulse: showNumber(pulse) }),
       ]}
       excerpt={entry.note}

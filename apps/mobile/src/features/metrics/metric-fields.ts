@@ -13,16 +13,11 @@ import {
   type MetricRange,
   type MetricType,
   type UnitSystem,
+  type WallClock,
 } from '@treatment-log/domain';
 import { z } from 'zod';
 
-import {
-  entryTimeField,
-  hiddenField,
-  numberField,
-  optionalField,
-  type PickedTime,
-} from '@/hooks/field-schemas';
+import { entryTimeField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
 import { decimalMark, numberText } from '@/i18n/format';
 
 export function metricDefaults(entry: MetricEntry | undefined, system: UnitSystem) {
@@ -35,7 +30,7 @@ export function metricDefaults(entry: MetricEntry | undefined, system: UnitSyste
     systolic: numberText(entry?.systolic),
     diastolic: numberText(entry?.diastolic),
     pulse: numberText(entry?.pulse),
-    at: null as PickedTime,
+    at: null as WallClock | null,
     note: entry?.note ?? '',
   };
 }
@@ -84,7 +79,7 @@ export const metricFields = (
     type: z.enum(METRIC_TYPES),
     value: valueField(values, entry, system),
     ...pressureFields(values, system),
-    at: entryTimeField((at) => futureProblem(at, new Date())),
+    at: entryTimeField((at) => futureProblem(at, new Date()), entry),
     note: noteSchema,
   });
 

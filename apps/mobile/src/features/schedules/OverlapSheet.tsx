@@ -1,5 +1,5 @@
 import {
-  addSchedule,
+  saveSchedule,
   shiftDate,
   type Command,
   type Schedule,
@@ -28,9 +28,9 @@ export function OverlapSheet({ draft, others, onChoose, onClose }: OverlapSheetP
   const options = [
     {
       title: t('schedules.endOther', { date: showDate(shiftDate(draft.startDate, -1)) }),
-      save: addSchedule(draft, { endOthers: true }),
+      save: saveSchedule(null, draft, { endEarlier: true }),
     },
-    { title: t('schedules.keepBoth'), save: addSchedule(draft) },
+    { title: t('schedules.keepBoth'), save: saveSchedule(null, draft) },
   ];
   return (
     <Sheet title={t('schedules.overlapTitle')} onClose={onClose}>

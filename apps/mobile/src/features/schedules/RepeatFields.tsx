@@ -29,7 +29,7 @@ export function WeekdaysField({ control }: RepeatFieldProps) {
   const choices = MONDAY_FIRST.map((day) => ({
     value: day,
     label: showWeekday(day),
-    spokenLabel: showWeekday(day, 'EEEE'),
+    spokenLabel: showWeekday(day, 'long'),
   }));
   return (
     <FieldFrame label={t('schedules.weekdays')} error={error}>

@@ -1,13 +1,12 @@
 import {
-  addSchedule,
+  saveSchedule,
   dateOf,
   dateSchema,
   deleteSchedule,
   DOSE_UNITS,
-  editSchedule,
   endSchedule,
   hasEnded,
-  overlappingSchedules,
+  questionBeforeSaving,
   PATTERNS,
   weekdayOf,
   type Schedule,
@@ -54,14 +53,21 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const form = useCheckedForm(scheduleValuesFrom(schedule ?? fresh), scheduleFormSchema);
   const { control, values, output } = form;
 
-  const draft = output && { ...output, treatmentId: treatment.id };
-  const write = (checked: ScheduleDraft) =>
-    schedule ? editSchedule(schedule.id, checked) : addSchedule(checked);
-  const others = draft && !schedule ? overlappingSchedules(records, draft, today) : [];
+  const rest = {
+    treatmentId: treatment.id,
+    amountAt: {},
+    steps: [],
+    intervalMonths: null,
+    cycle: null,
+  };
+  const draft = output && { ...output, ...rest };
+  const write = (checked: ScheduleDraft) => saveSchedule(schedule?.id ?? null, checked);
+  const others =
+    draft && !schedule
+      ? (questionBeforeSaving(records, null, draft, {}, new Date())?.about ?? [])
+      : [];
   const save = form.handleSubmit((checked) =>
-    others.length > 0
-      ? setAskingOverlap(true)
-      : form.save(write({ ...checked, treatmentId: treatment.id })),
+    others.length > 0 ? setAskingOverlap(true) : form.save(write({ ...checked, ...rest })),
   );
   const weekly = values.pattern === 'weekly' && dateSchema.safeParse(values.startDate).success;
 
@@ -70,7 +76,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
       title={t(schedule ? 'schedules.editTitle' : 'schedules.add')}
       status={form.status}
       onSave={save}
-      outlook={draft && <ScheduleOutlook regimen={draft} save={write(draft)} />}
+      preview={draft && <ScheduleOutlook regimen={draft} save={write(draft)} />}
     >
       <Panel heading={treatment.name}>
         {schedule && <Typography variant="caption">{t('schedules.editHint')}</Typography>}
@@ -105,7 +111,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
           label={t('schedules.startDate')}
           hint={
             weekly &&
-            t('schedules.weeklyHint', { weekday: showWeekday(weekdayOf(values.startDate), 'EEEE') })
+            t('schedules.weeklyHint', { weekday: showWeekday(weekdayOf(values.startDate), 'long') })
           }
         />
         <FormDate control={control} name="endDate" optional label={t('schedules.endDate')} />

@@ -6,7 +6,6 @@ import {
   intervalDaysSchema,
   PATTERNS,
   timesSchema,
-  weekdaysSchema,
   type Schedule,
 } from '@treatment-log/domain';
 import { z } from 'zod';
@@ -34,10 +33,9 @@ export const scheduleFormSchema = ({ pattern, startDate }: ScheduleValues) =>
     amount: numberField(amountSchema),
     unit: choiceField(DOSE_UNITS),
     pattern: choiceField(PATTERNS),
-    weekdays: weekdaysSchema.refine(
-      (days) => pattern !== 'weekdays' || days.length > 0,
-      flag({ code: 'noWeekday' }),
-    ),
+    weekdays: z
+      .array(z.number())
+      .refine((days) => pattern !== 'weekdays' || days.length > 0, flag({ code: 'noWeekday' })),
     intervalDays: pattern === 'everyNDays' ? numberField(intervalDaysSchema) : hiddenField,
     times: timesSchema,
     startDate: dateSchema,

@@ -1,6 +1,5 @@
 import {
-  cycleDays,
-  dosesPerCycle,
+  frequencyOf,
   hasEnded,
   weekdayOf,
   type LocalDate,
@@ -16,8 +15,9 @@ export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 export function showPattern(regimen: Regimen) {
   const { pattern, weekdays, startDate } = regimen;
   if (pattern === 'weekly')
-    return t('schedules.weeklyOn', { weekday: showWeekday(weekdayOf(startDate), 'EEEE') });
-  if (pattern !== 'weekdays') return t('schedules.everyDays', { count: cycleDays(regimen) });
+    return t('schedules.weeklyOn', { weekday: showWeekday(weekdayOf(startDate), 'long') });
+  if (pattern !== 'weekdays')
+    return t('schedules.everyDays', { count: frequencyOf(regimen).periodDays });
   return MONDAY_FIRST.filter((day) => weekdays.includes(day))
     .map((day) => showWeekday(day))
     .join(', ');
@@ -27,7 +27,10 @@ export const showRegimen = (regimen: Regimen) =>
   dotted(showPattern(regimen), regimen.times.join(', '));
 
 export function showRate(regimen: Regimen) {
-  const [count, days] = [dosesPerCycle(regimen), cycleDays(regimen)];
+  const [count, days] = [
+    frequencyOf(regimen).doseDays * regimen.times.length,
+    frequencyOf(regimen).periodDays,
+  ];
   // A weekly figure makes a daily pattern, chosen by mistake, stand out.
   if (7 % days === 0) return t('schedules.perWeek', { count: (count * 7) / days });
   return t('schedules.perCycle', { count, days });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorLine } from '@/components/ErrorLine';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { showInstant } from '@/i18n/format';
 
@@ -14,6 +15,7 @@ import { ImportSheet } from './ImportSheet';
 
 export function DataSettings() {
   const { t } = useTranslation();
+  const today = useToday();
   const { lastExportAt } = useRecords().settings;
   const [working, setWorking] = useState<'export' | 'import' | null>(null);
   // A checked file to import, or why the last attempt failed.
@@ -38,7 +40,7 @@ export function DataSettings() {
           captions={[
             caption('export'),
             lastExportAt
-              ? t('backup.lastExport', { when: showInstant(lastExportAt) })
+              ? t('backup.lastExport', { when: showInstant(lastExportAt, today) })
               : t('backup.neverExported'),
           ]}
           onPress={() => run('export')}

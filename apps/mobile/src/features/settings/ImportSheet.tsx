@@ -18,7 +18,7 @@ import { Sheet } from '@/components/Sheet';
 import { useRecords } from '@/hooks/use-records';
 import { showSnack } from '@/components/snackbar-queue';
 import { useSaving } from '@/hooks/use-saving';
-import { showFullDate } from '@/i18n/format';
+import { showFullDate, showTime } from '@/i18n/format';
 
 const IMPORTS = { merge: mergeRecords, replace: replaceRecords };
 
@@ -55,7 +55,10 @@ export function ImportSheet({ backup: { records, exportedAt }, onClose }: Import
       footer={failure && <ErrorLine message={failure} />}
     >
       <Typography>
-        {t('backup.fileDate', { date: showFullDate(dateOf(exportedAt)), time: timeOf(exportedAt) })}
+        {t('backup.fileDate', {
+          date: showFullDate(dateOf(exportedAt)),
+          time: showTime(timeOf(exportedAt)),
+        })}
       </Typography>
       {(['merge', 'replace'] as const).map((how) => (
         <VStack key={how}>

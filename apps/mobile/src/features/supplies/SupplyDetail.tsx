@@ -1,10 +1,4 @@
-import {
-  dateOf,
-  deleteSupply,
-  ledgerOf,
-  supplyOutlook,
-  type SupplyItem,
-} from '@treatment-log/domain';
+import { deleteSupply, ledgerOf, forecastOf, type SupplyItem } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +12,7 @@ import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { StackPage } from '@/components/StackPage';
 import { StatusBadge } from '@/components/StatusBadge';
-import { useNow } from '@/hooks/use-now';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { goBack } from '@/components/go-back';
 import { DeleteButton } from '@/features/common/DeleteButton';
@@ -35,17 +29,18 @@ interface SupplyDetailProps {
 
 export function SupplyDetail({ supply }: SupplyDetailProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const records = useRecords();
-  const outlook = supplyOutlook(records, supply, dateOf(useNow()));
+  const forecast = forecastOf(records, supply, today);
   const [adjusting, setAdjusting] = useState(false);
   const [lineCount, setLineCount] = useState(LINES_AT_FIRST);
   const lines = ledgerOf(records, supply, lineCount + 1);
   const use = showStock(supply.perDoseUse, supply);
   const estimate =
-    outlook &&
+    forecast &&
     dotted(
-      t('supplies.daysLeft', { count: outlook.daysLeft }),
-      outlook.runsOutOn && t('supplies.runsOut', { date: showDate(outlook.runsOutOn) }),
+      t('supplies.daysLeft', { count: forecast.daysLeft ?? 0 }),
+      forecast.through && t('supplies.runsOut', { date: showDate(forecast.through) }),
     );
 
   return (
@@ -67,7 +62,7 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
               value={showNumber(supply.quantity)}
               unit={showStockUnit(supply.quantity, supply)}
             />
-            {stockBadges(supply).map((badge) => (
+            {stockBadges(records, supply, today).map((badge) => (
               <StatusBadge key={badge.label} {...badge} />
             ))}
           </HStack>
@@ -99,9 +94,14 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
           .map(({ adjustment: { id, detail, reason, at, delta }, balance }) => (
             <ListRow
               key={id}
-              title={t(`supplies.entry.${detail && detail !== 'beforeCount' ? detail : reason}`)}
+              title={t(
+                `supplies.entry.${detail === 'opening' || detail === 'merge' ? detail : reason}`,
+              )}
               captions={[
-                dotted(showInstant(at), t('supplies.left', { quantity: showNumber(balance) })),
+                dotted(
+                  showInstant(at, today),
+                  t('supplies.left', { quantity: showNumber(balance) }),
+                ),
               ]}
               value={showSigned(delta)}
             />

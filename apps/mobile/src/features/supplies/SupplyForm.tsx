@@ -63,7 +63,13 @@ export function SupplyForm({ treatment, supply }: SupplyFormProps) {
   const { control, values } = form;
   const save = form.handleSubmit(({ quantity, lowThreshold, forAmount, forUnit, ...fields }) => {
     const perAmount = forAmount === null ? null : { amount: forAmount, unit: forUnit };
-    const draft = { ...fields, lowThreshold: lowThreshold ?? 0, perAmount };
+    const draft = {
+      ...fields,
+      lowThreshold: lowThreshold ?? 0,
+      perAmount,
+      openedOn: null,
+      useWithinDays: null,
+    };
     return form.save(
       supply
         ? editSupply(supply.id, draft)

@@ -1,9 +1,9 @@
-import { dateOf, supplyOutlook, type SupplyItem } from '@treatment-log/domain';
+import { forecastOf, type SupplyItem } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
-import { useNow } from '@/hooks/use-now';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { dotted } from '@/i18n/format';
 
@@ -15,7 +15,9 @@ interface SupplyRowProps {
 
 export function SupplyRow({ supply }: SupplyRowProps) {
   const { t } = useTranslation();
-  const outlook = supplyOutlook(useRecords(), supply, dateOf(useNow()));
+  const today = useToday();
+  const records = useRecords();
+  const forecast = forecastOf(records, supply, today);
   return (
     <ListRow
       icon="cube-outline"
@@ -23,10 +25,10 @@ export function SupplyRow({ supply }: SupplyRowProps) {
       captions={[
         dotted(
           showStockLeft(supply),
-          outlook && t('supplies.daysLeft', { count: outlook.daysLeft }),
+          forecast && t('supplies.daysLeft', { count: forecast.daysLeft ?? 0 }),
         ),
       ]}
-      badges={stockBadges(supply)}
+      badges={stockBadges(records, supply, today)}
       onPress={() => router.navigate(`/supplies/${supply.id}`)}
     />
   );

@@ -1,4 +1,4 @@
-import { stockLevel, type SupplyItem } from '@treatment-log/domain';
+import { stockLevel, type LocalDate, type Records, type SupplyItem } from '@treatment-log/domain';
 
 import { t } from '@/i18n';
 import { showNumber } from '@/i18n/format';
@@ -17,8 +17,8 @@ export const showStock = (quantity: number, supply: SupplyItem) =>
 export const showStockLeft = (supply: SupplyItem) =>
   t('supplies.left', { quantity: showStock(supply.quantity, supply) });
 
-export function stockBadges(supply: SupplyItem) {
-  const level = stockLevel(supply);
+export function stockBadges(records: Records, supply: SupplyItem, today: LocalDate) {
+  const level = stockLevel(records, supply, today);
   return level === 'enough'
     ? []
     : [{ label: t(`supplies.level.${level}`), tone: 'warning' as const }];

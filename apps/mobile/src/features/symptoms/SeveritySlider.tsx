@@ -42,6 +42,7 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
       </HStack>
       <HStack gap="md">
         <RoundButton
+          repeatable
           icon="remove"
           variant="field"
           label={t('symptoms.lower')}
@@ -61,6 +62,7 @@ export function SeveritySlider({ value, onChange }: SeveritySliderProps) {
           style={styles.slider}
         />
         <RoundButton
+          repeatable
           icon="add"
           variant="field"
           label={t('symptoms.raise')}

@@ -3,6 +3,7 @@ import {
   saveSymptom,
   symptomSchema,
   type SymptomEntry,
+  type WallClock,
 } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
 import { Panel } from '@/components/Panel';
 import { DeleteEntry } from '@/features/common/DeleteEntry';
-import { entryTimeField, type PickedTime } from '@/hooks/field-schemas';
+import { entryTimeField } from '@/hooks/field-schemas';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 
 import { RecentSymptoms } from './RecentSymptoms';
@@ -20,9 +21,10 @@ import { SeveritySlider } from './SeveritySlider';
 const MIDDLE_SEVERITY = 5;
 const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
-const schema = symptomSchema
-  .pick({ name: true, severity: true, notes: true })
-  .extend({ at: entryTimeField((at) => futureProblem(at, new Date())) });
+const schemaFor = (entry?: SymptomEntry) =>
+  symptomSchema
+    .pick({ name: true, severity: true, notes: true })
+    .extend({ at: entryTimeField((at) => futureProblem(at, new Date()), entry) });
 
 interface SymptomFormProps {
   entry?: SymptomEntry;
@@ -34,10 +36,10 @@ export function SymptomForm({ entry }: SymptomFormProps) {
     {
       name: entry?.name ?? '',
       severity: entry?.severity ?? MIDDLE_SEVERITY,
-      at: null as PickedTime,
+      at: null as WallClock | null,
       notes: entry?.notes ?? '',
     },
-    () => schema,
+    () => schemaFor(entry),
   );
   return (
     <FormPage
@@ -54,7 +56,7 @@ export function SymptomForm({ entry }: SymptomFormProps) {
         />
       </Panel>
       <Panel>
-        <FormEntryTime control={control} name="at" stored={entry?.at} />
+        <FormEntryTime control={control} name="at" stored={entry} />
         <FormText
           control={control}
           name="notes"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { ProgressRing } from '@/components/ProgressRing';
+import { useToday } from '@/hooks/use-now';
 import { showDayTime } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
@@ -17,6 +18,7 @@ interface DaySummaryProps {
 
 export function DaySummary({ records, occurrences, now }: DaySummaryProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const total = occurrences.length;
   const open = occurrences.filter(({ dose }) => !dose);
   const recorded = total - open.length;
@@ -26,7 +28,7 @@ export function DaySummary({ records, occurrences, now }: DaySummaryProps) {
     if (waiting > 0) return t('today.waiting', { count: waiting });
     const next = open[0] ?? nextOnAgenda(records, dateOf(now));
     return next
-      ? t('today.next', { name: next.treatment.name, when: showDayTime(next) })
+      ? t('today.next', { name: next.treatment.name, when: showDayTime(next, today) })
       : t('today.noUpcoming');
   }
   return (

@@ -17,6 +17,7 @@ import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
 import { StatusBadge } from '@/components/StatusBadge';
 import { doseBadge } from '@/features/doses/dose-words';
+import { useToday } from '@/hooks/use-now';
 import { dotted, showAgo, showAmount, showDayTime, showInstant, spoken } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
@@ -29,15 +30,16 @@ interface OccurrenceRowProps {
 
 export function OccurrenceRow({ occurrence, records, now, onRecord }: OccurrenceRowProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const { treatment, dose, date } = occurrence;
   const status = statusOf(occurrence, now);
-  const when = date === dateOf(now) ? occurrence.time : showDayTime(occurrence);
+  const when = date === dateOf(now) ? occurrence.time : showDayTime(occurrence, today);
   const summary = dotted(when, showAmount(dose ?? occurrence.version));
 
   if (dose) {
     const takenAt =
       dose.takenAt &&
-      (dateOf(dose.takenAt) === date ? timeOf(dose.takenAt) : showInstant(dose.takenAt));
+      (dateOf(dose.takenAt) === date ? timeOf(dose.takenAt) : showInstant(dose.takenAt, today));
     return (
       <View testID="occurrence">
         <ListRow

@@ -8,6 +8,7 @@ import { currentZone } from '@/device/zone';
 import { dispatchOrTell } from '@/features/common/feedback';
 import { ReminderNote } from '@/features/settings/ReminderNote';
 import { showStock } from '@/features/supplies/supply-words';
+import { useToday } from '@/hooks/use-now';
 import { recordsStore } from '@/store/records-store';
 
 interface TodayNoticesProps {
@@ -16,6 +17,7 @@ interface TodayNoticesProps {
 
 export function TodayNotices({ records }: TodayNoticesProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const damaged = useStore(recordsStore, (state) => state.damaged);
   const kinds = damaged.map((key) => t(`backup.kinds.${key}`, { count: 2 })).join(', ');
   const zone = currentZone();
@@ -29,7 +31,7 @@ export function TodayNotices({ records }: TodayNoticesProps) {
           message={`${t('today.damaged', { kinds })} ${damaged.includes('doses') ? t('today.damagedDoses') : ''}`}
         />
       )}
-      {lowSupplies(records).map((supply) => {
+      {lowSupplies(records, today).map((supply) => {
         const owner = findById(records.treatments, supply.treatmentId)?.name ?? supply.name;
         const name = owner === supply.name ? owner : `${supply.name} (${owner})`;
         return (

@@ -74,7 +74,7 @@ export function WeekStrip({ records, today, shown, onShow }: WeekStripProps) {
               style={[styles.day, date === shown && styles.chosen]}
             >
               <Typography variant="small" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-                {showWeekday(weekdayOf(date), 'EEEEE')}
+                {showWeekday(weekdayOf(date), 'narrow')}
               </Typography>
               <Typography variant="strong" tone={tone} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
                 {Number(date.slice(8))}

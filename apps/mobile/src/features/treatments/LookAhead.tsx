@@ -25,7 +25,7 @@ export function LookAhead({ history, today }: LookAheadProps) {
       {shown.map(([date, occurrences]) => (
         <ListRow
           key={date}
-          title={showDay(date)}
+          title={showDay(date, today)}
           captions={occurrences.map(({ time, dose, version }) =>
             dotted(time, showAmount(dose ?? version), dose && t(`doses.status.${dose.status}`)),
           )}

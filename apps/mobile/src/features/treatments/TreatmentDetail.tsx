@@ -75,7 +75,7 @@ export function TreatmentDetail({ treatment }: TreatmentDetailProps) {
           </HStack>
           <Typography>
             {next
-              ? t('treatments.nextDose', { when: showDayTime(next) })
+              ? t('treatments.nextDose', { when: showDayTime(next, today) })
               : t(status === 'active' ? 'treatments.noNextDose' : 'treatments.haltedNote')}
           </Typography>
           {notes !== '' && <Typography variant="caption">{notes}</Typography>}

@@ -30,6 +30,7 @@ const schemaFor = ({ concentration }: { concentration: string }) =>
     concentration: optionalField(numberField(concentrationSchema)),
     concentrationUnit: concentration.trim() === '' ? hiddenField : unitNameSchema,
     notes: noteSchema,
+    asNeeded: z.boolean(),
   });
 
 interface TreatmentFormProps {
@@ -46,6 +47,7 @@ export function TreatmentForm({ treatment }: TreatmentFormProps) {
       concentration: numberText(treatment?.concentration),
       concentrationUnit: treatment?.concentrationUnit ?? 'mg/mL',
       notes: treatment?.notes ?? '',
+      asNeeded: treatment?.asNeeded ?? false,
     },
     schemaFor,
   );

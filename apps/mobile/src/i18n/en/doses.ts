@@ -1,32 +1,9 @@
-export const today = {
-  title: 'Today',
-  emptyTitle: 'No treatments yet',
-  emptyMessage: 'Add a treatment and give it a schedule. Its doses then appear here.',
-  recordedOf: '{{recorded}} of {{total}} recorded',
-  nothingToday: 'No doses today',
-  nothingOnDay: 'No doses on this day',
-  noUpcoming: 'No upcoming doses are scheduled.',
-  next: 'Next: {{name}}, {{when}}',
-  waiting_one: '{{count}} dose is due or overdue',
-  waiting_other: '{{count}} doses are due or overdue',
-  noSchedule: '{{name}} has no schedule yet.',
-  earlier: 'Earlier',
-  otherDoses: 'Also recorded',
-  previousWeek: 'Previous week',
-  nextWeek: 'Next week',
-  backToToday: 'Back to today',
-  noDoses: 'no doses',
-  zoneChanged: 'Your time zone has changed. Schedule times now follow the local clock.',
-  damaged:
-    'Some stored records could not be read ({{kinds}}). They are kept aside and tried again each time the app starts.',
-  damagedDoses: 'Doses that you have already taken may show as unrecorded.',
-};
-
 export const doses = {
   status: {
     upcoming: 'Upcoming',
     due: 'Due',
     overdue: 'Overdue',
+    whilePaused: 'While paused',
     taken: 'Taken',
     skipped: 'Skipped',
   },
@@ -57,6 +34,8 @@ export const doses = {
   },
   savedTaken: '{{name}} recorded as taken',
   savedSkipped: '{{name}} recorded as skipped',
+  savedTakenMany: '{{count}} doses recorded as taken',
+  savedSkippedMany: '{{count}} doses recorded as skipped',
   ranOut: '{{names}}: none left',
   noStock: '{{names}}: none left. The dose can still be recorded.',
   despiteCount: 'Change the stock too',

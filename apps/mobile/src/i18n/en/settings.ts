@@ -6,25 +6,6 @@ export const welcome = {
   continue: 'Continue',
 };
 
-export const startup = {
-  newerVersion: {
-    title: 'Update the app',
-    message: 'Your records were saved by a newer version. They are untouched, and open there.',
-  },
-  heldElsewhere: {
-    title: 'Open in another tab',
-    message: 'Only one tab can hold your records at a time. Close the other one to continue here.',
-  },
-  unreachable: {
-    title: 'Storage is not available',
-    message: 'Your records could not be reached, and nothing was changed.',
-  },
-  crashed: {
-    title: 'Something went wrong',
-    message: 'This screen could not be shown. Your saved records are untouched.',
-  },
-};
-
 export const settings = {
   title: 'Settings',
   units: 'Units',
@@ -41,90 +22,4 @@ export const settings = {
   eraseWord: 'DELETE',
   eraseLabel: 'Type DELETE to confirm',
   erased: 'All data deleted',
-};
-
-export const reminders = {
-  heading: 'Reminders',
-  channelName: 'Dose reminders',
-  doses_one: '{{count}} dose scheduled for {{time}}',
-  doses_other: '{{count}} doses scheduled for {{time}}',
-  openApp: 'A dose is scheduled for {{time}}. Open the app to keep reminders coming.',
-  permission: 'Reminder permission',
-  permissions: {
-    granted: 'Allowed',
-    denied: 'Denied',
-    neverAsked: 'Not asked yet',
-    unavailable: 'Not available in a browser',
-  },
-  notes: {
-    denied: 'Notification permission is denied, so there are no reminders. Schedules still work.',
-    neverAsked: 'Reminders need notification permission. Schedules still work without it.',
-    unavailable: 'Reminders need the phone app. Schedules still work here.',
-    failed: 'Reminders could not be updated. Your records are saved.',
-  },
-  allow: 'Allow reminders',
-  openSettings: 'Open system settings',
-  couldNotOpen: 'The system settings could not be opened.',
-  exactAlarms: 'Alarms and reminders',
-  exactAlarmsHint: 'Android can delay reminders unless this is allowed',
-  reach: 'Reminders reach {{date}}',
-  reachHint: 'Opening the app extends them',
-};
-
-export const backup = {
-  export: 'Export',
-  exportCaption: 'Everything in one JSON file',
-  lastExport: 'Last export made: {{when}}',
-  neverExported: 'No export made yet',
-  exportFailed: 'The export could not be made. Check the free space and try again.',
-  import: 'Import',
-  importCaption: 'From an exported file',
-  working: 'Working…',
-  fileDate: 'Exported on {{date}} at {{time}}',
-  merge: 'Merge',
-  mergeHint:
-    'Keeps your records and settings, and adds the file’s. The newer of two versions wins.',
-  replace: 'Replace',
-  replaceHint: 'The file’s records and settings take the place of yours.',
-  effect: { added: 'Added: {{list}}', changed: 'Changed: {{list}}', lost: 'Lost: {{list}}' },
-  noEffect: 'No record would change.',
-  imported: 'Import finished',
-  kinds: {
-    treatments_one: 'treatment',
-    treatments_other: 'treatments',
-    schedules_one: 'schedule',
-    schedules_other: 'schedules',
-    doses_one: 'dose',
-    doses_other: 'doses',
-    supplies_one: 'supply',
-    supplies_other: 'supplies',
-    adjustments_one: 'stock adjustment',
-    adjustments_other: 'stock adjustments',
-    symptoms_one: 'symptom',
-    symptoms_other: 'symptoms',
-    metrics_one: 'metric',
-    metrics_other: 'metrics',
-    settings_one: 'setting',
-    settings_other: 'settings',
-  },
-  refused: 'Nothing was imported. {{cause}}',
-  place: '{{kind}} {{position}}',
-  labelledPlace: '{{kind}} {{position}} (“{{label}}”)',
-  wholeFile: 'the file',
-  faults: {
-    unreadable: 'The file could not be read.',
-    tooLarge: 'The file is larger than {{limit}} MB.',
-    notJson: 'The file is not valid JSON. It may be cut short, or not saved as UTF-8.',
-    notABackup: 'The file is not a Treatment Log export with a known version.',
-    newerVersion:
-      'The file has format version {{version}}, from a newer app. Update this one first.',
-    badField: 'In {{place}}, the field “{{field}}” is wrong. {{issue}}.',
-    badRecord: 'In the file, {{place}} is not a record.',
-    repeatedId: 'In the file, {{place}} has the same id as an earlier one.',
-    repeatedOccurrence: 'In the file, {{place}} is a second entry for one scheduled dose.',
-    missingTreatment: 'In the file, {{place}} belongs to a treatment that is not there.',
-    missingSupply: 'In the file, {{place}} belongs to a supply that is not there.',
-    foreignSchedule: 'In the file, {{place}} names another treatment’s schedule.',
-    unbalancedStock: 'In the file, the adjustments of {{place}} do not add up to its quantity.',
-  },
 };

@@ -1,0 +1,46 @@
+import {
+  dateOf,
+  findById,
+  historyOf,
+  movesOnOffer,
+  type Accepted,
+  type DoseEntry,
+  type Records,
+} from '@treatment-log/domain';
+import { router } from 'expo-router';
+
+import { offerUndo } from '@/features/common/feedback';
+import { t } from '@/i18n';
+import { recordsStore } from '@/store/records-store';
+
+import { namesOf } from './dose-words';
+
+function offerToMove(records: Records, { id, treatmentId }: DoseEntry) {
+  const treatment = findById(records.treatments, treatmentId);
+  const moves = treatment ? movesOnOffer(historyOf(records, treatment), dateOf(new Date())) : [];
+  if (!moves.some(({ dose }) => dose.id === id)) return undefined;
+  return {
+    title: t('schedules.countFrom'),
+    onPress: () => router.navigate(`/treatments/${treatmentId}?move=${id}`),
+  };
+}
+
+/** Confirms a recording with Undo, and warns if it left a supply at zero. */
+export function announceRecorded(saved: Accepted) {
+  const { records } = recordsStore.getState();
+  const { add = [], replace = [] } = saved.change.doses ?? {};
+  const doses = add.length > 0 ? add : replace.filter(({ id }) => id === saved.id);
+  const [first] = doses;
+  if (!first) return;
+
+  const words = first.status === 'taken' ? 'doses.savedTaken' : 'doses.savedSkipped';
+  const name = findById(records.treatments, first.treatmentId)?.name ?? '';
+  const done = doses.length > 1 ? t(`${words}Many`, { count: doses.length }) : t(words, { name });
+  const drawnOn = new Set(doses.flatMap(({ draws }) => draws.map(({ supplyId }) => supplyId)));
+  const names = namesOf(records.supplies.filter((one) => drawnOn.has(one.id) && !one.quantity));
+  offerUndo(
+    names ? `${done}. ${t('doses.ranOut', { names })}` : done,
+    saved,
+    doses.length === 1 ? offerToMove(records, first) : undefined,
+  );
+}

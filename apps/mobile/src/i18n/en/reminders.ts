@@ -1,0 +1,27 @@
+export const reminders = {
+  heading: 'Reminders',
+  channelName: 'Dose reminders',
+  doses_one: '{{count}} dose scheduled for {{time}}',
+  doses_other: '{{count}} doses scheduled for {{time}}',
+  openApp: 'A dose is scheduled for {{time}}. Open the app to keep reminders coming.',
+  permission: 'Reminder permission',
+  permissions: {
+    granted: 'Allowed',
+    denied: 'Denied',
+    neverAsked: 'Not asked yet',
+    unavailable: 'Not available in a browser',
+  },
+  notes: {
+    denied: 'Notification permission is denied, so there are no reminders. Schedules still work.',
+    neverAsked: 'Reminders need notification permission. Schedules still work without it.',
+    unavailable: 'Reminders need the phone app. Schedules still work here.',
+    failed: 'Reminders could not be updated. Your records are saved.',
+  },
+  allow: 'Allow reminders',
+  openSettings: 'Open system settings',
+  couldNotOpen: 'The system settings could not be opened.',
+  exactAlarms: 'Alarms and reminders',
+  exactAlarmsHint: 'Android can delay reminders unless this is allowed',
+  reach: 'Reminders reach {{date}}',
+  reachHint: 'Opening the app extends them',
+};
