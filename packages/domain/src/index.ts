@@ -65,6 +65,7 @@ export * from './supplies/rate';
 export * from './supplies/recount';
 export * from './supplies/settle-stock';
 export * from './supplies/stock-rules';
+export * from './tools/body-mass';
 export * from './tools/calculators';
 export * from './treatments/commands';
 export * from './typed-number';

@@ -5,6 +5,7 @@ export type ProblemCode =
   | 'invalid'
   | 'inconsistent'
   | 'notANumber'
+  | 'notWhole'
   | 'ambiguousNumber'
   | 'aboveZero'
   | 'outOfRange'

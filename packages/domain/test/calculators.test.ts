@@ -2,7 +2,11 @@ import {
   bodyMassIndex,
   concentrationOf,
   convertUnit,
+  heightOf,
+  parseBodySize,
   parseCalculatorInput,
+  parseFeet,
+  parseInches,
   roundResult,
   volumeFor,
   wholeDays,
@@ -49,4 +53,38 @@ test.each([
   ['99999999999', 'outOfRange'],
 ])('"%s" is refused as %s', (typed, code) => {
   expect(parseCalculatorInput(typed, '.')).toMatchObject({ code });
+});
+
+test.each([
+  [250, 'mg', 5, 2, true, true],
+  [250, 'mcg', 5, 2, false, false],
+  [2.5, 'mg', 5, 2, false, false],
+  [5, 'mg', 5, 2, false, true],
+  [6, 'mg', 5, 0.5, true, false],
+  [700, 'mcg', 0.7, 0.3, false, false],
+] as const)(
+  '%d %s from %d mg in %d mL is over the vial: %s, and over the syringe: %s',
+  (amount, unit, inVial, ml, overVial, overSyringe) => {
+    const result = volumeFor({ amount, unit }, { amount: inVial, unit: 'mg' }, ml);
+    expect(result).toMatchObject({ overVial, overSyringe });
+  },
+);
+
+test.each([
+  ['1,75', parseBodySize('height', 'metric'), { values: { min: 10, max: 300, unit: 'cm' } }],
+  ['401', parseBodySize('weight', 'metric'), { values: { min: 20, max: 400, unit: 'kg' } }],
+  ['44', parseBodySize('weight', 'imperial'), { values: { min: 44.1, max: 881.8, unit: 'lb' } }],
+  ['0', parseBodySize('weight', 'metric'), { code: 'aboveZero' }],
+  ['5.10', parseFeet, { code: 'notWhole' }],
+  ['70', parseFeet, { code: 'outOfRange' }],
+  ['12', parseInches, { code: 'outOfRange' }],
+  ['ten', parseInches, { code: 'notANumber' }],
+])('"%s" is refused as a body size', (typed, parse, problem) => {
+  expect(parse(typed, '.')).toMatchObject(problem);
+});
+
+test('body sizes are read into kg and cm', () => {
+  expect(parseBodySize('weight', 'imperial')('180', '.')).toBeCloseTo(81.6466, 4);
+  expect(heightOf(parseFeet('5', '.'), parseInches('10', '.'))).toBeCloseTo(177.8, 9);
+  expect(heightOf(parseFeet('6', '.'), parseInches('', '.'))).toBeCloseTo(182.88, 9);
 });

@@ -1,4 +1,14 @@
-import { changeSettings, saveMetric, saveSymptom, summarise, trendOf } from '../src';
+import fc from 'fast-check';
+
+import {
+  changeSettings,
+  saveMetric,
+  saveSymptom,
+  displayUnit,
+  summarise,
+  trendOf,
+  trendShortfall,
+} from '../src';
 import { NO_READING } from './support/drafts';
 import { local, World } from './support/world';
 import { inEveryZone } from './support/zones';
@@ -27,6 +37,8 @@ inEveryZone(() => {
       from,
       to: local('01-12 00:00').getTime(),
       unit: 'kg',
+      scale: { min: 0, max: Infinity },
+      entryCount: 1,
       lines: [{ name: 'value', points: [{ time: from, value: 90 }] }],
     });
   });
@@ -73,4 +85,59 @@ test('one point makes no trend, and equal points make a flat one', () => {
   const point = { time: 0, value: 5 };
   expect([summarise([]), summarise([point])]).toEqual([null, null]);
   expect(summarise([point, point])).toEqual({ min: 5, max: 5, average: 5, change: 0 });
+});
+
+const summaryOf = (values: number[]) => summarise(values.map((value) => ({ time: 0, value })));
+
+test('the average and the change are as exact as the values', () => {
+  expect(summaryOf([7.75, 7.75])).toMatchObject({ max: 7.75, average: 7.75 });
+  expect(summaryOf([14.125, 14.25])).toMatchObject({ average: 14.188, change: 0.125 });
+  expect(summaryOf([1, 1, 2])).toMatchObject({ average: 1.3 });
+});
+
+const typedValue = fc
+  .tuple(fc.integer({ min: 0, max: 1_000_000 }), fc.integer({ min: 0, max: 5 }))
+  .map(([digits, decimals]) => Number(`${digits}e-${decimals}`))
+  .filter((value) => value <= 10_000);
+
+test('the average never lies outside the values', () => {
+  const closeValues = fc
+    .tuple(typedValue, typedValue)
+    .chain((pair) => fc.array(fc.constantFrom(...pair), { minLength: 2 }));
+  const between = fc.property(closeValues, (values) => {
+    const { min, average, max } = summaryOf(values);
+    return min <= average && average <= max;
+  });
+  fc.assert(between, { seed: 1 });
+});
+
+test.each(['metric', 'imperial'])('a value typed in %s units reads back as typed', (system) => {
+  const readsBack = fc.property(
+    fc.constantFrom('kg', 'cm', 'mL', 'h'),
+    typedValue,
+    (unit, typed) => {
+      const { toShown, toStored } = displayUnit(unit, system);
+      return toShown(toStored(typed)) === typed;
+    },
+  );
+  fc.assert(readsBack, { seed: 1, examples: [['cm', 14.125]] });
+});
+
+test('a value typed in the other units is shown with two decimals', () => {
+  expect(displayUnit('kg', 'imperial').toShown(80)).toBe(176.37);
+  expect(displayUnit('kg', 'metric').toShown(200 * 0.45359237)).toBe(90.72);
+});
+
+test('entries that make no trend give their reason', () => {
+  const world = new World();
+  const shortfall = (metric, days) =>
+    trendShortfall(world.records, { metric }, trend(world, { metric }, days));
+  log(world, '01-04 08:00', { type: 'weight', value: 90 });
+  log(world, '01-05 08:00', { type: 'weight', value: 89 });
+  log(world, '01-20 08:00', { type: 'hydration', value: 250 });
+  log(world, '01-20 09:00', { type: 'hydration', value: 250 });
+  expect(shortfall('weight', 7)).toEqual({ outsideRange: 2, onOneDay: false });
+  expect(shortfall('weight', 30)).toBeNull();
+  expect(shortfall('hydration', 7)).toEqual({ outsideRange: 0, onOneDay: true });
+  expect(shortfall('waist', 7)).toEqual({ outsideRange: 0, onOneDay: false });
 });

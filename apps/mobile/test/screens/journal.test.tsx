@@ -180,6 +180,31 @@ describe('progress', () => {
     expect(heights[0]).toBeGreaterThan(0);
   });
 
+  it('adds an entry of the subject that is shown', async () => {
+    await given(saveSymptom(null, { name: 'Dry mouth & thirst', severity: 2, notes: '' }));
+    await press('Progress', 'tab');
+    await press('Add symptom');
+    expect(field('Symptom name')).toHaveDisplayValue('Dry mouth & thirst');
+    await press('Back');
+
+    await press('Choose');
+    await choose('Waist');
+    await press('Add metric');
+    await fill('Waist (cm)', '92');
+    await press('Save');
+    expect(records().metrics).toMatchObject([{ type: 'waist', value: 92, unit: 'cm' }]);
+  });
+
+  it('says why entries make no trend', async () => {
+    await given(reading('weight', 90, 41), reading('weight', 88, 40));
+    await press('Progress', 'tab');
+    expect(screen.getByText('2 entries are outside the chosen range.')).toBeOnTheScreen();
+
+    await given(reading('hydration', 250), reading('hydration', 500));
+    expect(screen.getByText(/all on one day/)).toBeOnTheScreen();
+    expect(screen.queryByText(/outside the chosen range/)).toBeNull();
+  });
+
   it('draws a year of points', async () => {
     await given(...Array.from({ length: 365 }, (_, day) => reading('weight', 70 + day / 10, day)));
     await press('Progress', 'tab');

@@ -35,13 +35,26 @@ it('converts mcg to mg for a volume, but never IU', async () => {
   await fill('Drug amount', '10');
   await fill('Diluent volume', '2');
   chooseUnit('Unit of the entered amount', 'mcg');
-  await fill('Entered amount (mcg)', '250');
+  await fill('Entered amount to draw (mcg)', '250');
   shows('0.05 mL');
   shows('5 units');
 
   chooseUnit('Unit of the entered amount', 'IU');
   shows(/IU does not convert/);
   expect(screen.queryByText('5 units')).toBeNull();
+});
+
+it('says when a volume is more than the vial or the syringe holds', async () => {
+  await openTool('Volume to draw');
+  await fill('Drug amount in the vial', '5');
+  await fill('Diluent volume in the vial', '2');
+  await fill('Entered amount', '250');
+  shows(/more than the whole vial holds.*does not fit in one 100-unit/);
+
+  await fill('Entered amount', '3');
+  shows(/^This does not fit in one 100-unit/);
+  await fill('Entered amount', '2.5');
+  expect(screen.queryByText(/Check the amounts/)).toBeNull();
 });
 
 it('never rounds a small concentration to zero', async () => {
@@ -67,6 +80,25 @@ it('gives a BMI', async () => {
   await fill('Weight (kg)', '80');
   await fill('Height (cm)', '180');
   shows('24.7 kg/m²');
+});
+
+it('takes a height in feet and inches, and refuses one typed in the wrong unit', async () => {
+  await openTool('BMI');
+  await fill('Weight (kg)', '70');
+  await fill('Height (cm)', '1,75');
+  shows('Enter a value from 10 to 300 cm');
+  expect(screen.queryByText(/\d kg\/m²/)).toBeNull();
+
+  await choose('ft and in');
+  await fill('Height (ft)', '5.10');
+  shows('Enter a whole number');
+  await fill('Height (ft)', '5');
+  await fill('Plus inches', '10');
+  shows('22.1 kg/m²');
+
+  await choose('lb');
+  await fill('Weight (lb)', '12');
+  shows('Enter a value from 44.1 to 881.8 lb');
 });
 
 it('counts whole days of supply', async () => {

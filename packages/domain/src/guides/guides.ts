@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { dateSchema, idSchema, nameSchema } from '../model/fields';
-import { foldName } from '../names';
 
 export const GUIDE_CATEGORIES = [
   'glp1',
@@ -34,14 +33,3 @@ export type Guide = z.infer<typeof guideSchema>;
 
 export const needsRedBadge = ({ regulatory }: Guide) =>
   NOT_APPROVED.some((status) => status === regulatory);
-
-// "bpc 157", "BPC-157" and "bpc157" are one search.
-const searchable = (text: string) => foldName(text).replace(/[-‐‑–]/g, '');
-
-/** Whether every word of the query is somewhere in the texts. */
-export function matchesSearch(query: string, ...texts: string[]): boolean {
-  const haystack = searchable(texts.join(' '));
-  return searchable(query)
-    .split(/\s+/)
-    .every((word) => haystack.includes(word));
-}

@@ -5,13 +5,22 @@ import { roundTo, UNIT_PAIRS } from '../units';
 
 const IMPERIAL_PAIRS = [UNIT_PAIRS.mass, UNIT_PAIRS.length, UNIT_PAIRS.volume];
 
+const TYPED_DECIMALS = 5;
+const FLOAT_ERROR = 1e-9;
+
+/** A value that was typed in this unit keeps its decimals. One that was converted gets two. */
+function forReading(value: number) {
+  const typed = roundTo(value, TYPED_DECIMALS);
+  return Math.abs(typed - value) < FLOAT_ERROR ? typed : roundTo(value, 2);
+}
+
 /** How a stored unit is shown and typed in the chosen system. */
 export function displayUnit<Unit extends MetricRange['unit']>(stored: Unit, system: UnitSystem) {
   const pair = system === 'imperial' ? IMPERIAL_PAIRS.find(({ base }) => base === stored) : null;
   const factor = pair?.factor ?? 1;
   return {
     unit: pair?.other ?? stored,
-    toShown: (value: number) => roundTo(value / factor, 2),
+    toShown: (value: number) => forReading(value / factor),
     /** Unrounded, so that what was typed reads back the same. */
     toStored: (value: number) => value * factor,
   };

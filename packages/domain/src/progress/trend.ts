@@ -1,10 +1,11 @@
 import { dateOf, instantOf, noonOf, shiftDate } from '../calendar';
 import { displayUnit, type ShownUnit } from '../journal/metric-units';
-import { storedUnitOf, type MetricType } from '../model/metric';
+import { METRIC_RANGES, storedUnitOf, type MetricType } from '../model/metric';
 import type { Records } from '../model/records';
+import { SEVERITY_RANGE } from '../model/symptom';
 import { foldName } from '../names';
 import { entriesFrom, groupBy } from '../sorted';
-import { roundTo, sum } from '../units';
+import { exact, roundTo, sum } from '../units';
 import { rangeStart } from './adherence';
 
 export const TREND_RANGES = [7, 30, 90, 365] as const;
@@ -26,15 +27,28 @@ export interface Trend {
   from: number;
   to: number;
   unit: ShownUnit | 'severity';
+  /** The ends of the unit's scale, past which no value can lie. */
+  scale: { min: number; max: number };
   lines: TrendLine[];
+  /** The entries behind the points. Hydration makes one point of a day's entries. */
+  entryCount: number;
 }
 
-function pointsOf<Entry extends { at: string }>(
-  entries: Entry[],
-  read: (e: Entry) => number | null,
-) {
-  return entries.map((entry) => ({ time: Date.parse(entry.at), value: read(entry) ?? 0 }));
-}
+const OPEN_SCALE = { min: 0, max: Infinity };
+const CLOSED_SCALES: Partial<Record<Trend['unit'], Trend['scale']>> = {
+  severity: SEVERITY_RANGE,
+  score: METRIC_RANGES.mood,
+  h: METRIC_RANGES.sleep,
+};
+
+const isSymptom = (name: string) => (entry: { name: string }) =>
+  foldName(entry.name) === foldName(name);
+const isMetric = (type: MetricType) => (entry: { type: MetricType }) => entry.type === type;
+
+const pointAt = ({ at }: { at: string }, value: number | null) => ({
+  time: Date.parse(at),
+  value: value ?? 0,
+});
 
 const totalPerDay = (points: TrendPoint[]) =>
   [...groupBy(points, ({ time }) => dateOf(new Date(time)))].map(([date, day]) => ({
@@ -42,44 +56,61 @@ const totalPerDay = (points: TrendPoint[]) =>
     value: sum(day.map(({ value }) => value)),
   }));
 
+function symptomLines({ symptoms }: Records, name: string, from: Date, to: Date) {
+  const entries = entriesFrom(symptoms, from, to).filter(isSymptom(name));
+  const points = entries.map((entry) => pointAt(entry, entry.severity));
+  const lines: TrendLine[] = [{ name: 'value', points }];
+  return { unit: 'severity' as const, lines, entryCount: entries.length };
+}
+
+function metricLines({ metrics, settings }: Records, type: MetricType, from: Date, to: Date) {
+  const entries = entriesFrom(metrics, from, to).filter(isMetric(type));
+  const { unit, toShown } = displayUnit(storedUnitOf(type), settings.unitSystem);
+  const names: TrendLine['name'][] =
+    type === 'bloodPressure' ? ['systolic', 'diastolic'] : ['value'];
+  const lines = names.map((name) => {
+    const stored = entries.map((entry) => pointAt(entry, entry[name]));
+    const points = type === 'hydration' ? totalPerDay(stored) : stored;
+    return { name, points: points.map(({ time, value }) => ({ time, value: toShown(value) })) };
+  });
+  return { unit, lines, entryCount: entries.length };
+}
+
 /** A metric or symptom over the last `days` days, in the user's units. */
 export function trendOf(records: Records, subject: TrendSubject, days: number, now: Date): Trend {
   const from = instantOf(rangeStart(days, now), '00:00');
   const to = instantOf(shiftDate(dateOf(now), 1), '00:00');
-  const axis = { from: from.getTime(), to: to.getTime() };
-
-  if ('symptom' in subject) {
-    const name = foldName(subject.symptom);
-    const entries = entriesFrom(records.symptoms, from, to).filter(
-      (e) => foldName(e.name) === name,
-    );
-    const points = pointsOf(entries, ({ severity }) => severity);
-    return { ...axis, unit: 'severity', lines: [{ name: 'value', points }] };
-  }
-
-  const entries = entriesFrom(records.metrics, from, to).filter((e) => e.type === subject.metric);
-  const { unit, toShown } = displayUnit(storedUnitOf(subject.metric), records.settings.unitSystem);
-  const names =
-    subject.metric === 'bloodPressure'
-      ? (['systolic', 'diastolic'] as const)
-      : (['value'] as const);
-  const lines = names.map((name) => {
-    const stored = pointsOf(entries, (entry) => entry[name]);
-    const points = subject.metric === 'hydration' ? totalPerDay(stored) : stored;
-    return { name, points: points.map(({ time, value }) => ({ time, value: toShown(value) })) };
-  });
-  return { ...axis, unit, lines };
+  const found =
+    'symptom' in subject
+      ? symptomLines(records, subject.symptom, from, to)
+      : metricLines(records, subject.metric, from, to);
+  const { min, max } = CLOSED_SCALES[found.unit] ?? OPEN_SCALE;
+  return { ...found, from: from.getTime(), to: to.getTime(), scale: { min, max } };
 }
+
+/** Why entries that exist make no trend. Null when they do make one. */
+export function trendShortfall(records: Records, subject: TrendSubject, trend: Trend) {
+  if (trend.lines.some(({ points }) => points.length > 1)) return null;
+  const ever =
+    'symptom' in subject
+      ? records.symptoms.filter(isSymptom(subject.symptom))
+      : records.metrics.filter(isMetric(subject.metric));
+  return { outsideRange: ever.length - trend.entryCount, onOneDay: trend.entryCount > 1 };
+}
+
+const decimalsOf = (value: number) => String(value).split('.')[1]?.length ?? 0;
 
 /** Null with fewer than two points, which make no trend. */
 export function summarise(points: readonly TrendPoint[]) {
   const values = points.map(({ value }) => value);
   const [first, last] = [values[0], values.at(-1)];
   if (values.length < 2 || first === undefined || last === undefined) return null;
+  // Rounded more coarsely than the values, their average could fall outside them.
+  const decimals = values.reduce((most, value) => Math.max(most, decimalsOf(value)), 1);
   return {
     min: values.reduce((a, b) => Math.min(a, b)),
     max: values.reduce((a, b) => Math.max(a, b)),
-    average: roundTo(sum(values) / values.length, 1),
-    change: roundTo(last - first, 2),
+    average: roundTo(sum(values) / values.length, decimals),
+    change: exact(last - first),
   };
 }

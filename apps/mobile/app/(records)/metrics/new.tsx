@@ -1,5 +1,9 @@
+import { METRIC_TYPES } from '@treatment-log/domain';
+import { useLocalSearchParams } from 'expo-router';
+
 import { MetricForm } from '@/features/metrics/MetricForm';
 
 export default function NewMetricRoute() {
-  return <MetricForm />;
+  const { metric } = useLocalSearchParams<{ metric?: string }>();
+  return <MetricForm initialType={METRIC_TYPES.find((type) => type === metric)} />;
 }

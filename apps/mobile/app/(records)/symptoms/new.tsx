@@ -1,5 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { SymptomForm } from '@/features/symptoms/SymptomForm';
 
 export default function NewSymptomRoute() {
-  return <SymptomForm />;
+  const { symptom } = useLocalSearchParams<{ symptom?: string }>();
+  return <SymptomForm initialName={symptom} />;
 }

@@ -1,4 +1,3 @@
-import { GUIDE_CATEGORIES } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,16 +9,17 @@ import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { TabPage } from '@/features/common/TabPage';
 
-import { regulatoryBadge, searchGuides } from './library';
+import { regulatoryBadge } from './library';
+import { searchGuides } from './search-guides';
 
 export function LearnTab() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const found = searchGuides(query);
-  const groups = GUIDE_CATEGORIES.map((category) => ({
+  const groups = [...new Set(found.map(({ category }) => category))].map((category) => ({
     category,
     guides: found.filter((guide) => guide.category === category),
-  })).filter(({ guides }) => guides.length > 0);
+  }));
 
   return (
     <TabPage label={t('learn.label')} title={t('learn.title')}>

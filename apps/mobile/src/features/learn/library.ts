@@ -1,4 +1,4 @@
-import { guideSchema, matchesSearch, needsRedBadge, type Guide } from '@treatment-log/domain';
+import { guideSchema, needsRedBadge, type Guide } from '@treatment-log/domain';
 
 import { t } from '@/i18n';
 
@@ -11,14 +11,3 @@ export const regulatoryBadge = (guide: Guide) =>
     label: t(`learn.regulatory.${guide.regulatory}`),
     tone: needsRedBadge(guide) ? 'danger' : 'neutral',
   }) as const;
-
-export const searchGuides = (query: string) =>
-  GUIDES.filter((guide) =>
-    matchesSearch(
-      query,
-      guide.title,
-      t(`learn.categories.${guide.category}`),
-      regulatoryBadge(guide).label,
-      guide.body,
-    ),
-  );

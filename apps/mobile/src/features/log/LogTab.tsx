@@ -65,6 +65,7 @@ export function LogTab() {
       {/* Read from the end, so that years of entries are never copied or reversed. */}
       <VirtualizedList<Entry>
         key={segment}
+        testID="log"
         data={entries}
         getItemCount={() => entries.length}
         getItem={(_data, index) => entries[entries.length - 1 - index] as Entry}

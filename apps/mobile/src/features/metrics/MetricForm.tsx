@@ -1,4 +1,10 @@
-import { METRIC_TYPES, saveMetric, storedUnitOf, type MetricEntry } from '@treatment-log/domain';
+import {
+  METRIC_TYPES,
+  saveMetric,
+  storedUnitOf,
+  type MetricEntry,
+  type MetricType,
+} from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { choicesOf } from '@/components/fields/Segments';
@@ -16,12 +22,14 @@ import { ReadingFields } from './ReadingFields';
 
 interface MetricFormProps {
   entry?: MetricEntry;
+  /** The type that a new entry starts with. */
+  initialType?: MetricType;
 }
 
-export function MetricForm({ entry }: MetricFormProps) {
+export function MetricForm({ entry, initialType }: MetricFormProps) {
   const { t } = useTranslation();
   const { unitSystem } = useRecords().settings;
-  const defaults = metricDefaults(entry, unitSystem);
+  const defaults = metricDefaults(entry, unitSystem, initialType);
   const form = useCheckedForm<MetricValues, MetricInput>(defaults, (values) =>
     metricFields(values, entry, unitSystem),
   );

@@ -20,8 +20,12 @@ import { z } from 'zod';
 import { entryTimeField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
 import { decimalMark, numberText } from '@/i18n/format';
 
-export function metricDefaults(entry: MetricEntry | undefined, system: UnitSystem) {
-  const type: MetricType = entry?.type ?? 'weight';
+export function metricDefaults(
+  entry: MetricEntry | undefined,
+  system: UnitSystem,
+  initialType: MetricType = 'weight',
+) {
+  const type = entry?.type ?? initialType;
   const stored = entry?.value ?? null;
   const { toShown } = displayUnit(storedUnitOf(type), system);
   return {

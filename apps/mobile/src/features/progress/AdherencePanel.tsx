@@ -1,5 +1,4 @@
 import { adherenceOf, historiesOf } from '@treatment-log/domain';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Typography } from '@/components/Typography';
@@ -17,13 +16,9 @@ export function AdherencePanel({ days }: AdherencePanelProps) {
   const { t } = useTranslation();
   const records = useRecords();
   const now = useNow();
-  const rows = useMemo(
-    () =>
-      historiesOf(records)
-        .map((history) => ({ treatment: history.treatment, ...adherenceOf(history, days, now) }))
-        .filter(({ treatment, percent }) => treatment.status !== 'archived' || percent !== null),
-    [records, days, now],
-  );
+  const rows = historiesOf(records)
+    .map((history) => ({ treatment: history.treatment, ...adherenceOf(history, days, now) }))
+    .filter(({ treatment, percent }) => treatment.status !== 'archived' || percent !== null);
 
   if (rows.length === 0) {
     return (

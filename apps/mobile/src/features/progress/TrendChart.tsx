@@ -29,7 +29,7 @@ export function TrendChart({ trend, name }: TrendChartProps) {
   const width = measured || WIDTH_BEFORE_LAYOUT;
   const { from, to, lines } = trend;
 
-  const ticks = valueTicks(lines);
+  const ticks = valueTicks(trend);
   const left = Math.max(...ticks.map((tick) => showNumber(tick).length)) * DIGIT_WIDTH + SPACE.sm;
   const right = width - SPACE.xs;
   const x = linearScale([from, to], [left, right]);

@@ -1,5 +1,4 @@
-import { summarise, trendOf, type Records, type TrendSubject } from '@treatment-log/domain';
-import { router } from 'expo-router';
+import { trendOf, trendShortfall, type Records, type TrendSubject } from '@treatment-log/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { PillButton } from '@/components/PillButton';
 import { useNow } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 
+import { NoTrend } from './NoTrend';
 import { SubjectSheet } from './SubjectSheet';
 import { subjectName } from './trend-words';
 import { TrendChart } from './TrendChart';
@@ -33,7 +33,7 @@ export function TrendPanel({ days }: TrendPanelProps) {
   const subject = picked ?? lastLogged(records);
   const name = subjectName(subject);
   const trend = trendOf(records, subject, days, useNow());
-  const journal = 'symptom' in subject ? 'symptoms' : 'metrics';
+  const shortfall = trendShortfall(records, subject, trend);
 
   return (
     <Panel>
@@ -54,20 +54,14 @@ export function TrendPanel({ days }: TrendPanelProps) {
           onPress={() => setChoosing(true)}
         />
       </HStack>
-      {trend.lines.some(({ points }) => summarise(points)) ? (
+      {shortfall ? (
+        <NoTrend subject={subject} shortfall={shortfall} />
+      ) : (
         <>
           <TrendChart trend={trend} name={name} />
           {trend.lines.map((line) => (
             <TrendFigures key={line.name} line={line} unit={t(`units.${trend.unit}`)} />
           ))}
-        </>
-      ) : (
-        <>
-          <Typography tone="neutral">{t('progress.tooFew')}</Typography>
-          <PillButton
-            title={t(`log.add.${journal}`)}
-            onPress={() => router.navigate(`/${journal}/new`)}
-          />
         </>
       )}
       {choosing && (

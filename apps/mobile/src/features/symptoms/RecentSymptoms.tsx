@@ -1,5 +1,4 @@
-import { foldName, matchesSearch, symptomNames } from '@treatment-log/domain';
-import { useMemo } from 'react';
+import { foldName, symptomNames } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Pills } from '@/components/fields/Pills';
@@ -17,9 +16,10 @@ interface RecentSymptomsProps {
 export function RecentSymptoms({ typed, onPick }: RecentSymptomsProps) {
   const { t } = useTranslation();
   const { symptoms } = useRecords();
-  const names = useMemo(() => symptomNames(symptoms), [symptoms]);
+  const names = symptomNames(symptoms);
   const chosen = names.filter((name) => foldName(name) === foldName(typed));
-  const offered = chosen.length > 0 ? names : names.filter((name) => matchesSearch(typed, name));
+  const offered =
+    chosen.length > 0 ? names : names.filter((name) => foldName(name).includes(foldName(typed)));
   if (offered.length === 0) return null;
   return (
     <Pills

@@ -28,13 +28,15 @@ const schemaFor = (entry?: SymptomEntry) =>
 
 interface SymptomFormProps {
   entry?: SymptomEntry;
+  /** The name that a new entry starts with. */
+  initialName?: string;
 }
 
-export function SymptomForm({ entry }: SymptomFormProps) {
+export function SymptomForm({ entry, initialName = '' }: SymptomFormProps) {
   const { t } = useTranslation();
   const { control, values, setValue, status, handleSubmit, save, finish } = useCheckedForm(
     {
-      name: entry?.name ?? '',
+      name: entry?.name ?? initialName,
       severity: entry?.severity ?? MIDDLE_SEVERITY,
       at: null as WallClock | null,
       notes: entry?.notes ?? '',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BigFigure } from '@/components/BigFigure';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
+import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { StackPage } from '@/components/StackPage';
 import { showNumber } from '@/i18n/format';
@@ -21,18 +22,21 @@ interface CalculatorPageProps extends PropsWithChildren {
   tool: ToolName;
   /** Null until every field holds a usable number. */
   results: { value: number; unit: string; note?: string }[] | null;
+  /** What makes the results implausible. It stands above them. */
+  warning?: string;
   /** What the fields are showing. */
   errors: (string | undefined)[];
 }
 
 /** A calculator's fields, its live result and its formula. */
-export function CalculatorPage({ tool, results, errors, children }: CalculatorPageProps) {
+export function CalculatorPage({ tool, results, warning, errors, children }: CalculatorPageProps) {
   const { t } = useTranslation();
   return (
     <StackPage title={t(`tools.${tool}.title`)}>
       <Panel>{children}</Panel>
       <Panel heading={t('tools.result')}>
         <VStack aria-live="polite">
+          {!!warning && <Notice tone="warning" icon="warning-outline" message={warning} />}
           {results?.map(({ value, unit, note }) => (
             <VStack key={unit} gap="xs">
               <BigFigure value={showNumber(roundResult(value))} unit={unit} />

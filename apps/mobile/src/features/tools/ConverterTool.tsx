@@ -9,41 +9,46 @@ import { CalculatorPage } from './CalculatorPage';
 import { OperandField } from './OperandField';
 import { useOperand } from './use-operand';
 
-const CONVERSIONS = (['dose', 'mass', 'length', 'volume'] as const).flatMap((pair) => [
-  { pair, from: 'base', to: 'other' } as const,
-  { pair, from: 'other', to: 'base' } as const,
-]);
+const CONVERSIONS = {
+  mg: { pair: 'dose', to: 'other' },
+  mcg: { pair: 'dose', to: 'base' },
+  kg: { pair: 'mass', to: 'other' },
+  lb: { pair: 'mass', to: 'base' },
+  cm: { pair: 'length', to: 'other' },
+  in: { pair: 'length', to: 'base' },
+  mL: { pair: 'volume', to: 'other' },
+  oz: { pair: 'volume', to: 'base' },
+} as const;
 
-type Conversion = (typeof CONVERSIONS)[number];
+type SourceUnit = keyof typeof CONVERSIONS;
+
+const targetOf = (from: SourceUnit) => UNIT_PAIRS[CONVERSIONS[from].pair][CONVERSIONS[from].to];
 
 export function ConverterTool() {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState<Conversion>({ pair: 'dose', from: 'base', to: 'other' });
-  const unitsOf = ({ pair, from, to }: Conversion) => ({
-    from: t(`units.${UNIT_PAIRS[pair][from]}`),
-    to: t(`units.${UNIT_PAIRS[pair][to]}`),
-  });
-  const nameOf = (conversion: Conversion): string => t('tools.fromTo', unitsOf(conversion));
-  const units = unitsOf(chosen);
-  const input = useOperand<string>([units.from]);
+  const [from, setFrom] = useState<SourceUnit>('mg');
+  const input = useOperand();
+  const { pair, to } = CONVERSIONS[from];
   const results = input.value
-    ? [{ value: convertUnit(input.value, chosen.pair, chosen.to), unit: units.to }]
+    ? [{ value: convertUnit(input.value, pair, to), unit: t(`units.${targetOf(from)}`) }]
     : null;
+  const choices = (Object.keys(CONVERSIONS) as SourceUnit[]).map((unit) => ({
+    value: unit,
+    label: t('tools.fromTo', { from: t(`units.${unit}`), to: t(`units.${targetOf(unit)}`) }),
+  }));
 
   return (
     <CalculatorPage tool="converter" results={results} errors={[input.error]}>
       <FieldFrame label={t('tools.conversion')}>
         <Segments
           label={t('tools.conversion')}
-          choices={CONVERSIONS.map(nameOf).map((name) => ({ value: name, label: name }))}
+          choices={choices}
           columns={2}
-          value={nameOf(chosen)}
-          onChange={(name) =>
-            setChosen(CONVERSIONS.find((each) => nameOf(each) === name) ?? chosen)
-          }
+          value={from}
+          onChange={setFrom}
         />
       </FieldFrame>
-      <OperandField label={t('tools.value')} operand={{ ...input, unit: units.from }} />
+      <OperandField label={t('tools.value')} unit={t(`units.${from}`)} operand={input} />
     </CalculatorPage>
   );
 }

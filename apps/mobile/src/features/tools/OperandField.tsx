@@ -1,40 +1,32 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VStack } from '@/components/Stacks';
-import { choicesOf, Segments } from '@/components/fields/Segments';
 import { TextBox } from '@/components/fields/TextBox';
+import { VStack } from '@/components/Stacks';
 
 import type { Operand } from './use-operand';
 
-interface OperandFieldProps<Unit extends string> {
+interface OperandFieldProps extends PropsWithChildren {
   label: string;
-  operand: Operand<Unit>;
-  /** Names the choice of unit, and shows it. */
-  unitLabel?: string;
+  unit: string;
+  operand: Operand;
   /** A problem that involves another field. */
   conflict?: string;
 }
 
-export function OperandField<Unit extends string>(props: OperandFieldProps<Unit>) {
+/** A calculator's number. Its children are the choice of unit, if there is one. */
+export function OperandField({ label, unit, operand, conflict, children }: OperandFieldProps) {
   const { t } = useTranslation();
-  const { label, operand, unitLabel, conflict } = props;
   return (
     <VStack>
       <TextBox
-        label={t('common.withUnit', { label, unit: operand.unit })}
+        label={t('common.withUnit', { label, unit })}
         inputMode="decimal"
         value={operand.text}
         error={operand.error ?? conflict}
         onChange={operand.setText}
       />
-      {unitLabel && (
-        <Segments
-          label={unitLabel}
-          choices={choicesOf(operand.units)}
-          value={operand.unit}
-          onChange={operand.setUnit}
-        />
-      )}
+      {children}
     </VStack>
   );
 }

@@ -2,14 +2,12 @@ import { convertDose, volumeFor } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { CalculatorPage } from './CalculatorPage';
-import { OperandField } from './OperandField';
-import { useOperand } from './use-operand';
-import { DRUG_UNITS, useVial, VialFields } from './VialFields';
+import { DrugAmountField, useDrugAmount, useVial, VialFields } from './VialFields';
 
 export function VolumeTool() {
   const { t } = useTranslation();
   const { drug, diluent } = useVial();
-  const entered = useOperand(DRUG_UNITS);
+  const entered = useDrugAmount();
   const converts = convertDose(1, entered.unit, drug.unit) !== null;
   const conflict = converts ? undefined : t('problems.unitsDoNotConvert');
   const volume =
@@ -24,17 +22,24 @@ export function VolumeTool() {
     { value: volume.ml, unit: t('units.mL') },
     { value: volume.syringeUnits, unit: t('tools.syringeUnits'), note: t('tools.syringeNote') },
   ];
+  const warning = [
+    volume?.overVial && t('tools.overVial'),
+    volume?.overSyringe && t('tools.overSyringe'),
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <CalculatorPage
       tool="volume"
       results={results}
+      warning={warning && t('tools.checkAmounts', { warning })}
       errors={[drug.error, diluent.error, entered.error, conflict]}
     >
       <VialFields drug={drug} diluent={diluent} />
-      <OperandField
+      <DrugAmountField
         label={t('tools.enteredAmount')}
         unitLabel={t('tools.enteredUnit')}
-        operand={entered}
+        amount={entered}
         conflict={conflict}
       />
     </CalculatorPage>
