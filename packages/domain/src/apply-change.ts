@@ -40,6 +40,7 @@ export function applyChange(records: Records, change: Change): Records {
     adjustments: editSorted(records.adjustments, change.adjustments, byTime),
     symptoms: editSorted(records.symptoms, change.symptoms, byEntryTime),
     metrics: editSorted(records.metrics, change.metrics, byEntryTime),
+    deletions: editSorted(records.deletions, change.deletions, byTime),
     settings: change.settings ?? records.settings,
   };
 }

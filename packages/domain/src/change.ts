@@ -1,3 +1,5 @@
+import { changedFields, editsOf } from './edit-log';
+import type { Tracked } from './model/fields';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -48,14 +50,22 @@ export function newIdentity({ now, newId }: Context) {
   return { id: newId(), createdAt: stamp, updatedAt: stamp };
 }
 
-/** `updatedAt` always moves forward, even if the clock went back, since merging trusts it. */
-export function edited<Item extends { updatedAt: string }>(
+const LAST_INSTANT = Date.parse('9999-12-31T23:59:59.999Z');
+
+/** Now, or just after an earlier stamp if the clock has gone back, since merging trusts the order. */
+export const stampAfter = (earlier: string, now: Date) =>
+  new Date(Math.min(LAST_INSTANT, Math.max(now.getTime(), Date.parse(earlier) + 1))).toISOString();
+
+/** The one way that a record is edited. It logs which fields changed, for merges to come. */
+export function edited<Item extends Tracked>(
   item: Item,
   fields: Partial<Item>,
-  { now }: Context,
+  { now }: Pick<Context, 'now'>,
 ): Item {
-  const stamp = Math.max(now.getTime(), Date.parse(item.updatedAt) + 1);
-  return { ...item, ...fields, updatedAt: new Date(stamp).toISOString() };
+  const { mergedFrom, ...after } = { ...item, ...fields };
+  const at = stampAfter(item.updatedAt, now);
+  const edits = [...editsOf(item), { at, fields: changedFields(item, after) }];
+  return { ...after, updatedAt: at, edits } as Item;
 }
 
 type AnyEdits = Edits<{ id: string }>;

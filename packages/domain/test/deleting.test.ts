@@ -92,7 +92,7 @@ describe('deleting a treatment', () => {
     const before = world.records;
     const { undo } = world.run(deleteTreatment(doomed));
     const counts = COLLECTION_NAMES.map((name) => world.records[name].length);
-    expect(counts).toEqual([1, 0, 0, 1, 1, 0, 0]);
+    expect(counts).toEqual([1, 0, 0, 1, 1, 0, 0, 1]);
     world.run(undo);
     expect(world.records).toEqual(before);
   });

@@ -52,6 +52,7 @@ const outlineSchema = (version: number) =>
     exportedAt: instantSchema,
     settings: z.preprocess((old) => upgradeRecord('settings', old, version), settingsSchema),
     ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(z.unknown())])),
+    deletions: z.array(z.unknown()).default([]),
   });
 const labelSchema = z.union([
   z.object({ name: z.string().min(1) }).transform(({ name }) => name),
@@ -94,7 +95,7 @@ export function readBackup(text: string): Backup | BackupFault {
     }
   }
 
-  const records = parts as Records;
+  const records = parts as unknown as Records;
   const broken = findBrokenRecord(records);
   if (!broken) return { exportedAt, records };
   const { code, collection, index } = broken;

@@ -53,7 +53,7 @@ export function keepingPlaces(before: Records, change: Change, context: Context)
     const isOwnedByAnother = ({ date, key }: Slot) =>
       coverOn(is, date).slots.some(({ dose }) => dose && recordedKeyOf(dose) === key);
     for (const { dose, slot } of staying.filter(({ slot }) => !isOwnedByAnother(slot))) {
-      ties.push(edited(tiedTo(was, dose, slot), {}, context));
+      ties.push(edited(dose, tiedTo(was, dose, slot), context));
     }
   }
   return ties.length === 0 ? change : followedBy(change, { doses: { replace: ties } });

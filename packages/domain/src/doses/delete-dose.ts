@@ -2,6 +2,7 @@ import { applyChange } from '../apply-change';
 import { accept, edited, type Command, type Context } from '../change';
 import { coveredKeyOf, coverOn, slotCoveredBy } from '../cover/cover';
 import { keepingPlaces, tiedTo } from '../cover/keep-places';
+import { forgetting, withDeletions } from '../deletion';
 import { dosesOf } from '../history/dose-index';
 import { historyOf } from '../history/history';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
@@ -9,6 +10,7 @@ import { findById, type Records } from '../model/records';
 import type { Treatment } from '../model/treatment';
 import { recordedKeyOf } from '../patterns/slots';
 import { refuse } from '../problems';
+import { isSame } from '../same';
 import { withoutIds } from '../sorted';
 import { redrawStock, settleStock } from '../supplies/settle-stock';
 import { writeEach } from './write-dose';
@@ -24,7 +26,8 @@ export const removeDoses =
       const { change } = settleStock(supplies, dose, null, despiteCount, context);
       return accept({ ...change, doses: { remove: [dose] } });
     });
-    return outcome.ok ? accept(keepingPlaces(records, outcome.change, context)) : outcome;
+    if (!outcome.ok) return outcome;
+    return accept(withDeletions(keepingPlaces(records, outcome.change, context), context));
   };
 
 /** The dose as it can come back, in the place that it had. Null if another has taken that place. */
@@ -47,7 +50,7 @@ function inOldPlace(
   if (!ownKeyIsTaken && coveredKeyOf(restored, dose) === place) return dose;
   const holder = coverOn(history, slot.date).slots.find(({ key }) => key === place)?.dose;
   if (holder && recordedKeyOf(holder) === place) return null;
-  return edited(tiedTo(history, dose, slot), {}, context);
+  return edited(dose, tiedTo(history, dose, slot), context);
 }
 
 export const deleteDose =
@@ -65,7 +68,8 @@ export const deleteDose =
         : deleted;
       if (!dose || findById(now.doses, id)) return refuse('alreadyLogged');
       const { draws, change } = redrawStock(now.supplies, dose, outcome.change, undoContext);
-      const restoring = { ...change, doses: { add: [{ ...dose, draws }] } };
+      const back = isSame(draws, dose.draws) ? dose : edited(dose, { draws }, undoContext);
+      const restoring = { ...change, ...forgetting(outcome.change), doses: { add: [back] } };
       return accept(keepingPlaces(now, restoring, undoContext));
     };
     return { ...outcome, undo };

@@ -1,4 +1,4 @@
-import { accept, edited, type Command } from '../change';
+import { accept, type Command } from '../change';
 import { keepingPlaces } from '../cover/keep-places';
 import { entryTime } from '../entry-time';
 import type { DoseEntry } from '../model/dose';
@@ -16,7 +16,7 @@ const backToSkipped =
   (records, context) => {
     const dose = findById(records.doses, skip.id);
     if (!dose) return refuse('notFound');
-    const placement = edited(dose, { at: skip.at, utcOffset: skip.utcOffset }, context);
+    const placement = { ...dose, at: skip.at, utcOffset: skip.utcOffset };
     return writeDose(records, dose, placement, { ...skip, at: undefined, despiteCount }, context);
   };
 
@@ -32,7 +32,7 @@ export const editDose =
     const anew = isTakingSkipped(dose, input.status);
     const time = anew ? entryTime(input.at ?? context.now) : input.at && entryTime(input.at, dose);
     const note = anew && input.note === dose.note ? '' : input.note;
-    const placement = edited(dose, { treatmentId, ...time }, context);
+    const placement = { ...dose, treatmentId, ...time };
     const outcome = writeDose(records, dose, placement, { ...input, note }, context);
     if (!outcome.ok) return outcome;
     const undo = anew ? backToSkipped(dose, input.despiteCount) : undefined;

@@ -1,4 +1,4 @@
-import { accept, followedBy, type Change, type Context, type Outcome } from '../change';
+import { accept, edited, followedBy, type Change, type Context, type Outcome } from '../change';
 import { doseTimeProblem } from '../entry-time';
 import { doseDetailsSchema, type DoseDetails, type DoseEntry } from '../model/dose';
 import { findById, type Records } from '../model/records';
@@ -37,7 +37,7 @@ export function writeDose(
   const draft = { ...placement, takenAt: isTaken ? at : null, ...details.data, site, draws: [] };
   const stock = settleStock(records.supplies, before, draft, input.despiteCount ?? false, context);
   const dose = { ...draft, draws: stock.draws };
-  const doses = before ? { replace: [dose] } : { add: [dose] };
+  const doses = before ? { replace: [edited(before, dose, context)] } : { add: [dose] };
   return accept({ ...stock.change, doses }, { id: dose.id });
 }
 

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { accept, edited, newIdentity, type Command } from '../change';
 import { deletion } from '../deletion';
 import { entryTime, futureProblem } from '../entry-time';
+import type { Tracked } from '../model/fields';
 import { metricSchema, storedUnitOf, type MetricEntry } from '../model/metric';
 import { findById } from '../model/records';
 import { symptomSchema, type SymptomEntry } from '../model/symptom';
@@ -12,7 +13,7 @@ type Journal = 'symptoms' | 'metrics';
 type Entry = SymptomEntry | MetricEntry;
 
 /** Without `at`, a new entry is at the instant of saving and an edited one keeps its time. */
-type Input<Item> = Omit<Item, 'id' | 'createdAt' | 'updatedAt' | 'at' | 'utcOffset' | 'unit'> & {
+type Input<Item> = Omit<Item, keyof Tracked | 'at' | 'utcOffset' | 'unit'> & {
   at?: Date;
 };
 
@@ -25,12 +26,12 @@ const saveEntry =
     if (problem) return { ok: false, problem, field: 'at' };
 
     const { at, ...fields } = input;
-    const base = stored
-      ? edited(stored, {}, context)
-      : { ...newIdentity(context), ...entryTime(context.now) };
+    const base = stored ?? { ...newIdentity(context), ...entryTime(context.now) };
     const entry = schema.safeParse({ ...base, ...fields, ...(at && entryTime(at, stored)) });
     if (!entry.success) return refuseInvalid(entry.error);
-    const edits = stored ? { replace: [entry.data] } : { add: [entry.data] };
+    const edits = stored
+      ? { replace: [edited(stored, entry.data, context)] }
+      : { add: [entry.data] };
     return accept({ [journal]: edits }, { id: base.id });
   };
 
@@ -45,7 +46,7 @@ export function saveMetric(id: string | null, input: Input<MetricEntry>) {
 
 export const deleteEntry =
   (journal: Journal, id: string): Command =>
-  (records) => {
+  (records, context) => {
     const entry = findById<Entry>(records[journal], id);
-    return entry ? deletion({ [journal]: [entry] }) : refuse('notFound');
+    return entry ? deletion({ [journal]: [entry] }, context) : refuse('notFound');
   };

@@ -39,7 +39,26 @@ export const doseUnitSchema = z.enum(DOSE_UNITS);
 export const amountSchema = z.number().positive().max(LIMITS.amount);
 export const quantitySchema = z.number().min(0).max(LIMITS.storedQuantity);
 
-export const identity = { id: idSchema, createdAt: instantSchema, updatedAt: instantSchema };
+const loggedEditSchema = z.object({
+  at: instantSchema,
+  /** What it changed, if that is known. */
+  fields: z.array(z.string().max(LIMITS.nameLength)).optional(),
+  /** The time by which other copies know it, if `at` has been corrected. */
+  stampedAt: instantSchema.optional(),
+});
+export type LoggedEdit = z.infer<typeof loggedEditSchema>;
+
+export const identity = {
+  id: idSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  edits: z.array(loggedEditSchema).optional(),
+  /** The ids of the records that a merge found to be this same one. */
+  mergedIds: z.array(idSchema).optional(),
+};
+
+/** Any record that can change. */
+export type Tracked = z.infer<z.ZodObject<typeof identity>> & { mergedFrom?: readonly object[] };
 
 export const entryTimeShape = {
   at: instantSchema,

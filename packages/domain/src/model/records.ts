@@ -1,6 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { doseSchema } from './dose';
+import { idSchema, instantSchema } from './fields';
 import { metricSchema } from './metric';
 import { scheduleSchema } from './schedule';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
@@ -8,14 +9,28 @@ import { adjustmentSchema, supplySchema } from './supply';
 import { symptomSchema } from './symptom';
 import { treatmentSchema } from './treatment';
 
+/**
+ * A record that a merge put together keeps the copies that it was made from, until it is next
+ * edited. A later merge starts from those, so the order of merges does not matter.
+ */
+function mergeable<Schema extends z.ZodObject>(schema: Schema) {
+  type Item = z.infer<Schema>;
+  const extended = (schema as z.ZodObject).safeExtend({
+    mergedFrom: z.array(schema).min(1).optional(),
+  });
+  return extended as z.ZodType as z.ZodType<Item & { mergedFrom?: Item[] }>;
+}
+
 export const RECORD_SCHEMAS = {
-  treatments: treatmentSchema,
-  schedules: scheduleSchema,
-  doses: doseSchema,
-  supplies: supplySchema,
+  treatments: mergeable(treatmentSchema),
+  schedules: mergeable(scheduleSchema),
+  doses: mergeable(doseSchema),
+  supplies: mergeable(supplySchema),
   adjustments: adjustmentSchema,
-  symptoms: symptomSchema,
-  metrics: metricSchema,
+  symptoms: mergeable(symptomSchema),
+  metrics: mergeable(metricSchema),
+  /** All that is left of a deleted record, so that a merge does not bring it back. */
+  deletions: z.object({ id: idSchema, at: instantSchema }),
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
@@ -40,6 +55,7 @@ export const EMPTY_RECORDS: Records = {
   adjustments: [],
   symptoms: [],
   metrics: [],
+  deletions: [],
   settings: DEFAULT_SETTINGS,
 };
 

@@ -50,7 +50,7 @@ export const deleteSchedule =
   (records, context) => {
     const schedule = findById(records.schedules, id);
     if (!schedule) return refuse('notFound');
-    const deleted = deletion({ schedules: [schedule] }, schedule.treatmentId);
+    const deleted = deletion({ schedules: [schedule] }, context, schedule.treatmentId);
     if (!runOn || !deleted.undo) return deleted;
 
     const replaced = schedulesReplacedBy(records, schedule, dateOf(context.now));

@@ -1,5 +1,6 @@
 import { dateOf, shiftDate, type LocalDate } from '../calendar';
 import { accept, edited, newIdentity, type Command, type Context } from '../change';
+import { withDeletions } from '../deletion';
 import { dosesRecordedFor, historyOf, type TreatmentHistory } from '../history/history';
 import { findById, type Records } from '../model/records';
 import {
@@ -175,5 +176,5 @@ export const saveSchedule =
       replace: changed.filter((schedule) => findById(before, schedule.id)),
       remove: before.filter((schedule) => !findById(after, schedule.id)),
     };
-    return accept({ schedules }, { id: save.own.id });
+    return accept(withDeletions({ schedules }, context), { id: save.own.id });
   };

@@ -49,8 +49,8 @@ export function withAdjustments(records: Records, supplies: Records['supplies'])
 
 export const deleteSupply =
   (id: string): Command =>
-  (records) => {
+  (records, context) => {
     const supply = findById(records.supplies, id);
     if (!supply) return refuse('notFound');
-    return deletion(withAdjustments(records, [supply]), supply.treatmentId);
+    return deletion(withAdjustments(records, [supply]), context, supply.treatmentId);
   };

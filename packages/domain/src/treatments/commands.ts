@@ -85,14 +85,17 @@ export const archiveTreatment =
 /** Deletes the treatment with its schedules, doses and supplies. */
 export const deleteTreatment =
   (id: string): Command =>
-  (records) => {
+  (records, context) => {
     const treatment = findById(records.treatments, id);
     if (!treatment) return refuse('notFound');
     const { schedules, doses } = historyOf(records, treatment);
-    return deletion({
-      treatments: [treatment],
-      schedules,
-      doses: doses.byTime,
-      ...withAdjustments(records, suppliesOf(records, id)),
-    });
+    return deletion(
+      {
+        treatments: [treatment],
+        schedules,
+        doses: doses.byTime,
+        ...withAdjustments(records, suppliesOf(records, id)),
+      },
+      context,
+    );
   };

@@ -31,6 +31,8 @@ export const backup = {
     symptoms_other: 'symptoms',
     metrics_one: 'metric',
     metrics_other: 'metrics',
+    deletions_one: 'deletion',
+    deletions_other: 'deletions',
     settings_one: 'setting',
     settings_other: 'settings',
   },
