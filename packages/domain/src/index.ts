@@ -64,6 +64,7 @@ export * from './supplies/levels';
 export * from './supplies/rate';
 export * from './supplies/recount';
 export * from './supplies/settle-stock';
+export * from './supplies/shortfalls';
 export * from './supplies/stock-rules';
 export * from './tools/body-mass';
 export * from './tools/calculators';

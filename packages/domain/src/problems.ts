@@ -20,6 +20,7 @@ export type ProblemCode =
   | 'stepAfterEnd'
   | 'cannotMove'
   | 'futureTime'
+  | 'futureDate'
   | 'tooLongAgo'
   | 'tooEarly'
   | 'alreadyLogged'

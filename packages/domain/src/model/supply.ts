@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { flag } from '../problems';
+import type { LocalDate } from '../calendar';
+import { flag, type Problem } from '../problems';
 import {
   amountSchema,
   dateSchema,
@@ -23,6 +24,9 @@ export const perDoseUseSchema = typedQuantitySchema.refine(
   flag({ code: 'outOfRange', values: { min: 0.000001, max: LIMITS.typedQuantity } }),
 );
 export const useWithinDaysSchema = z.int().min(1).max(LIMITS.useWithinDays);
+
+export const openedOnProblem = (openedOn: LocalDate, today: LocalDate): Problem | null =>
+  openedOn > today ? { code: 'futureDate' } : null;
 
 export const rateShape = {
   /** 0 means that doses leave the supply alone, as with spares. */

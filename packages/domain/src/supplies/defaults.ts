@@ -15,7 +15,7 @@ import { addSupply } from './commands';
 import { impliedRate, stockNeeded } from './rate';
 
 /** The amounts that the schedules ask for from today on, the present one first. */
-export const plannedDoses = ({ schedules }: TreatmentHistory, today: LocalDate): DoseAmount[] =>
+const plannedDoses = ({ schedules }: TreatmentHistory, today: LocalDate): DoseAmount[] =>
   schedules
     .filter((schedule) => !hasEnded(schedule, today))
     .sort((a, b) => Number(a.startDate > today) - Number(b.startDate > today))
@@ -29,9 +29,15 @@ export const plannedDoses = ({ schedules }: TreatmentHistory, today: LocalDate):
       ),
     );
 
-/** The treatment's present dose by its schedules, or else its latest. */
+/** The doses that a supply's rate has to suit: the planned ones, or else the latest taken. */
+export function expectedDoses(history: TreatmentHistory, today: LocalDate): DoseAmount[] {
+  const planned = plannedDoses(history, today);
+  const last = history.doses.byTime.findLast(({ status }) => status === 'taken');
+  return planned.length > 0 || !last ? planned : [{ amount: last.amount, unit: last.unit }];
+}
+
 export const usualDose = (history: TreatmentHistory, today: LocalDate): DoseAmount | null =>
-  plannedDoses(history, today)[0] ?? history.doses.byTime.at(-1) ?? null;
+  expectedDoses(history, today)[0] ?? null;
 
 const COUNTED_AS: Partial<Record<DoseUnit, string>> = {
   tablet: 'tablets',
@@ -75,8 +81,9 @@ export function usualThreshold(
   const week = first ? occurrencesBetween(history, first, shiftDate(first, 6)) : [];
   const usual = usualDose(history, today);
   const oneDose = usual ? stockNeeded(rate, usual) : rate.perDoseUse;
-  const threshold = exact(Math.max(sum(week.map((dose) => stockNeeded(rate, dose))), 2 * oneDose));
-  return threshold < quantity ? threshold : 0;
+  const weeksUse = exact(sum(week.map((dose) => stockNeeded(rate, dose))));
+  const twoDoses = exact(2 * oneDose);
+  return [Math.max(weeksUse, twoDoses), twoDoses].find((threshold) => threshold < quantity) ?? 0;
 }
 
 /** Adds the supply that a treatment's own entries imply, with nothing but its quantity given. */

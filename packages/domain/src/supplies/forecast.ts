@@ -15,6 +15,7 @@ import { isEnoughFor, takenFrom } from './stock-rules';
 
 /** The walk goes no further than this, however large the stock. */
 const HORIZON_DAYS = 730;
+const FOR_EVER = '9999-12-31';
 
 export interface Forecast {
   /** How many doses the stock covers, and the date of the last. */
@@ -39,6 +40,12 @@ function dailyUseOf(supply: SupplyItem, schedule: Schedule, today: LocalDate) {
   return (sum(uses) * doseDays) / periodDays;
 }
 
+/** A Thursday schedule that starts in a Monday one's first week is part of one steady rate. */
+function startsWithinAPeriod(schedule: Schedule, today: LocalDate) {
+  const { periodDays, doseDays } = frequencyOf(schedule);
+  return daysBetween(today, schedule.startDate) < (doseDays === 1 ? periodDays : 1);
+}
+
 /** The spec's formula, if one steady rate lies ahead up to a date. */
 function steadyDaysLeft(
   supply: SupplyItem,
@@ -49,11 +56,12 @@ function steadyDaysLeft(
   const ahead = schedules.filter((one) => nextDateOf(one, today) && one.startDate <= until);
   const isSteady = (schedule: Schedule) =>
     schedule.pattern !== 'cycle' &&
-    schedule.startDate <= today &&
+    startsWithinAPeriod(schedule, today) &&
     !hasEnded(schedule, until) &&
     !schedule.steps.some(({ from }) => from > today && from <= until);
+  const hasBegun = ahead.some(({ startDate }) => startDate <= today);
   const dailyUse = sum(ahead.map((schedule) => dailyUseOf(supply, schedule, today)));
-  if (dailyUse === 0 || !ahead.every(isSteady)) return null;
+  if (dailyUse === 0 || !hasBegun || !ahead.every(isSteady)) return null;
   // A use such as a third was rounded, and three of them are still one whole.
   return wholeDays(supply.quantity + Math.min(0.000005, dailyUse / 100), dailyUse);
 }
@@ -95,10 +103,12 @@ export function forecastOf(
   if (!uncovered) return reach.doses > 0 ? { ...reach, daysLeft: null } : null;
   if (reach.doses === 0) return { ...reach, daysLeft: 0 };
 
-  const steady =
-    reach.limit === 'useBy'
-      ? null
-      : steadyDaysLeft(supply, history.schedules, today, uncovered.date);
-  const walked = reach.limit === 'horizon' ? null : daysBetween(today, uncovered.date);
-  return { ...reach, daysLeft: steady ?? walked };
+  const walked = daysBetween(today, uncovered.date);
+  if (reach.limit === 'useBy') return { ...reach, daysLeft: walked };
+  // Past the horizon nothing was walked, so the rate must never change or end.
+  const [until, unsteady] = reach.limit === 'horizon' ? [FOR_EVER, null] : [uncovered.date, walked];
+  return {
+    ...reach,
+    daysLeft: steadyDaysLeft(supply, history.schedules, today, until) ?? unsteady,
+  };
 }

@@ -1,4 +1,6 @@
+import type { WallClock } from '../calendar';
 import type { Change, Context } from '../change';
+import { clockOf } from '../entry-time';
 import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
 import type { SupplyAdjustment, SupplyItem } from '../model/supply';
@@ -36,6 +38,8 @@ export interface LedgerLine {
   balance: number;
   /** The dose that it is about, if that still exists. */
   dose?: DoseEntry;
+  /** That dose's time, which the ledger remembers if the dose has gone. */
+  doseAt?: WallClock;
 }
 
 /** A supply's latest adjustments with the running count, newest first. */
@@ -55,5 +59,13 @@ export function ledgerOf(records: Records, supply: SupplyItem, count: number): L
     if (wanted.has(dose.id)) doses.set(dose.id, dose);
     return doses.size === wanted.size;
   });
-  return lines.map((line) => ({ ...line, dose: doses.get(line.adjustment.doseId) }));
+  return lines.map((line) => {
+    const { doseId } = line.adjustment;
+    const dose = doses.get(doseId);
+    if (dose) return { ...line, dose, doseAt: clockOf(dose) };
+    const lastEdit = lines.find(
+      ({ adjustment }) => adjustment.edit && adjustment.doseId === doseId,
+    );
+    return { ...line, doseAt: lastEdit?.adjustment.edit?.doseAt };
+  });
 }

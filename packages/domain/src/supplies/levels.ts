@@ -1,11 +1,12 @@
 import { daysBetween, shiftDate, type LocalDate } from '../calendar';
 import type { Command } from '../change';
 import { historyOf } from '../history/history';
+import { lastTakenDose } from '../history/lookups';
 import { findById, type Records } from '../model/records';
 import type { SupplyItem } from '../model/supply';
 import { nextUnrecorded } from '../occurrences/search';
 import { tryOut } from '../sequence';
-import type { DoseAmount } from '../units';
+import { exact, sum, type DoseAmount } from '../units';
 import { stockNeeded } from './rate';
 import { isEnoughFor } from './stock-rules';
 
@@ -20,8 +21,18 @@ export const sparesFor = (records: Records, supply: SupplyItem) =>
     ({ id, perDoseUse, quantity }) => id !== supply.id && perDoseUse === 0 && quantity > 0,
   );
 
-export const isTooLittleFor = (dose: DoseAmount, supply: SupplyItem) =>
+const isTooLittleFor = (dose: DoseAmount, supply: SupplyItem) =>
   !isEnoughFor(stockNeeded(supply, dose), supply.quantity);
+
+export type TreatmentDose = DoseAmount & { treatmentId: string };
+
+/** The supplies that cannot cover these doses together, each with what they need of it. */
+export const suppliesTooLowFor = (records: Records, doses: readonly TreatmentDose[]) =>
+  records.supplies.flatMap((supply) => {
+    const own = doses.filter(({ treatmentId }) => treatmentId === supply.treatmentId);
+    const needed = exact(sum(own.map((dose) => stockNeeded(supply, dose))));
+    return isEnoughFor(needed, supply.quantity) ? [] : [{ supply, needed }];
+  });
 
 export type StockLevel = 'enough' | 'low' | 'empty';
 
@@ -32,7 +43,9 @@ export function stockLevel(records: Records, supply: SupplyItem, today: LocalDat
   const treatment = findById(records.treatments, supply.treatmentId);
   if (!treatment) return 'enough';
   const history = historyOf(records, treatment);
-  const next = treatment.asNeeded ? history.doses.byTime.at(-1) : nextUnrecorded(history, today);
+  const next = treatment.asNeeded
+    ? lastTakenDose(records, treatment.id)
+    : nextUnrecorded(history, today);
   return next && isTooLittleFor(next, supply) ? 'low' : 'enough';
 }
 

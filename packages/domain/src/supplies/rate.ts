@@ -31,6 +31,12 @@ function amountIn(unit: DoseUnit, dose: DoseAmount, treatment: Treatment): numbe
 
 const ONE_A_DOSE: UseRate = { perDoseUse: 1, perAmount: null };
 
+function rateFor(dose: DoseAmount, unit: DoseUnit, treatment: Treatment): UseRate | null {
+  const use = exact(amountIn(unit, dose, treatment) ?? 0);
+  const storable = use > 0 && use <= LIMITS.typedQuantity && dose.amount <= LIMITS.amount;
+  return storable ? { perDoseUse: use, perAmount: { amount: dose.amount, unit: dose.unit } } : null;
+}
+
 /** What the user's own entries imply. `usual` is the treatment's dose, if it has one yet. */
 export function impliedRate(
   supplyUnit: string,
@@ -39,19 +45,24 @@ export function impliedRate(
 ): UseRate {
   const unit = doseUnitNamed(supplyUnit);
   if (!unit) return ONE_A_DOSE;
-  const concentration = unit === 'mL' && treatment.unit !== 'mL' && concentrationIn(treatment);
-  // With no dose yet, one of the supply's units stands for what it holds of a later schedule's.
-  const dose = usual ?? (concentration || { amount: 1, unit });
-  const use = exact(amountIn(unit, dose, treatment) ?? 0);
-  const storable = use > 0 && use <= LIMITS.typedQuantity && dose.amount <= LIMITS.amount;
-  return storable
-    ? { perDoseUse: use, perAmount: { amount: dose.amount, unit: dose.unit } }
-    : ONE_A_DOSE;
+  if (usual) return rateFor(usual, unit, treatment) ?? ONE_A_DOSE;
+
+  // With no dose yet, any amount that a later schedule's converts to will do. Whole ones divide
+  // without rounding.
+  const samples = [
+    { amount: 1, unit },
+    concentrationIn(treatment),
+    { amount: 1, unit: 'mL' as const },
+  ];
+  const sample = samples.find(
+    (one) => one && convertDose(1, treatment.unit, one.unit) && rateFor(one, unit, treatment),
+  );
+  return rateFor(sample ?? { amount: 1, unit }, unit, treatment) ?? ONE_A_DOSE;
 }
 
 /** The rate to offer where a stored one disagrees with units that match. It is never imposed. */
 export function rateCorrection(
-  supply: SupplyItem,
+  supply: UseRate & Pick<SupplyItem, 'unit'>,
   treatment: Treatment,
   doses: readonly DoseAmount[],
 ): UseRate | null {
