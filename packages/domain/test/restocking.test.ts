@@ -174,20 +174,28 @@ test.each([-1, NaN, Infinity, 1_000_001])('%d is refused as a quantity', (quanti
   expect(commands.map((command) => world.refusal(command))).toEqual(Array(3).fill('invalid'));
 });
 
-/** The shared runs never let a new one cover doses, so every other opening here does. */
-function performCovering(world: World, action) {
-  const [supply] = world.records.supplies;
-  if (action.kind !== 'openNewOne' || !action.flag || !supply) return perform(world, action);
-  const opening = { quantity: action.hours, openedOn: world.today, spareId: null };
-  return world.run(openNewOne(supply.id, { ...opening, coversShortfall: true }));
+/** As in the app, only the latest undo is on offer, and once. A new one can cover doses too. */
+function performer(world: World) {
+  let undo;
+  return (action) => {
+    const [supply] = world.records.supplies;
+    if (action.kind === 'undo') {
+      if (undo) world.attempt(undo);
+      undo = undefined;
+    } else if (action.kind === 'openNewOne') {
+      const opening = { quantity: action.hours, openedOn: world.today, spareId: null };
+      world.run(openNewOne(supply.id, { ...opening, coversShortfall: action.flag }));
+    } else undo = perform(world, action)?.undo ?? undo;
+  };
 }
 
 test('the recount that a merge makes agrees with recording, on records never merged', () => {
   // A supply that is deleted and put back has missed the doses in between, which a recount draws.
   const property = fc.property(actions(40, ['deleteSupply']), fc.constantFrom(1, 4), (run, stock) => {
     const world = startingWorld(stock);
+    const act = performer(world);
     for (const action of run) {
-      if (!performCovering(world, action)) continue;
+      act(action);
       const { supplies, adjustments } = world.records;
       const doses = dosesOfTreatment(world.records, world.treatmentId);
       for (const supply of supplies) {

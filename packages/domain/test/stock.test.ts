@@ -179,6 +179,13 @@ describe('a count', () => {
     expect(stocks).toEqual([7, 6, 7, 6, 6]);
   });
 
+  test('does not reflect a dose that the user drew on top of it, so deleting that returns it', () => {
+    const { steps, take, count, remove } = withStock(10);
+    const ticked = take({ at: local('01-04 08:00'), despiteCount: true });
+    expect(steps(count(7, '12:00'), ticked, remove())).toEqual([7, 6, 7]);
+    expect(steps(ticked, count(5, '13:00'), remove())).toEqual([6, 5, 5]);
+  });
+
   test('made between a delete and its undo stands', () => {
     const { steps, takeAt, count, remove, undo } = withStock(10);
     expect(steps(takeAt('08:00'), remove(), count(7, '12:00'), undo)).toEqual([9, 10, 7, 7]);

@@ -1,8 +1,8 @@
 import type { DoseEntry, StockDraw } from '../model/dose';
-import type { SupplyAdjustment, SupplyItem } from '../model/supply';
+import type { DoseEvent, SupplyAdjustment, SupplyItem } from '../model/supply';
 import { groupBy } from '../sorted';
 import { exact, sum } from '../units';
-import { drawOn, isBeforeCount, redraw, settleSupply } from './stock-rules';
+import { drawOn, isReflectedInCount, redraw, settleSupply } from './stock-rules';
 
 export interface Recount {
   quantity: number;
@@ -14,6 +14,17 @@ export interface Recount {
 /** Two copies that make the same edit log it twice. The second leaves the draw as it was. */
 const withoutEchoes = (lines: readonly SupplyAdjustment[]) =>
   lines.filter(({ edit }, index) => !edit || edit.used !== lines[index - 1]?.edit?.used);
+
+const STARTS_A_DRAW: readonly DoseEvent[] = ['taken', 'moved', 'cameOutOfRestock'];
+
+/**
+ * The user moved stock for a dose that the count reflects, so the line stands as a correction does.
+ * A line that starts a draw on top of the count does not: its dose answers for that.
+ */
+const isByChoice = ({ detail, reason, edit, delta }: SupplyAdjustment) =>
+  detail === 'beforeCount' &&
+  reason === 'doseEdit' &&
+  !(edit && delta < 0 && STARTS_A_DRAW.includes(edit.event));
 
 /**
  * Works a supply's stock out again from its latest count, so that each taken dose since has drawn
@@ -31,23 +42,16 @@ export function recountStock(
   const stock = { ...supply, countedAt: count?.at ?? null };
   const sinceCount = ledger.slice(countIndex + 1);
 
-  const taken = doses.filter(({ status }) => status === 'taken');
-  const drawing = taken.filter((dose) => !isBeforeCount(dose, stock));
-  const counted = new Set(taken.filter((dose) => isBeforeCount(dose, stock)).map(({ id }) => id));
-  const drawingIds = new Set(drawing.map(({ id }) => id));
+  const drawing = doses.filter(
+    (dose) => dose.status === 'taken' && !isReflectedInCount(dose, stock),
+  );
 
   const byHand = sinceCount.filter(({ doseId, detail }) => !doseId && detail !== 'merge');
-  // Every copy knows of the opening stock, so whatever moved despite it was meant.
-  const meant = sinceCount.filter(
-    ({ doseId, detail }) =>
-      doseId && !drawingIds.has(doseId) && (detail === 'beforeCount' || !count),
+  // Without a count, each dose's own draw already holds whatever it has moved.
+  const chosen = groupBy(count ? sinceCount.filter(isByChoice) : [], ({ doseId }) => doseId ?? '');
+  const moved = sum(
+    [...byHand, ...[...chosen.values()].flatMap(withoutEchoes)].map(({ delta }) => delta),
   );
-  const byChoice = [...groupBy(meant, ({ doseId }) => doseId ?? '')].map(([doseId, lines]) => {
-    const net = sum(withoutEchoes(lines).map(({ delta }) => delta));
-    if (counted.has(doseId)) return net;
-    return count ? Math.max(0, net) : 0;
-  });
-  const moved = sum([...byHand.map(({ delta }) => delta), ...byChoice]);
   stock.quantity = Math.max(0, exact((count?.counted ?? 0) + moved));
 
   const draws = new Map<string, StockDraw>();

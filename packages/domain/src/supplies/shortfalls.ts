@@ -6,7 +6,7 @@ import type { SupplyItem } from '../model/supply';
 import { exact } from '../units';
 import { moveStock, type Movement } from './ledger';
 import { doseMovement } from './settle-stock';
-import { drawOn, isBeforeCount, shortfallOf, takenFrom } from './stock-rules';
+import { drawOn, isReflectedInCount, shortfallOf, takenFrom } from './stock-rules';
 
 interface ShortDose {
   dose: DoseEntry;
@@ -21,7 +21,8 @@ export function dosesThatFellShort(records: Records, supply: SupplyItem): ShortD
         supplyId === supply.id && (reason === 'restock' || counted !== undefined),
     )?.at ?? '';
   return dosesOfTreatment(records, supply.treatmentId ?? '').flatMap((dose) => {
-    const isRecent = (dose.createdAt >= since || dose.at >= since) && !isBeforeCount(dose, supply);
+    const isRecent =
+      (dose.createdAt >= since || dose.at >= since) && !isReflectedInCount(dose, supply);
     const draw = isRecent && drawOn(supply, dose);
     return draw && shortfallOf(dose, draw) > 0 ? [{ dose, draw }] : [];
   });
@@ -41,10 +42,11 @@ export function coveringShortfalls(
     if (!arrival || more === 0) break;
     left = exact(left - more);
     const { supply } = arrival;
-    // A new one is counted as it is opened, so these doses draw on top of that count.
-    const despiteCount = isBeforeCount(dose, supply);
-    const mark = despiteCount && supply.countedAt ? { despiteCount: supply.countedAt } : {};
-    const draw = { ...old, used: exact(old.used + more), ...mark };
+    // A new one is counted as it is opened. What the dose drew from the old one went with that.
+    const despiteCount = isReflectedInCount(dose, supply);
+    const draw = despiteCount
+      ? { ...old, used: more, despiteCount: supply.countedAt ?? undefined }
+      : { ...old, used: exact(old.used + more) };
     doses.push(
       edited(dose, { draws: dose.draws.map((one) => (one === old ? draw : one)) }, context),
     );

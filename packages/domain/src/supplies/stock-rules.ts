@@ -7,9 +7,18 @@ import { stockNeeded } from './rate';
 /** The opening stock is a count too, as of the start of its day. */
 const latestCountOf = ({ countedAt, stockedFrom }: SupplyItem) => countedAt ?? stockedFrom;
 
-/** A count already reflects every dose from before it. */
-export const isBeforeCount = (dose: { at: string }, supply: SupplyItem) =>
-  dose.at < latestCountOf(supply);
+const isBeforeCount = (dose: DoseEntry, supply: SupplyItem) => dose.at < latestCountOf(supply);
+
+export const drawOn = ({ id }: SupplyItem, dose: DoseEntry | null) =>
+  dose?.draws.find(({ supplyId }) => supplyId === id);
+
+/** A count reflects every dose from before it, except one that has drawn on top of it. */
+export function isReflectedInCount(dose: DoseEntry, supply: SupplyItem): boolean {
+  if (!isBeforeCount(dose, supply)) return false;
+  const draw = drawOn(supply, dose);
+  // Nothing can have been drawn before the opening stock was there.
+  return supply.countedAt ? draw?.despiteCount !== supply.countedAt : !draw?.used;
+}
 
 /** What rounding to six decimals can add up to over a thousand doses. */
 const roundingSlack = (needed: number) => Math.min(0.0005, needed / 100);
@@ -27,9 +36,6 @@ export function shortfallOf(dose: DoseEntry, draw: StockDraw): number {
   return isEnoughFor(needed, draw.used) ? 0 : exact(needed - draw.used);
 }
 
-export const drawOn = ({ id }: SupplyItem, dose: DoseEntry | null) =>
-  dose?.draws.find(({ supplyId }) => supplyId === id);
-
 export interface Settlement {
   draw?: StockDraw;
   /** What the supply gains; negative if it is drawn on. */
@@ -46,40 +52,35 @@ export function settleSupply(
   despiteCount = false,
 ): Settlement {
   const old = drawOn(supply, was);
-  const wasCounted = was !== null && isBeforeCount(was, supply);
+  const wasCounted = was !== null && isReflectedInCount(was, supply);
   if (!is) {
     return { delta: wasCounted && !despiteCount ? 0 : (old?.used ?? 0), despiteCount: wasCounted };
   }
 
-  const { id: supplyId, perDoseUse, perAmount, quantity } = supply;
-  const { despiteCount: drawnOver, ...draw }: StockDraw = old ?? {
-    supplyId,
-    used: 0,
-    perDoseUse,
-    perAmount,
-  };
-  const isCounted = isBeforeCount(is, supply);
-  const count = latestCountOf(supply);
-  if (was && !wasCounted && isCounted) {
-    return { draw: { ...draw, used: 0 }, delta: draw.used, despiteCount: drawnOver === count };
+  const { id: supplyId, quantity, countedAt } = supply;
+  const { perDoseUse, perAmount } = old ?? supply;
+  const undrawn: StockDraw = { supplyId, used: 0, perDoseUse, perAmount };
+  const isBefore = isBeforeCount(is, supply);
+  if (was && isBefore && !isBeforeCount(was, supply)) {
+    return { draw: undrawn, delta: old?.used ?? 0 };
   }
-  if (isCounted && !despiteCount) return { draw: old ?? draw, delta: 0 };
+  const isCounted = isBefore && (!was || wasCounted);
+  if (isCounted && !despiteCount) return { draw: old ?? undrawn, delta: 0 };
 
-  const needed = stockNeeded(draw, is);
-  const leavesCount = wasCounted && !isCounted && drawnOver !== count;
-  if (!was || leavesCount) {
+  const needed = stockNeeded(undrawn, is);
+  if (!was || (wasCounted && !isCounted)) {
     const used = takenFrom(quantity, needed);
-    const mark = isCounted ? { despiteCount: count } : {};
-    return { draw: { ...draw, used, ...mark }, delta: -used, despiteCount: isCounted };
+    const mark = isCounted && countedAt ? { despiteCount: countedAt } : {};
+    return { draw: { ...undrawn, used, ...mark }, delta: -used, despiteCount: isCounted };
   }
 
   // The supply is newer than the dose, which therefore never drew on it.
   if (!old) return { delta: 0 };
-  const difference = exact(needed - stockNeeded(draw, was));
+  const difference = exact(needed - stockNeeded(old, was));
   const delta =
     difference > 0
       ? -takenFrom(quantity, difference)
-      : Math.min(-difference, Math.max(0, exact(draw.used - needed)));
+      : Math.min(-difference, Math.max(0, exact(old.used - needed)));
   return { draw: { ...old, used: exact(old.used - delta) }, delta, despiteCount: isCounted };
 }
 

@@ -24,6 +24,7 @@ export const problems = {
   stepOutOfOrder: 'A step must begin after the start date and after the step before it',
   stepAfterEnd: 'This step would begin after the end date',
   cannotMove: 'The schedule can no longer be counted from this dose',
+  futureDate: 'This date cannot be in the future',
   futureTime: 'The date and time cannot be more than 5 minutes in the future',
   tooLongAgo: 'The date cannot be more than a year before this treatment was added',
   tooEarly: 'Only a schedule’s next dose can be recorded ahead of its day',
