@@ -191,19 +191,27 @@ function performer(world: World) {
 
 test('the recount that a merge makes agrees with recording, on records never merged', () => {
   // A supply that is deleted and put back has missed the doses in between, which a recount draws.
-  const property = fc.property(actions(40, ['deleteSupply']), fc.constantFrom(1, 4), (run, stock) => {
-    const world = startingWorld(stock);
-    const act = performer(world);
-    for (const action of run) {
-      act(action);
-      const { supplies, adjustments } = world.records;
-      const doses = dosesOfTreatment(world.records, world.treatmentId);
-      for (const supply of supplies) {
-        const own = adjustments.filter(({ supplyId }) => supplyId === supply.id);
-        const { quantity, countedAt } = supply;
-        expect(recountStock(supply, own, doses)).toEqual({ quantity, countedAt, draws: new Map() });
+  const property = fc.property(
+    actions(40, ['deleteSupply']),
+    fc.constantFrom(1, 4),
+    (run, stock) => {
+      const world = startingWorld(stock);
+      const act = performer(world);
+      for (const action of run) {
+        act(action);
+        const { supplies, adjustments } = world.records;
+        const doses = dosesOfTreatment(world.records, world.treatmentId);
+        for (const supply of supplies) {
+          const own = adjustments.filter(({ supplyId }) => supplyId === supply.id);
+          const { quantity, countedAt } = supply;
+          expect(recountStock(supply, own, doses)).toEqual({
+            quantity,
+            countedAt,
+            draws: new Map(),
+          });
+        }
       }
-    }
-  });
+    },
+  );
   fc.assert(property, fuzzing(150));
 });

@@ -9,7 +9,7 @@ import { amountAtTime, amountsOn } from '../patterns/amounts';
 import { frequencyOf } from '../patterns/pattern';
 import { hasEnded, nextDateOf } from '../patterns/versions';
 import { exact, sum } from '../units';
-import { useByOf } from './levels';
+import { lastUsableDay } from './levels';
 import { stockNeeded } from './rate';
 import { isEnoughFor, takenFrom } from './stock-rules';
 
@@ -67,7 +67,7 @@ function steadyDaysLeft(
 }
 
 function walk(history: TreatmentHistory, supply: SupplyItem, today: LocalDate) {
-  const [useBy, horizon] = [useByOf(supply), shiftDate(today, HORIZON_DAYS)];
+  const [useBy, horizon] = [lastUsableDay(supply), shiftDate(today, HORIZON_DAYS)];
   let { quantity } = supply;
   let doses = 0;
   let through: LocalDate | null = null;

@@ -59,13 +59,13 @@ export const lowSupplies = (records: Records, today: LocalDate) =>
   suppliesInUse(records).filter((supply) => stockLevel(records, supply, today) !== 'enough');
 
 /** The last day of the period on the user's label. */
-export const useByOf = ({ openedOn, useWithinDays }: SupplyItem): LocalDate | null =>
+export const lastUsableDay = ({ openedOn, useWithinDays }: SupplyItem): LocalDate | null =>
   openedOn && useWithinDays ? shiftDate(openedOn, useWithinDays) : null;
 
 /** The supplies with stock left whose use-by date is at most three days off, or has passed. */
 export const suppliesNearUseBy = (records: Records, today: LocalDate) =>
   suppliesInUse(records).flatMap((supply) => {
-    const useBy = supply.quantity > 0 && useByOf(supply);
+    const useBy = supply.quantity > 0 && lastUsableDay(supply);
     return useBy && daysBetween(today, useBy) <= USE_BY_NOTICE_DAYS ? [{ supply, useBy }] : [];
   });
 
