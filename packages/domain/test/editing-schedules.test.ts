@@ -1,5 +1,5 @@
 import { deleteSchedule, endSchedule, HOUR_MS, previewSchedule, saveSchedule } from '../src';
-import { day, World } from './support/world';
+import { day, local, World } from './support/world';
 import { inEveryZone } from './support/zones';
 
 const timesIn = (hours: string) => hours.match(/\d\d/g)?.map((hour) => `${hour}:00`) ?? [];
@@ -152,6 +152,19 @@ describe('a dose recorded early', () => {
     expect(world.next()).toBe('01-25 08:00');
   });
 
+  test('is left out of the next dates that the form shows', () => {
+    const { world, id } = withMondayTakenOnSunday();
+    const save = saveSchedule(id, world.draftOf(id, { startDate: day('01-17') }));
+    expect(previewSchedule(world.records, save, world.now).nextDates[0]).toBe(day('01-24'));
+  });
+
+  test('is not moved again by an edit made after its day', () => {
+    const { world, id } = withMondayTakenOnSunday();
+    world.editSchedule(id, { startDate: day('01-17') });
+    world.at('01-19 07:00').editSchedule(id, { startDate: day('01-21') });
+    expect([world.rows('01-17'), world.next()]).toEqual([['08:00 taken'], '01-21 08:00']);
+  });
+
   test('still covers Sunday when the moved schedule is then ended', () => {
     const { world, id } = withMondayTakenOnSunday();
     world.editSchedule(id, { startDate: day('01-17') });
@@ -164,6 +177,74 @@ describe('a dose recorded early', () => {
     world.run(endSchedule(id));
     world.at('02-10 07:00').addSchedule({ pattern: 'weekly' });
     expect(world.unrecorded()).toEqual(['08:00']);
+  });
+});
+
+test("skipping Saturday's on Friday and changing to weekdays leaves Friday to record", () => {
+  const world = new World();
+  const id = world.addSchedule();
+  world.at('01-08 07:00').skip('01-09 08:00');
+  world.editSchedule(id, { pattern: 'weekdays', weekdays: [1, 2, 3, 4, 5] });
+  expect([world.rows(), world.reminders().slice(0, 2)]).toEqual([
+    ['08:00 upcoming'],
+    ['01-08 08:00', '01-11 08:00'],
+  ]);
+});
+
+describe("Monday's weekly dose, taken on Wednesday at 19:00", () => {
+  const wednesday = { pattern: 'weekly', startDate: day('01-13') } as const;
+  function takenLate() {
+    const world = new World();
+    const id = world.addSchedule({ pattern: 'weekly' });
+    return { world, id, dose: world.at('01-13 19:00').take('01-11 08:00') };
+  }
+
+  test.each([
+    ['the start date is set to today', (world, id) => world.editSchedule(id, wednesday)],
+    ['it is replaced', (world) => world.addSchedule(wednesday, { endEarlier: true })],
+    [
+      'it is deleted and added anew',
+      (world, id) => [world.run(deleteSchedule(id)), world.addSchedule(wednesday)],
+    ],
+    [
+      'it is edited twice',
+      (world, id) => [world.editSchedule(id, wednesday), world.editSchedule(id, { amount: 2 })],
+    ],
+  ])('leaves nothing today when %s, and the next is in 7 days', (_how, save) => {
+    const { world, id } = takenLate();
+    save(world, id);
+    expect([world.rows(), world.next()]).toEqual([[], '01-20 08:00']);
+    expect([world.at('01-14 13:00').rows('01-13'), world.earlier()]).toEqual([[], []]);
+  });
+
+  test('is previewed as adding none today', () => {
+    const { world, id } = takenLate();
+    const save = saveSchedule(id, world.draftOf(id, wednesday));
+    const preview = previewSchedule(world.records, save, world.now);
+    expect(preview).toMatchObject({ waivesToday: true, leftToday: [], gapMs: 157 * HOUR_MS });
+    expect(preview.nextDates[0]).toBe(day('01-20'));
+  });
+
+  test('does not keep today from a schedule added alongside', () => {
+    const { world } = takenLate();
+    world.addSchedule({ times: ['21:00'] }, { endEarlier: false });
+    expect(world.unrecorded()).toEqual(['21:00']);
+  });
+
+  test('hides today no longer once it is deleted, and again once that is undone', () => {
+    const { world, id, dose } = takenLate();
+    world.editSchedule(id, wednesday);
+    const undo = world.deleteDose(dose);
+    expect(world.unrecorded()).toEqual(['08:00']);
+    world.run(undo);
+    expect(world.unrecorded()).toEqual([]);
+  });
+
+  test('is not asked for again when its time is corrected to the evening before', () => {
+    const { world, id, dose } = takenLate();
+    world.editSchedule(id, wednesday);
+    world.editDose(dose, { at: local('01-12 22:00') });
+    expect(world.unrecorded()).toEqual([]);
   });
 });
 

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 
 import {
+  datesBackFrom,
   datesBetween,
   datesFrom,
   editTreatment,
@@ -17,6 +18,7 @@ import { scheduleDraft, treatmentDraft } from './support/drafts';
 import { day, World } from './support/world';
 import { inEveryZone } from './support/zones';
 
+const dateIn = (utc: Date) => utc.toISOString().slice(0, 10);
 const datesOf = (world: World, id: string, count: number) =>
   firstOf(datesFrom([world.schedule(id)], world.today), count).map((date) => date.slice(5));
 
@@ -77,6 +79,27 @@ inEveryZone(() => {
     expect(world.next()).toBe('01-07 08:00');
   });
 
+  test('monthly dates agree with rrule', () => {
+    const start = fc.tuple(fc.nat(23), fc.constantFrom(1, 15, 28, 29, 30, 31));
+    const property = fc.property(start, fc.integer({ min: 1, max: 12 }), ([month, date], every) => {
+      const dtstart = new Date(Date.UTC(2027, month, date));
+      const own = dtstart.getUTCDate();
+      // The latest day that the month has, up to the start date's own.
+      const bymonthday = [28, 29, 30, own].filter((one) => one <= own);
+      const rule = { freq: RRule.MONTHLY, interval: every, bymonthday, bysetpos: -1, count: 14 };
+      const expected = new RRule({ ...rule, dtstart }).all().map(dateIn);
+
+      const world = new World();
+      const [startDate, endDate] = [expected[0], expected[13]];
+      world.addSchedule({ pattern: 'monthly', intervalMonths: every, startDate, endDate });
+      const { schedules } = world.records;
+      expect([...datesFrom(schedules, '2026-12-01')]).toEqual(expected);
+      expect([...datesBackFrom(schedules, '2050-01-01')].reverse()).toEqual(expected);
+      expect(expected.flatMap((one) => world.unrecorded(one))).toHaveLength(14);
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
+  });
+
   test('dates agree with rrule', () => {
     const { SU, MO, TU, WE, TH, FR, SA, DAILY, WEEKLY } = RRule;
     const regimen = fc.record({
@@ -90,7 +113,6 @@ inEveryZone(() => {
       const [dtstart, until] = [start, start + length].map(
         (days) => new Date(Date.UTC(2027, 0, 1 + days)),
       );
-      const dateIn = (utc: Date) => utc.toISOString().slice(0, 10);
       const byweekday = fields.weekdays.map((weekday) => [SU, MO, TU, WE, TH, FR, SA][weekday]);
       const rule = {
         daily: { freq: DAILY },
@@ -118,6 +140,16 @@ describe('a schedule', () => {
     [{ pattern: 'everyNDays', intervalDays: 1.5 }, 'intervalDays'],
     [{ pattern: 'everyNDays' }, 'intervalDays'],
     [{ pattern: 'weekdays' }, 'weekdays'],
+    [{ pattern: 'monthly' }, 'intervalMonths'],
+    [{ pattern: 'monthly', intervalMonths: 0 }, 'intervalMonths'],
+    [{ pattern: 'monthly', intervalMonths: 13 }, 'intervalMonths'],
+    [{ pattern: 'cycle' }, 'cycle'],
+    [{ pattern: 'cycle', cycle: { onDays: 0, offDays: 1 } }, 'cycle'],
+    [{ pattern: 'cycle', cycle: { onDays: 1, offDays: 366 } }, 'cycle'],
+    [{ amountAt: { '08:00': 0 } }, 'amountAt'],
+    [{ steps: [{ from: '2027-01-04', amount: 2, amountAt: {} }] }, 'steps'],
+    [{ steps: [{ from: '2027-02-01', amount: 0, amountAt: {} }] }, 'steps'],
+    [{ steps: [3, 2].map((n) => ({ from: `2027-0${n}-01`, amount: n, amountAt: {} })) }, 'steps'],
     [{ pattern: undefined }, 'pattern'],
     [{ times: [] }, 'times'],
     [{ times: ['08:00', '08:00'] }, 'times'],

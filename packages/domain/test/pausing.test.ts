@@ -1,4 +1,4 @@
-import { archiveTreatment, pauseTreatment, resumeTreatment } from '../src';
+import { archiveTreatment, pauseTreatment, restoreTreatment, resumeTreatment, tallyOf } from '../src';
 import { World } from './support/world';
 import { inEveryZone } from './support/zones';
 
@@ -35,6 +35,55 @@ test.each([
   world.at('01-20 07:00').run(resumeTreatment(world.treatmentId));
   expect(world.reminders()[0]).toBe('01-20 08:00');
   expect(world.adherence()).toMatchObject({ taken: 1, missed: 0 });
+});
+
+describe('resumed at 15:00', () => {
+  function resumed(time = '15:00') {
+    const world = new World();
+    world.addSchedule();
+    world.run(pauseTreatment(world.treatmentId));
+    world.at(`01-10 ${time}`).run(resumeTreatment(world.treatmentId));
+    return world;
+  }
+
+  test('the morning dose is neither overdue nor next, on that day or the next', () => {
+    const world = resumed();
+    expect([world.rows(), world.next()]).toEqual([['08:00 whilePaused'], '01-11 08:00']);
+    expect(tallyOf(world.agenda().occurrences, world.now).waiting).toBe(0);
+    expect([world.at('01-11 07:00').earlier(), world.adherence().missed]).toEqual([[], 0]);
+  });
+
+  test('the morning dose can still be recorded', () => {
+    const world = resumed();
+    world.take('01-10 08:00');
+    expect(world.rows()).toEqual(['08:00 taken']);
+  });
+
+  test('but a dose of the very minute of resuming is due', () => {
+    expect(resumed('08:00:20').rows()).toEqual(['08:00 due']);
+  });
+});
+
+describe('restoring from the archive', () => {
+  test.each([
+    ['active', []],
+    ['paused', [pauseTreatment]],
+    ['paused', [pauseTreatment, archiveTreatment]],
+    ['active', [pauseTreatment, archiveTreatment, restoreTreatment, resumeTreatment]],
+  ])('gives back the status %s', (status, before) => {
+    const world = new World();
+    for (const command of [...before, archiveTreatment, restoreTreatment]) {
+      world.run(command(world.treatmentId));
+    }
+    expect(world.history.treatment.status).toBe(status);
+  });
+
+  test('does nothing to a treatment that is not there', () => {
+    const world = new World();
+    world.run(pauseTreatment(world.treatmentId));
+    world.run(restoreTreatment(world.treatmentId));
+    expect(world.history.treatment.status).toBe('paused');
+  });
 });
 
 test('undoing an archive leaves no pause behind', () => {

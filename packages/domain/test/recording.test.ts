@@ -1,6 +1,9 @@
 import {
+  clockOf,
+  countSupply,
   editDose,
-  occurrenceToOffer,
+  instantOnClock,
+  isFromElsewhere,
   recentDoses,
   recordOccurrence,
   recordOneOff,
@@ -89,6 +92,91 @@ describe('an occurrence', () => {
   });
 });
 
+describe('the 20:00 dose, skipped at 09:00 with a reason, and 25 counted at 12:00', () => {
+  function skipped() {
+    const world = new World();
+    const supply = world.addSupply(30);
+    world.addSchedule({ times: ['20:00'] });
+    const reason = { status: 'skipped', note: 'Feeling sick', site: 'Abdomen' } as const;
+    const id = world.at('01-04 09:00').take('01-04 20:00', reason);
+    world.at('01-04 12:00').run(countSupply(supply, 25));
+    return { world: world.at('01-04 20:05'), id };
+  }
+
+  test('has its reason and no site', () => {
+    const { world, id } = skipped();
+    expect(world.dose(id)).toMatchObject({ note: 'Feeling sick', site: null });
+  });
+
+  test.each([
+    ['its row', (world) => world.take('01-04 20:00')],
+    ['its form', (world, id) => world.editDose(id, { status: 'taken' })],
+  ])('is taken at 20:05 from %s, and drawn, without the reason', (_route, take) => {
+    const { world, id } = skipped();
+    take(world, id);
+    const takenAt = local('01-04 20:05').toISOString();
+    expect([world.records.doses, world.stock()]).toMatchObject([[{ id, takenAt, note: '' }], 24]);
+  });
+
+  test('is the skip that it was when taking it is undone', () => {
+    const { world, id } = skipped();
+    const { at, note, status } = world.dose(id);
+    world.run(world.run(taking(world, '01-04 20:00')).undo);
+    expect([world.dose(id), world.stock()]).toMatchObject([{ at, note, status }, 25]);
+  });
+});
+
+test("taking a skipped dose checks its time, even if that is the skip's own", () => {
+  const world = new World();
+  world.addSchedule({ startDate: '2025-01-01' });
+  world.skip('2025-01-01 08:00');
+  const input = doseInput({ at: local('2025-01-01 08:00') });
+  const take = recordOccurrence(world.occurrence('2025-01-01 08:00'), input);
+  expect(world.refusal(take)).toBe('tooLongAgo');
+});
+
+test('undoing a recording reopens its occurrence and returns its stock', () => {
+  const world = new World();
+  world.addSupply(10);
+  world.addSchedule();
+  const { undo } = world.run(taking(world, '01-04 08:00'));
+  world.takeOneOff();
+  world.run(undo);
+  expect([world.unrecorded(), world.stock()]).toEqual([['08:00'], 9]);
+});
+
+describe('an entry made at 21:05 in New York', () => {
+  function readInTokyo() {
+    setZone('America/New_York');
+    const world = new World('01-04 21:05');
+    const id = world.takeOneOff();
+    expect(isFromElsewhere(world.dose(id))).toBe(false);
+    setZone('Asia/Tokyo');
+    return { world, id };
+  }
+
+  test("reads 21:05 on its own day in Tokyo, marked as another zone's time", () => {
+    const { world, id } = readInTokyo();
+    expect(clockOf(world.dose(id))).toEqual({ date: day('01-04'), time: '21:05' });
+    expect(isFromElsewhere(world.dose(id))).toBe(true);
+    expect(world.agenda('01-04').otherDoses).toHaveLength(1);
+    expect(world.agenda('01-05').otherDoses).toEqual([]);
+  });
+
+  test("is corrected on New York's clock", () => {
+    const { world, id } = readInTokyo();
+    world.editDose(id, { at: instantOnClock({ date: day('01-04'), time: '20:00' }, world.dose(id)) });
+    expect(world.dose(id).takenAt).toBe('2027-01-05T01:00:00.000Z');
+    expect(clockOf(world.dose(id)).time).toBe('20:00');
+  });
+
+  test('is not marked in New York in summer', () => {
+    const { world, id } = readInTokyo();
+    setZone('America/New_York');
+    expect(isFromElsewhere(world.at('07-01 12:00').dose(id))).toBe(false);
+  });
+});
+
 describe('a dose', () => {
   test.each([
     [0, false],
@@ -148,17 +236,6 @@ describe('a dose', () => {
     world.editDose(oldest, { at: local('01-03 06:00') });
     expect(world.records.doses.map(({ id }) => id)).toEqual([oldest, first, second]);
   });
-});
-
-test('a one-off dose is offered an unrecorded occurrence of Today or tomorrow, never given it', () => {
-  const world = new World();
-  world.addSchedule({ pattern: 'weekly', startDate: day('01-06') });
-  const offered = (moment: string) =>
-    occurrenceToOffer(world.records, world.history.treatment, local(moment), local(moment))?.date;
-  const moments = ['01-04 20:00', '01-05 20:00', '01-06 20:00', '01-08 20:00'];
-  expect(moments.map(offered)).toEqual(Array(4).fill(day('01-06')));
-  world.at('01-06 08:00').takeOneOff();
-  expect(world.unrecorded()).toEqual(['08:00']);
 });
 
 test('each injection site knows when it was last used, by any treatment', () => {

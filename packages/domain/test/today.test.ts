@@ -1,4 +1,4 @@
-import { lastTakenDose, lookAhead, pauseTreatment } from '../src';
+import { gapsOf, lastTakenDose, lookAhead, markOf, pauseTreatment, tallyOf } from '../src';
 import { day, local, World } from './support/world';
 import { inEveryZone } from './support/zones';
 
@@ -45,6 +45,7 @@ inEveryZone(() => {
     expect(world.at('01-05 07:45').earlier()).toEqual([]);
     expect(world.rows()).toEqual(['08:00 upcoming']);
     expect(world.rows('01-04')).toEqual(['08:00 overdue']);
+    expect(gapsOf(world.records, world.now)).toMatchObject([{ date: day('01-04') }]);
   });
 
   test('next morning shows the new day, and a one-off dose defaults to that moment', () => {
@@ -103,6 +104,40 @@ describe('a missed row', () => {
     world.addSchedule({ pattern: 'everyNDays', intervalDays: 365 });
     expect(world.at('2028-01-03 12:00').earlier()).toEqual(['01-04 08:00 overdue']);
   });
+});
+
+test('complete, partly recorded, missed, future and empty days have different marks', () => {
+  const world = new World();
+  world.addSchedule({ times: ['08:00', '20:00'], endDate: day('01-08') });
+  world.at('01-07 07:00').take('01-04 08:00');
+  world.skip('01-04 20:00');
+  world.take('01-05 08:00');
+  const marks = ['01-04', '01-05', '01-06', '01-08', '01-09'].map((date) =>
+    markOf(world.agenda(date).occurrences, world.today),
+  );
+  expect(marks).toEqual(['complete', 'partial', 'missed', 'ahead', 'none']);
+});
+
+test("at 00:30 the summary can count last night's dose as waiting", () => {
+  const world = new World();
+  world.addSchedule({ times: ['22:00'] });
+  world.at('01-05 00:30');
+  const shown = [world.occurrence('01-04 22:00'), ...world.agenda().occurrences];
+  expect(tallyOf(shown, world.now)).toEqual({ recorded: 0, total: 2, waiting: 1 });
+});
+
+test('a day lists the doses taken on it for another day, early or late, but no skips', () => {
+  const world = new World();
+  world.addSchedule({ pattern: 'weekly' });
+  const late = world.at('01-06 19:00').take('01-04 08:00');
+  world.at('01-10 19:00').skip('01-11 08:00');
+  const early = world.at('01-17 19:00').take('01-18 08:00');
+  const listed = ['01-06', '01-10', '01-17'].map((date) => world.agenda(date).otherDoses);
+  expect(listed).toMatchObject([
+    [{ id: late, occurrence: { date: day('01-04') } }],
+    [],
+    [{ id: early, occurrence: { date: day('01-18') } }],
+  ]);
 });
 
 test('looks ahead through the next 30 days', () => {

@@ -33,6 +33,13 @@ export const scheduleDraft = (
   ...fields,
 });
 
+/** A later amount, from a day of 2027 such as "02-01". */
+export const step = (from: string, amount: number, amountAt = {}) => ({
+  from: `2027-${from}`,
+  amount,
+  amountAt,
+});
+
 export const supplyDraft = (fields: Partial<SupplyDraft> = {}): SupplyDraft => ({
   name: 'Pens',
   unit: 'pen',

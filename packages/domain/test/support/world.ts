@@ -164,6 +164,13 @@ export class World {
     return this.agenda(date).occurrences.flatMap(({ dose, time }) => (dose ? [] : [time]));
   }
 
+  /** The treatment's rows over some days, each with its amount, such as "01-18 2.5". */
+  plan(from: string, to: string) {
+    return domain
+      .occurrencesBetween(this.history, day(from), day(to))
+      .map(({ date, amount }) => `${date.slice(5)} ${amount}`);
+  }
+
   /** The rows above today's, such as "01-11 08:00 overdue". */
   earlier() {
     return domain
