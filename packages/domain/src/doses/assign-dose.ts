@@ -14,7 +14,7 @@ const unassignDose =
     const dose = findById(records.doses, id);
     if (!dose) return refuse('notFound');
     const change = { doses: { replace: [edited(dose, AS_ONE_OFF, context)] } };
-    return accept(change, { id });
+    return accept(keepingPlaces(records, change, context), { id });
   };
 
 /** Makes a one-off dose the dose of an occurrence. Its time, amount and stock stay as they are. */

@@ -4,11 +4,7 @@ import { entryTime } from '../entry-time';
 import type { DoseEntry } from '../model/dose';
 import { findById } from '../model/records';
 import { refuse } from '../problems';
-import { writeDose, type DoseInput } from './write-dose';
-
-/** Taking a scheduled dose that was skipped is a new recording in all but its id. */
-export const isTakingSkipped = (dose: DoseEntry, status: DoseInput['status']) =>
-  !dose.oneOff && dose.status === 'skipped' && status === 'taken';
+import { isTakingSkipped, writeDose, type DoseInput } from './write-dose';
 
 /** Makes a dose the skip that it was, with its time and reason. */
 const backToSkipped =

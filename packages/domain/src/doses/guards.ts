@@ -7,7 +7,7 @@ import type { Treatment } from '../model/treatment';
 import { gapBeside } from '../occurrences/neighbours';
 import { occurrencesOn, resolveDay, type Occurrence } from '../occurrences/occurrences';
 import { isRecordable } from '../occurrences/search';
-import { nextDateOf, previousDateOf } from '../patterns/versions';
+import { hasEnded, nextDateOf, previousDateOf } from '../patterns/versions';
 import { entriesFrom } from '../sorted';
 
 const distanceTo = (at: Date) => (other: { at: Date | string }) =>
@@ -21,7 +21,9 @@ function nearestTo<Item extends { at: Date | string }>(at: Date, items: Item[]):
 /** A taken dose nearer to `at` than half the gap between this occurrence and the one before it. */
 export function closeDoseTo(records: Records, occurrence: Occurrence, at: Date): DoseEntry | null {
   const history = historyOf(records, occurrence.treatment);
-  const reach = gapBeside(history, occurrence, 'before') / 2;
+  // After a schedule that has ended, this is a first dose again, which goes by the gap after it.
+  const running = history.schedules.filter((schedule) => !hasEnded(schedule, occurrence.date));
+  const reach = gapBeside(history, occurrence, 'before', running) / 2;
   const [from, to] = [new Date(at.getTime() - reach + 1), new Date(at.getTime() + reach)];
   // Another schedule's dose of the same minute is meant to be taken with this one.
   const together = resolveDay(history, occurrence.date)

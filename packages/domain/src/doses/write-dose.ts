@@ -14,6 +14,10 @@ export interface DoseInput extends DoseDetails {
 
 export type Placement = Omit<DoseEntry, keyof DoseDetails | 'takenAt' | 'draws'>;
 
+/** Taking a scheduled dose that was skipped is a new recording in all but its id. */
+export const isTakingSkipped = (dose: DoseEntry, status: DoseInput['status']) =>
+  !dose.oneOff && dose.status === 'skipped' && status === 'taken';
+
 /** The one way that a dose is written: checked, and together with its stock. */
 export function writeDose(
   records: Pick<Records, 'treatments' | 'supplies'>,
@@ -29,7 +33,9 @@ export function writeDose(
 
   const { at } = placement;
   const isTaken = input.status === 'taken';
-  const timeIsNew = at !== before?.at && (isTaken || input.at !== undefined);
+  const timeIsNew =
+    (at !== before?.at && (isTaken || input.at !== undefined)) ||
+    (before !== null && isTakingSkipped(before, input.status));
   const problem = timeIsNew && doseTimeProblem(new Date(at), treatment, context.now);
   if (problem) return { ok: false, problem, field: 'at' };
 

@@ -1,10 +1,13 @@
-import { DAY_MS } from '../calendar';
+import { DAY_MS, type LocalDate } from '../calendar';
+import { clockOf } from '../entry-time';
+import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
 import type { Treatment } from '../model/treatment';
 import { foldName } from '../names';
-import { compareText, firstIndexWhere } from '../sorted';
+import { compareText, entriesFrom, firstIndexWhere } from '../sorted';
 import { convertDose, exact, type DoseAmount } from '../units';
 import { dosesOf } from './dose-index';
+import type { TreatmentHistory } from './history';
 
 type Doses = Pick<Records, 'doses'>;
 
@@ -19,6 +22,29 @@ export const lastTakenDose = (records: Doses, treatmentId: string) =>
 /** Newest first. */
 export const recentDoses = (records: Doses, treatmentId: string, count: number) =>
   dosesOfTreatment(records, treatmentId).slice(-count).reverse();
+
+/** The entries whose own clock showed a date, wherever they were made. */
+export function entriesOn(doses: readonly DoseEntry[], date: LocalDate) {
+  const midnight = Date.parse(date);
+  const nearby = entriesFrom(doses, new Date(midnight - DAY_MS), new Date(midnight + 2 * DAY_MS));
+  return nearby.filter((dose) => clockOf(dose).date === date);
+}
+
+/**
+ * Whether a dose that is not one of a day's own was taken on it. The latest one before it counts
+ * too if it was entered on that day, so that correcting its time asks for no second dose.
+ */
+export function wasTakenOffSchedule({ doses: { byTime } }: TreatmentHistory, date: LocalDate) {
+  const end = new Date(Date.parse(date) + 2 * DAY_MS).toISOString();
+  for (let index = firstIndexWhere(byTime, ({ at }) => at >= end) - 1; index >= 0; index--) {
+    const dose = byTime[index];
+    if (dose?.status !== 'taken' || dose.occurrence?.date === date) continue;
+    const takenOn = clockOf(dose).date;
+    if (takenOn > date) continue;
+    return takenOn === date || clockOf({ ...dose, at: dose.createdAt }).date === date;
+  }
+  return false;
+}
 
 /** What was taken in the last 24 hours: one total for each kind of unit that was used. */
 export function totalsOfLastDay(records: Doses, treatmentId: string, now: Date): DoseAmount[] {

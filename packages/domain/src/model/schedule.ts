@@ -95,7 +95,7 @@ const versionShape = {
   saved: wallClockSchema,
   /** Occurrences before `saved` that an older version added, and so can still be missed. */
   inherited: z.array(wallClockSchema),
-  /** A day on which this version asks for nothing, because a dose had already been taken on it. */
+  /** A day on which this version asks for nothing, as long as the dose already taken on it stays. */
   waivedOn: dateSchema.nullable(),
 };
 const versionSchema = z.object(versionShape).superRefine(checkRegimen);

@@ -1,9 +1,9 @@
-import { DAY_MS, type LocalDate } from '../calendar';
-import { clockOf } from '../entry-time';
+import type { LocalDate } from '../calendar';
 import { historiesOf, type TreatmentHistory } from '../history/history';
+import { entriesOn } from '../history/lookups';
 import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
-import { byEntryTime, entriesFrom, groupBy } from '../sorted';
+import { byEntryTime, groupBy } from '../sorted';
 import {
   inTimeOrder,
   isOpen,
@@ -13,13 +13,6 @@ import {
   type Occurrence,
 } from './occurrences';
 import { nextUnrecorded } from './search';
-
-/** The entries whose own clock showed a date, wherever they were made. */
-export function entriesOn(doses: readonly DoseEntry[], date: LocalDate) {
-  const midnight = Date.parse(date);
-  const nearby = entriesFrom(doses, new Date(midnight - DAY_MS), new Date(midnight + 2 * DAY_MS));
-  return nearby.filter((dose) => clockOf(dose).date === date);
-}
 
 export const occurrencesOfAll = (histories: readonly TreatmentHistory[], date: LocalDate) =>
   histories.flatMap((history) => occurrencesOn(history, date)).sort(inTimeOrder);

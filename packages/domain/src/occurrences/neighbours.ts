@@ -24,7 +24,7 @@ export function gapBeside(
   history: TreatmentHistory,
   occurrence: Occurrence,
   side: 'before' | 'after',
-  schedules = history.schedules,
+  schedules: readonly Schedule[],
 ): number {
   const before = () =>
     occurrencesOnDates(history, schedules, datesBackFrom(schedules, occurrence.date)).findLast(

@@ -2,6 +2,7 @@ import { HOUR_MS, instantOf, isAfterOnClock, type LocalDate, type LocalTime } fr
 import { coverOn } from '../cover/cover';
 import type { CoveredSlot } from '../cover/same-day-cover';
 import { perHistory, type TreatmentHistory } from '../history/history';
+import { wasTakenOffSchedule } from '../history/lookups';
 import type { ScheduledDose } from '../model/dose';
 import type { DoseUnit } from '../model/fields';
 import type { ScheduleVersion } from '../model/schedule';
@@ -69,7 +70,7 @@ export const isListed = (occurrence: Occurrence) =>
 
 const isWhilePaused = (occurrence: Occurrence) =>
   occurrence.treatment.pauses.some(
-    ({ resumed }) => resumed?.date === occurrence.date && occurrence.time <= resumed.time,
+    ({ resumed }) => resumed?.date === occurrence.date && occurrence.time < resumed.time,
   );
 
 /** Of a listed occurrence: whether it still asks to be recorded. */
@@ -79,7 +80,7 @@ export const isOpen = (occurrence: Occurrence) => !occurrence.dose && !isWhilePa
 export const resolveDay = perHistory((history, date: LocalDate) => {
   const { slots, otherDoses } = coverOn(history, date);
   const occurrences = slots
-    .filter((slot) => slot.dose !== null || !isWaived(slot))
+    .filter((slot) => slot.dose !== null || !(isWaived(slot) && wasTakenOffSchedule(history, date)))
     .map((slot) => new Occurrence(slot, history.treatment));
   return { occurrences, otherDoses };
 });

@@ -1,17 +1,16 @@
-import { dateOf, type LocalDate } from '../calendar';
+import { dateOf, shiftDate, type LocalDate } from '../calendar';
 import { accept, edited, followedBy, type Command } from '../change';
 import { deletion } from '../deletion';
-import { historiesOf } from '../history/history';
 import { findById, type Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
-import { resolveDay } from '../occurrences/occurrences';
-import { hasEnded, nextDateOf, previousDateOf } from '../patterns/versions';
+import { hasEnded } from '../patterns/versions';
 import { refuse } from '../problems';
 import { sequence } from '../sequence';
-import { replacedBy, roomLeftBy, runningOn } from './span';
+import { cutBefore, hasRunBy, replacedBy, roomLeftBy, runningOn } from './span';
 
+/** Whether it has begun and not ended, and so can be ended. */
 export const isRunning = (schedule: Schedule, today: LocalDate) =>
-  schedule.startDate <= today && !hasEnded(schedule, today);
+  hasRunBy(schedule, today) && !hasEnded(schedule, today);
 
 /** Ends it today, so that today's doses and the past stay as they are. */
 export const endSchedule =
@@ -19,12 +18,11 @@ export const endSchedule =
   (records, context) => {
     const schedule = findById(records.schedules, id);
     if (!schedule) return refuse('notFound');
-    const endDate = dateOf(context.now);
-    if (schedule.startDate > endDate) return refuse('endBeforeStart');
-    if (hasEnded(schedule, endDate)) return accept({});
-    return accept({
-      schedules: { replace: [edited(schedule, { endDate, uncut: null }, context)] },
-    });
+    const today = dateOf(context.now);
+    if (hasEnded(schedule, today)) return accept({});
+    const ended = cutBefore(schedule, shiftDate(today, 1), context);
+    if (!ended) return refuse('endBeforeStart');
+    return accept({ schedules: { replace: [{ ...ended, uncut: null }] } });
   };
 
 const siblingsOf = ({ schedules }: Records, { treatmentId }: Schedule) =>
@@ -60,29 +58,3 @@ export const deleteSchedule =
       undo: sequence(deleted.undo, restoreEnds(replaced)),
     });
   };
-
-/** The courses whose last dose was recorded today, with nothing to follow, and not yet seen. */
-export const coursesJustEnded = (records: Records, today: LocalDate) =>
-  historiesOf(records).flatMap((history) =>
-    history.schedules.flatMap((schedule) => {
-      const lastDate = schedule.endDate && previousDateOf(schedule, schedule.endDate);
-      if (!lastDate || records.settings.endsSeen.includes(schedule.id)) return [];
-      const last = resolveDay(history, lastDate).occurrences.findLast(
-        ({ scheduleId }) => scheduleId === schedule.id,
-      );
-      const isFollowed = history.schedules.some(
-        (other) => other.startDate > lastDate && nextDateOf(other, lastDate),
-      );
-      const isNews = last?.dose?.occurrence.recordedOn === today && !isFollowed;
-      return isNews ? [{ treatment: history.treatment, schedule }] : [];
-    }),
-  );
-
-const ENDS_REMEMBERED = 20;
-
-export const acknowledgeEnd =
-  (id: string): Command =>
-  ({ settings }) =>
-    accept({
-      settings: { ...settings, endsSeen: [...settings.endsSeen, id].slice(-ENDS_REMEMBERED) },
-    });

@@ -1,4 +1,4 @@
-import { dateOf, daysBetween, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { dateOf, daysBetween, earlierOf, laterOf, shiftDate, type LocalDate } from '../calendar';
 import { accept, edited, type Command } from '../change';
 import { slotCoveredBy } from '../cover/cover';
 import { clockOf } from '../entry-time';
@@ -9,7 +9,7 @@ import type { Pattern, Regimen, Schedule } from '../model/schedule';
 import { resolveDay } from '../occurrences/occurrences';
 import { amountsOn } from '../patterns/amounts';
 import { firstDateFrom } from '../patterns/pattern';
-import { nextDateOf, versionOn } from '../patterns/versions';
+import { hasEnded, nextDateOf, previousDateOf, versionOn } from '../patterns/versions';
 import { refuse } from '../problems';
 import { newVersion, versionsBy } from './revise';
 
@@ -28,20 +28,33 @@ export interface Move {
   takenOn: LocalDate;
   /** How many days after its own the dose was taken; negative if early. */
   days: number;
-  regimen: Regimen;
+  regimen: Regimen & Pick<Schedule, 'endDate'>;
 }
 
-/** The pattern counted from the day taken, with the later steps shifted as far. */
-function shifted(schedule: Schedule, ownDate: LocalDate, days: number): Regimen {
+/** The pattern counted from the day taken, with the later steps and the end shifted as far. */
+function shifted(schedule: Schedule, ownDate: LocalDate, days: number) {
   const { amount, amountAt } = amountsOn(schedule, ownDate);
+  const moved = { ...schedule, amount, amountAt, startDate: shiftDate(ownDate, days) };
+
+  // Months differ in length, so a shifted date is held between the same two doses as before.
+  function shift(date: LocalDate): LocalDate {
+    if (schedule.pattern !== 'monthly') return shiftDate(date, days);
+    const after = (plan: Regimen, dose: LocalDate) => firstDateFrom(plan, shiftDate(dose, 1));
+    let [was, is] = [ownDate, moved.startDate];
+    while (after(schedule, was) < date) [was, is] = [after(schedule, was), after(moved, is)];
+    return earlierOf(laterOf(shiftDate(date, days), shiftDate(is, 1)), after(moved, is));
+  }
   const steps = schedule.steps
     .filter(({ from }) => from > ownDate)
-    .map((step) => ({ ...step, from: shiftDate(step.from, days) }));
-  return { ...schedule, amount, amountAt, steps, startDate: shiftDate(ownDate, days) };
+    .map((step) => ({ ...step, from: shift(step.from) }))
+    .filter(({ from }, index, all) => from !== all[index + 1]?.from);
+  const endDate = schedule.endDate && shiftDate(shift(shiftDate(schedule.endDate, 1)), -1);
+  return { ...moved, steps, endDate };
 }
 
 function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate): Move | null {
   if (!MOVABLE[schedule.pattern] || schedule.intervalDays === 1) return null;
+  if (hasEnded(schedule, today)) return null;
   const dose = history.doses.byOccurrence.findLast(({ scheduleId }) => scheduleId === schedule.id);
   const ownDate = dose?.status === 'taken' && slotCoveredBy(history, dose)?.date;
   if (!dose || !ownDate) return null;
@@ -50,14 +63,16 @@ function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate)
   const days = daysBetween(ownDate, takenOn);
   // The pattern has been moved since, by hand or from this very dose.
   if (days === 0 || versionOn(schedule, ownDate).startDate !== schedule.startDate) return null;
-  const regimen = shifted(schedule, ownDate, days);
+  const previous = previousDateOf(schedule, shiftDate(ownDate, -1));
   const next = nextDateOf(schedule, shiftDate(ownDate, 1));
+  if (!next || next <= takenOn || next < today || (previous && previous >= takenOn)) return null;
+  const regimen = shifted(schedule, ownDate, days);
   const movedNext = firstDateFrom(regimen, shiftDate(takenOn, 1));
-  if (!next || next <= takenOn || next < today || movedNext < today) return null;
+  if (movedNext < today || movedNext <= ownDate) return null;
 
-  const isDayDone = resolveDay(history, ownDate).occurrences.every(
-    (occurrence) => occurrence.scheduleId !== schedule.id || occurrence.dose,
-  );
+  const isDayDone = resolveDay(history, ownDate)
+    .occurrences.filter(({ scheduleId }) => scheduleId === schedule.id)
+    .every((one) => one.dose && (!one.dose.takenAt || clockOf(one.dose).date === takenOn));
   return isDayDone ? { schedule, dose, takenOn, days, regimen } : null;
 }
 
@@ -86,7 +101,7 @@ export const countFromDose =
         ...newVersion(regimen, effectiveFrom, context.now),
         waivedOn: takenOn,
         earlierVersions: versionsBy(schedule, shiftDate(effectiveFrom, -1)),
-        endDate: schedule.endDate && shiftDate(schedule.endDate, days),
+        endDate: regimen.endDate,
       },
       context,
     );

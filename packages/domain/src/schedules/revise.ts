@@ -50,7 +50,8 @@ export const versionsBy = (schedule: Schedule, date: LocalDate): ScheduleVersion
       return { ...regimenOf(version), effectiveFrom, saved, inherited, waivedOn };
     });
 
-const isNew = (schedule: Schedule, today: LocalDate) => addedOn(schedule) >= today;
+/** A schedule created today is replaced outright by an edit. */
+export const isNew = (schedule: Schedule, today: LocalDate) => addedOn(schedule) >= today;
 
 /** What an edit starts from. Steps that have passed are history, which an edit leaves alone. */
 export const editablePart = <Plan extends Regimen>(
@@ -90,6 +91,7 @@ export function reviseVersions(schedule: Schedule, draft: ScheduleDraft, now: Da
   return {
     ...newVersion(draft, outright ? null : today, now),
     inherited,
+    waivedOn: outright ? schedule.waivedOn : null,
     earlierVersions: outright ? [] : pastVersions(schedule, draft, now),
   };
 }

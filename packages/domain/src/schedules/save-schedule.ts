@@ -9,13 +9,13 @@ import {
   type Schedule,
   type ScheduleDraft,
 } from '../model/schedule';
-import { entriesOn } from '../occurrences/agenda';
 import { nextUnrecordedOf } from '../occurrences/search';
-import { isWaived, slotsOf } from '../patterns/slots';
 import { hasEnded } from '../patterns/versions';
 import { refuse, refuseInvalid } from '../problems';
-import { newVersion, reviseVersions } from './revise';
-import { beginningOf, cutBefore, overlap, replacedBy, runningOn } from './span';
+import { endingEarlier, newlyOverlapping, type Saving } from './overlap';
+import { isNew, newVersion, reviseVersions } from './revise';
+import { cutBefore, replacedBy, runningOn } from './span';
+import { waivingToday } from './waive-today';
 
 /** The user's answers to the questions that a save can raise. */
 export interface ScheduleAnswers {
@@ -23,12 +23,6 @@ export interface ScheduleAnswers {
   goOn?: boolean;
   /** Of two schedules that would overlap, the earlier ends on the day before the later starts. */
   endEarlier?: boolean;
-}
-
-/** A save in the making: the schedule being saved, and the treatment's others as they will be. */
-interface Saving {
-  own: Schedule;
-  others: Schedule[];
 }
 
 function newSchedule(draft: ScheduleDraft, context: Context): Schedule {
@@ -59,84 +53,44 @@ export function stoppedByLaterStart(
   today: LocalDate,
 ): Schedule[] {
   if (!stored || startDate <= today || startDate <= stored.startDate) return [];
+  const replaced = replacedBy(stored, history.schedules, today);
+  const hasDose = dosesRecordedFor(history, today).some((dose) => dose.scheduleId === stored.id);
+  if (stored.startDate > today || (replaced.length > 0 && !hasDose)) return replaced;
+
   // A pause hides doses, which would still be lost once it ends.
   const running = {
     ...history,
     treatment: { ...history.treatment, status: 'active' as const, pauses: [] },
   };
-  if (stored.startDate > today) return replacedBy(stored, history.schedules, today);
   const next = nextUnrecordedOf(running, stored, today);
   return next && next.date < startDate ? [stored] : [];
 }
 
-function start(
+function begin(
   history: TreatmentHistory,
   stored: Schedule | undefined,
   draft: ScheduleDraft,
   { goOn }: ScheduleAnswers,
   context: Context,
 ): Saving {
-  const goingOn = goOn ? stoppedByLaterStart(history, stored, draft, dateOf(context.now)) : [];
+  const today = dateOf(context.now);
+  const stopped = stoppedByLaterStart(history, stored, draft, today);
+  const goingOn = goOn ? stopped : [];
   const others = history.schedules
     .filter((other) => other !== stored)
     .map((other) =>
       goingOn.includes(other) ? runningOn(other, shiftDate(draft.startDate, -1), context) : other,
     );
-  if (!stored) return { own: newSchedule(draft, context), others };
-  if (!goingOn.includes(stored)) return { own: revised(stored, draft, context), others };
+  if (!stored) return { stored, own: newSchedule(draft, context), others };
 
-  const outlasts = !hasEnded(stored, draft.startDate);
-  const present = outlasts ? cutBefore(stored, draft.startDate, context) : stored;
-  return { own: newSchedule(draft, context), others: [...others, present] };
-}
-
-function newlyOverlapping(stored: Schedule | undefined, { own, others }: Saving, today: LocalDate) {
-  // An edit applies from today, unless it replaces the schedule outright.
-  const from = own.effectiveFrom === null ? undefined : today;
-  return others.filter(
-    (other) =>
-      overlap(own, other, today, from) &&
-      !(stored && stored.id !== other.id && overlap(stored, other, today, from)),
-  );
-}
-
-/** One that starts on the same day would end before it starts, so it goes, and its doses stay. */
-function endingEarlier(saving: Saving, overlapping: Schedule[], context: Context): Saving {
-  const today = dateOf(context.now);
-  const ownStart = beginningOf(saving.own, today);
-  const startOf = (other: Schedule) => beginningOf(other, today);
-  const [nextStart] = overlapping
-    .map(startOf)
-    .filter((date) => date > ownStart)
-    .sort();
-  return {
-    own: nextStart ? cutBefore(saving.own, nextStart, context) : saving.own,
-    others: saving.others.flatMap((other) => {
-      if (!overlapping.includes(other) || startOf(other) > ownStart) return [other];
-      return startOf(other) < ownStart ? [cutBefore(other, ownStart, context)] : [];
-    }),
-  };
-}
-
-/** The doses taken today, if today had no occurrence. */
-function takenOffSchedule(history: TreatmentHistory, today: LocalDate) {
-  const slots = history.schedules.flatMap((schedule) => slotsOf(schedule, today));
-  if (!slots.every(isWaived) || dosesRecordedFor(history, today).length > 0) return [];
-  return entriesOn(history.doses.byTime, today).filter(({ status }) => status === 'taken');
-}
-
-/** An edit or a replacement adds no dose to a day that had none, and on which one was taken. */
-function waivingToday(history: TreatmentHistory, { own, others }: Saving, today: LocalDate) {
-  const taken = takenOffSchedule(history, today);
-  const wasRunning = ({ id }: Schedule) => history.schedules.some((old) => old.id === id);
-  const isRunning = (id: string) =>
-    others.some((other) => other.id === id && !hasEnded(other, today));
-  const replaces =
-    wasRunning(own) ||
-    history.schedules.some((old) => !hasEnded(old, today) && !isRunning(old.id)) ||
-    taken.some(({ scheduleId }) => scheduleId !== null && !isRunning(scheduleId));
-  const waives = taken.length > 0 && replaces && slotsOf(own, today).length > 0;
-  return waives ? { ...own, waivedOn: today } : own;
+  // A plan that goes on, or a course that is over, stays as it is, and a new schedule follows it.
+  const endsFirst = hasEnded(stored, draft.startDate);
+  const isOver = endsFirst && stopped.length === 0 && stored.startDate <= today;
+  if (!goingOn.includes(stored) && !(isOver && !isNew(stored, today))) {
+    return { stored, own: revised(stored, draft, context), others };
+  }
+  const present = endsFirst ? stored : cutBefore(stored, draft.startDate, context);
+  return { stored, own: newSchedule(draft, context), others: others.concat(present ?? []) };
 }
 
 /** Works a save out in full. `overlapping` is what it would newly overlap if all were kept. */
@@ -156,11 +110,11 @@ export function workOutSave(
   if (!history || (id !== null && !stored)) return refuse('notFound');
 
   const today = dateOf(context.now);
-  const begun = start(history, stored, draft, answers, context);
-  const overlapping = newlyOverlapping(stored, begun, today);
+  const begun = begin(history, stored, draft, answers, context);
+  const overlapping = newlyOverlapping(begun, today);
   const saving = answers.endEarlier ? endingEarlier(begun, overlapping, context) : begun;
   const own = waivingToday(history, saving, today);
-  return { ok: true as const, history, stored, own, others: saving.others, overlapping };
+  return { ok: true as const, history, ...saving, own, overlapping };
 }
 
 /** Adds a schedule if `id` is null, and else edits it from today on. */

@@ -66,8 +66,11 @@ export const resumeTreatment = (id: string) =>
 export const restoreTreatment =
   (id: string): Command =>
   (records, context) => {
-    const wasPaused = findById(records.treatments, id)?.restoresTo === 'paused';
-    return (wasPaused ? pauseTreatment : resumeTreatment)(id)(records, context);
+    const treatment = findById(records.treatments, id);
+    if (!treatment) return refuse('notFound');
+    if (treatment.status !== 'archived') return accept({}, { id });
+    const restore = treatment.restoresTo === 'paused' ? pauseTreatment : resumeTreatment;
+    return restore(id)(records, context);
   };
 
 export const archiveTreatment =
