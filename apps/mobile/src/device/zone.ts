@@ -23,8 +23,10 @@ const incurableZone = dateAgreesWithSystem() ? null : currentZone();
 let reloading = false;
 
 /** Hermes keeps the zone offset that it started with, so after travel only a reload corrects `Date`. */
+export const isZoneStale = () => !dateAgreesWithSystem() && currentZone() !== incurableZone;
+
 export async function reloadIfZoneIsStale(): Promise<void> {
-  if (reloading || dateAgreesWithSystem() || currentZone() === incurableZone) return;
+  if (reloading || !isZoneStale()) return;
   reloading = true;
   await reloadAppAsync('The time zone changed');
 }

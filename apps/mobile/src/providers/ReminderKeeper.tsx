@@ -1,33 +1,40 @@
 import { dateOf } from '@treatment-log/domain';
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { reminderService } from '@/device/reminders';
-import { reloadIfZoneIsStale } from '@/device/zone';
+import { isZoneStale, reloadIfZoneIsStale } from '@/device/zone';
+import { answerReminder } from '@/features/reminders/answer-reminder';
+import { ExactAlarmsSheet } from '@/features/reminders/ExactAlarmsSheet';
 import { useNow } from '@/hooks/use-now';
-import { recordsStore } from '@/store/records-store';
+import { inTurn } from '@/store/records-store';
 import { syncReminders } from '@/store/reminders-store';
+import { syncAfterChanges } from '@/store/sync-after-changes';
 
-/** Brings reminders into step at launch, on each new day or zone, on return and after each change. */
+/** The answer that brought the app back can arrive just after it, and a reload would lose it. */
+const ANSWER_WAIT_MS = 1000;
+
+function onReturn() {
+  if (!isZoneStale()) return void syncReminders();
+  // In turn, so that any save has landed.
+  setTimeout(() => void inTurn(reloadIfZoneIsStale).finally(syncReminders), ANSWER_WAIT_MS);
+}
+
+/**
+ * Answers reminders, and brings them into step at launch, on each new day or zone, on return and
+ * after each change. It is mounted once the records have loaded.
+ */
 export function ReminderKeeper() {
   const now = useNow();
   const localDay = `${dateOf(now)} ${now.getTimezoneOffset()}`;
   useEffect(() => void syncReminders(), [localDay]);
-
+  useEffect(() => syncAfterChanges(), []);
+  useEffect(() => reminderService.onAnswer(answerReminder), []);
   useEffect(() => {
-    const stopWatching = recordsStore.subscribe(({ records }, before) => {
-      if (records !== before.records) void syncReminders({ mayAsk: true });
-    });
-    const stopListening = reminderService.onTap(() => router.dismissTo('/'));
     const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void reloadIfZoneIsStale().finally(syncReminders);
+      if (state === 'active') onReturn();
     });
-    return () => {
-      stopWatching();
-      stopListening();
-      foreground.remove();
-    };
+    return () => foreground.remove();
   }, []);
-  return null;
+  return <ExactAlarmsSheet />;
 }

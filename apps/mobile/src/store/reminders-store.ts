@@ -1,19 +1,9 @@
-import {
-  dateOf,
-  hasRemindersOn,
-  isReminderOpen,
-  planReminders,
-  timeOf,
-  type LocalDate,
-  type PlannedReminder,
-  type Records,
-} from '@treatment-log/domain';
+import { cameLate, dateOf, hasRemindersOn, type Arrival, type LocalDate } from '@treatment-log/domain';
 import { createStore } from 'zustand';
 
-import { reminderService } from '@/device/reminders';
-import type { ReminderPermission } from '@/device/reminders/reminder-service';
-import { t } from '@/i18n';
+import { reminderService, type ReminderPermission } from '@/device/reminders';
 
+import { applyReminderPlan } from './apply-reminder-plan';
 import { createQueue } from './queue';
 import { recordsStore } from './records-store';
 
@@ -22,57 +12,38 @@ interface RemindersState {
   permission: ReminderPermission | null;
   reachesUntil: LocalDate | null;
   failed: boolean;
+  /** The time of the latest reminder that was seen to be late. */
+  lateAt: Date | null;
 }
 
 export const remindersStore = createStore<RemindersState>(() => ({
   permission: null,
   reachesUntil: null,
   failed: false,
+  lateAt: null,
 }));
 
-/** Lock screens are public, so the text names no medicine and no amount. */
-const textOf = ({ at, doseCount }: PlannedReminder) =>
-  doseCount > 0
-    ? t('reminders.doses', { count: doseCount, time: timeOf(at) })
-    : t('reminders.openApp', { time: timeOf(at) });
-
-/** Tries every call even if one fails, since one stuck reminder must not strand the others. */
-async function tryEach<Item>(items: Item[], call: (item: Item) => Promise<void>) {
-  const results = await Promise.allSettled(items.map(call));
-  return results.every(({ status }) => status === 'fulfilled');
-}
-
-async function applyPlan(records: Records, permitted: boolean) {
-  const plan = planReminders(records, new Date(), reminderService.capacity);
-  if (records.schedules.length === 0) await reminderService.cancelAll();
-  const pending = await reminderService.pendingIds();
-  const delivered = await reminderService.deliveredIds();
-
-  const stale = pending.filter((id) => !plan.reminders.some((reminder) => reminder.id === id));
-  const missing = permitted ? plan.reminders.filter(({ id }) => !pending.includes(id)) : [];
-  const answered = delivered.filter((id) => !isReminderOpen(records, id));
-  // Cancelling comes first, to stay under the system's cap.
-  const done = [
-    await tryEach(stale, (id) => reminderService.cancel(id)),
-    await tryEach(answered, (id) => reminderService.dismiss(id)),
-    await tryEach(missing, (one) => reminderService.schedule(one.id, one.at, textOf(one))),
-  ].every(Boolean);
-  return { failed: !done, reachesUntil: permitted && done ? plan.reachesUntil : null };
+/** Lateness is the only sign that Android does not allow exact alarms. */
+export function noteArrival(arrival: Arrival) {
+  const { lateAt } = remindersStore.getState();
+  const { at } = arrival.reminder;
+  if (cameLate(arrival) && (!lateAt || lateAt < at)) remindersStore.setState({ lateAt: at });
 }
 
 const inOrder = createQueue();
+const latestRecords = () => recordsStore.getState().records;
 
 /** The one place that brings the system's reminders into step with the records. Never rejects. */
 export const syncReminders = ({ mayAsk = false } = {}) =>
   inOrder(async () => {
     let permission = await reminderService.permission();
-    const wanted = hasRemindersOn(recordsStore.getState().records, dateOf(new Date()));
-    if (permission === 'neverAsked' && mayAsk && wanted) {
+    if (permission === 'neverAsked' && mayAsk && hasRemindersOn(latestRecords(), dateOf(new Date()))) {
       permission = await reminderService.requestPermission();
     }
     remindersStore.setState({ permission });
     if (permission === 'unavailable') return;
-    remindersStore.setState(
-      await applyPlan(recordsStore.getState().records, permission === 'granted'),
-    );
+
+    const result = await applyReminderPlan(latestRecords, permission === 'granted');
+    result.arrivals.forEach(noteArrival);
+    remindersStore.setState({ failed: !result.done, reachesUntil: result.reachesUntil });
   }).catch(() => remindersStore.setState({ failed: true, reachesUntil: null }));

@@ -1,97 +1,130 @@
-import { dateOf, shiftDate, timeOf, type LocalDate } from '../calendar';
+import { dateOf, DAY_MS, MINUTE_MS, shiftDate, type LocalDate } from '../calendar';
+import { historiesOf } from '../history/history';
 import { findById, type Records } from '../model/records';
-import { historiesOf, type TreatmentHistory } from '../history/history';
-import { LOOKAHEAD_DAYS, occurrencesOn, type Occurrence } from '../occurrences/occurrences';
-import { lookAhead, nextUnrecordedOf } from '../occurrences/search';
-import { hasEnded } from '../patterns/versions';
-import { groupBy } from '../sorted';
+import { occurrencesOn, type Occurrence } from '../occurrences/occurrences';
+import { findOccurrence } from '../occurrences/search';
+import { wasForeseen } from '../patterns/slots';
+import { datesFrom } from '../patterns/versions';
+import {
+  isSnoozedPast,
+  remainderOf,
+  reminderId,
+  remindingSchedules,
+  validSnoozes,
+  wantsReminder,
+  type Reminder,
+} from './reminder';
 
-export interface PlannedReminder {
-  /** Made of all that the reminder says, so an unchanged id means an unchanged reminder. */
-  id: string;
-  at: Date;
-  /** How many doses it is for. The notice that ends the plan has none. */
-  doseCount: number;
-}
+/** Reaches the next dose of the slowest pattern. */
+const PLAN_DAYS = 366;
+const FOLLOW_UPS_FOR_MS = 2 * DAY_MS;
+/** An alarm that has not come after this long never will. */
+const LATE_FOR_MS = DAY_MS;
 
 export interface ReminderPlan {
-  reminders: PlannedReminder[];
+  /** Soonest first. */
+  reminders: Reminder[];
   /** The last day with a reminder before any dose goes without one. */
   reachesUntil: LocalDate | null;
 }
 
-const reminderFor = (at: Date, doseCount: number): PlannedReminder => ({
-  id: `${at.getTime()}-${timeOf(at)}-${doseCount}`,
-  at,
-  doseCount,
-});
-
-const wantsReminder = ({ schedules }: TreatmentHistory, occurrence: Occurrence) =>
-  !occurrence.dose && findById(schedules, occurrence.scheduleId)?.reminders === true;
-
-/** The next 30 days and each schedule's next dose, and each schedule's first dose beyond those. */
-function upcoming(history: TreatmentHistory, now: Date) {
-  const schedules = history.schedules.filter((schedule) => schedule.reminders);
-  if (schedules.length === 0 || history.treatment.status !== 'active')
-    return { due: [], beyond: [] };
-
-  const today = dateOf(now);
-  const due = lookAhead(history, today).filter(
-    (one) => one.at > now && wantsReminder(history, one),
-  );
-  const beyond: Occurrence[] = [];
-  for (const schedule of schedules) {
-    let next = nextUnrecordedOf(history, schedule, shiftDate(today, LOOKAHEAD_DAYS + 1));
-    if (next && !due.some(({ scheduleId }) => scheduleId === schedule.id)) {
-      const { at, date } = next;
-      due.push(next);
-      next = nextUnrecordedOf(history, schedule, date, (later) => later.at > at);
-    }
-    if (next) beyond.push(next);
-  }
-  return { due, beyond };
+interface Prompt {
+  at: Date;
+  occurrence: Occurrence;
 }
+
+const soonestFirst = (a: { at: Date }, b: { at: Date }) => a.at.getTime() - b.at.getTime();
+
+/** Doses of one minute that are prompted for at one instant share a reminder. */
+function gather(kind: Reminder['kind'], prompts: Prompt[]): Reminder[] {
+  const reminders = new Map<string, Reminder>();
+  for (const { at, occurrence } of prompts) {
+    const { scheduleId, date, time, amount, unit } = occurrence;
+    const dose = { date, time, scheduleId, amount, unit };
+    const reminder: Reminder = { kind, at, doses: [dose] };
+    const shared = reminders.get(reminderId(reminder));
+    if (shared) shared.doses.push(dose);
+    else reminders.set(reminderId(reminder), reminder);
+  }
+  return [...reminders.values()].sort(soonestFirst);
+}
+
+/** Whole days of doses from yesterday on, until there is one more minute than the plan can hold. */
+function dosesAhead(records: Records, now: Date, capacity: number, lastDay: LocalDate) {
+  const yesterday = shiftDate(dateOf(now), -1);
+  const schedules = remindingSchedules(records, yesterday);
+  const histories = historiesOf(records).filter((history) =>
+    history.schedules.some(({ id }) => findById(schedules, id)),
+  );
+  const prompts: Prompt[] = [];
+  const minutes = new Set<number>();
+  for (const date of datesFrom(schedules, yesterday)) {
+    for (const occurrence of histories.flatMap((history) => occurrencesOn(history, date))) {
+      if (!wantsReminder(records, occurrence)) continue;
+      const { at } = occurrence;
+      prompts.push({ at, occurrence });
+      if (at > now) minutes.add(at.getTime());
+    }
+    if (minutes.size > capacity || date > lastDay) break;
+  }
+  return prompts;
+}
+
+/** A dose that had no reminder gets no follow-up, and a snooze takes the place of one. */
+function followUpsOf(records: Records, prompts: Prompt[], now: Date): Prompt[] {
+  const { followUps, reminderInterval } = records.settings;
+  if (!followUps) return [];
+  return prompts
+    .filter(({ at, occurrence }) => wasForeseen(occurrence) && !isSnoozedPast(records, occurrence, at, now))
+    .map(({ at, occurrence }) => ({
+      at: new Date(at.getTime() + reminderInterval * MINUTE_MS),
+      occurrence,
+    }));
+}
+
+const snoozesOf = (records: Records, now: Date): Prompt[] =>
+  validSnoozes(records, now).flatMap((snooze) => {
+    const occurrence = findOccurrence(records, snooze);
+    const wanted = occurrence && wantsReminder(records, occurrence);
+    return wanted ? { at: new Date(snooze.until), occurrence } : [];
+  });
+
+/** Android can deliver long after the time, so what is still pending then has yet to be seen. */
+const stillAwaited = (records: Records, pending: readonly Reminder[], now: Date) =>
+  pending
+    .filter(({ at }) => at <= now && now.getTime() - at.getTime() < LATE_FOR_MS)
+    .flatMap((reminder) => remainderOf(records, reminder, now) ?? []);
 
 /**
- * The soonest `capacity` reminders, one for each minute with unrecorded doses. A closed app cannot
- * add more, so the first dose left out gets a notice to open it.
+ * The `capacity` reminders that matter most, given those that are `pending` with the system. A
+ * closed app cannot add more, so the first dose left out gets one that asks for it to be opened.
  */
-export function planReminders(records: Records, now: Date, capacity: number): ReminderPlan {
-  const all = historiesOf(records).map((history) => upcoming(history, now));
-  const byMinute = groupBy(
-    all.flatMap(({ due }) => due),
-    ({ at }) => String(at.getTime()),
-  );
-  const minutes = [...byMinute.keys()].map(Number).sort((a, b) => a - b);
-  const reminders = minutes
-    .slice(0, capacity)
-    .map((minute) => reminderFor(new Date(minute), byMinute.get(String(minute))?.length ?? 0));
+export function planReminders(
+  records: Records,
+  now: Date,
+  capacity: number,
+  pending: readonly Reminder[] = [],
+): ReminderPlan {
+  const lastDay = shiftDate(dateOf(now), PLAN_DAYS);
+  const isAhead = ({ at }: Prompt) => at > now;
+  const isSoon = ({ at }: { at: Date }) => at.getTime() - now.getTime() <= FOLLOW_UPS_FOR_MS;
 
-  const firstLeftOut = Math.min(
-    minutes[capacity] ?? Infinity,
-    ...all.flatMap(({ beyond }) => beyond.map(({ at }) => at.getTime())),
-  );
-  const lastCovered = reminders.findLast(({ at }) => at.getTime() < firstLeftOut);
-  if (firstLeftOut < Infinity) reminders.push(reminderFor(new Date(firstLeftOut), 0));
-  return { reminders, reachesUntil: lastCovered ? dateOf(lastCovered.at) : null };
+  const prompts = dosesAhead(records, now, capacity, lastDay);
+  const due = gather('due', prompts.filter(isAhead));
+  const byPriority = [
+    ...stillAwaited(records, pending, now),
+    ...gather('snooze', snoozesOf(records, now).filter(isAhead)),
+    ...due.filter(isSoon),
+    ...gather('followUp', followUpsOf(records, prompts.filter(isSoon), now).filter(isAhead)),
+    ...due.filter((reminder) => !isSoon(reminder) && reminder.doses[0].date <= lastDay),
+  ];
+  const planned = new Set(byPriority.slice(0, capacity));
+
+  const lastCovered = due.findLast((reminder) => planned.has(reminder));
+  const firstLeftOut = due.find((reminder) => !planned.has(reminder));
+  if (firstLeftOut) planned.add({ ...firstLeftOut, kind: 'last' });
+  return {
+    reminders: [...planned].sort(soonestFirst),
+    reachesUntil: lastCovered?.doses[0].date ?? null,
+  };
 }
-
-/** Whether a reminder whose time has come still stands for an unrecorded dose. */
-export function isReminderOpen(records: Records, id: string): boolean {
-  const at = new Date(Number.parseInt(id, 10));
-  if (Number.isNaN(at.getTime())) return false;
-  return historiesOf(records).some((history) =>
-    occurrencesOn(history, dateOf(at)).some(
-      (one) => one.at.getTime() === at.getTime() && wantsReminder(history, one),
-    ),
-  );
-}
-
-/** Whether any schedule that can still come due has its reminder on. */
-export const hasRemindersOn = (records: Records, today: LocalDate) =>
-  records.schedules.some(
-    (schedule) =>
-      schedule.reminders &&
-      !hasEnded(schedule, today) &&
-      findById(records.treatments, schedule.treatmentId)?.status === 'active',
-  );

@@ -192,7 +192,7 @@ export class World {
   reminders(capacity = 400) {
     return domain
       .planReminders(this.records, this.now, capacity)
-      .reminders.filter(({ doseCount }) => doseCount > 0)
+      .reminders.filter(({ kind }) => kind === 'due')
       .map(({ at }) => `${domain.dateOf(at).slice(5)} ${domain.timeOf(at)}`);
   }
 }

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dateOf, instantOf, noonOf, timeOf } from '@treatment-log/domain';
+import { wallClockOf } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { showDate, spoken } from '@/i18n/format';
+import { showDate, showTime, spoken, uses24HourClock } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
 
 import { Typography } from '../Typography';
@@ -11,8 +11,8 @@ import { Tappable } from '../Tappable';
 import { useFieldStyles } from './FieldFrame';
 import type { DateTimeInputProps } from './date-time-props';
 
-// No clock changes on this day, so the picker can show any time of day on it.
-const STEADY_DAY = '2024-01-17';
+// The picker works in UTC, since the engine and the system can disagree about any other zone's past.
+const toUtc = { date: (date: string) => `${date}T12:00Z`, time: (time: string) => `2024-01-17T${time}Z` };
 
 /** The system's picker: a dialog on Android, the compact control on iOS. It hides no dates. */
 export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTimeInputProps) {
@@ -21,13 +21,14 @@ export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTim
   const { scheme, tones } = usePalette();
   const box = [field.box, styles.centred, invalid && field.wrong];
 
-  const toText = mode === 'date' ? dateOf : timeOf;
-  const text = value || toText(new Date());
+  const text = value || wallClockOf(new Date())[mode];
   const picker = {
     mode,
-    value: mode === 'date' ? noonOf(text) : instantOf(STEADY_DAY, text),
-    onValueChange: (_event: unknown, picked: Date) => {
-      if (toText(picked) !== value) onChange(toText(picked));
+    timeZoneName: 'UTC',
+    value: new Date(toUtc[mode](text)),
+    onValueChange: (_event: unknown, instant: Date) => {
+      const picked = wallClockOf(instant, 0)[mode];
+      if (picked !== value) onChange(picked);
     },
   };
 
@@ -49,9 +50,9 @@ export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTim
     Keyboard.dismiss();
     // The compact control cannot be empty, so it appears once there is a value to change.
     if (Platform.OS === 'ios') onChange(text);
-    else DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    else DateTimePickerAndroid.open({ ...picker, is24Hour: uses24HourClock });
   }
-  const shown = value && mode === 'date' ? showDate(value) : value || t('common.notSet');
+  const shown = value ? (mode === 'date' ? showDate : showTime)(value) : t('common.notSet');
   return (
     <Tappable aria-label={spoken(label, shown)} onPress={open} style={box}>
       <Typography tone={value ? 'plain' : 'neutral'}>{shown}</Typography>

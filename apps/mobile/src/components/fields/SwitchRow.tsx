@@ -3,9 +3,11 @@ import { Platform, StyleSheet, Switch } from 'react-native';
 import { usePalette } from '@/theme/palette';
 import { LIGHT } from '@/theme/tokens';
 
+import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 
 interface SwitchRowProps {
+  icon?: IconName;
   label: string;
   hint?: string;
   value: boolean;
@@ -14,10 +16,10 @@ interface SwitchRowProps {
 
 const ON_THE_WEB = Platform.OS === 'web' && { activeThumbColor: LIGHT.card };
 
-export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ icon = 'notifications-outline', label, hint, value, onChange }: SwitchRowProps) {
   const { accent, neutral } = usePalette().tones;
   return (
-    <ListRow icon="notifications-outline" title={label} captions={[hint]}>
+    <ListRow icon={icon} title={label} captions={[hint]}>
       <Switch
         {...ON_THE_WEB}
         // On phones, Switch ignores `aria-label`.

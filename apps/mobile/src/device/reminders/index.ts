@@ -1,2 +1,2 @@
-export type { ReminderPermission, ReminderService } from './reminder-service';
+export type * from './reminder-service';
 export { reminderService } from './system-reminders';

@@ -1,20 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 
-import { t } from '@/i18n';
-
+import { createChannel, findChannel } from './channel';
 import type { ReminderPermission } from './reminder-service';
-
-export const CHANNEL_ID = 'doses';
-
-/** Safe to repeat: Android keeps what the user has changed about a channel. */
-export async function createChannel() {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('reminders.channelName'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
 
 export async function readPermission(): Promise<ReminderPermission> {
   const { status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
@@ -24,7 +11,7 @@ export async function readPermission(): Promise<ReminderPermission> {
     return ios.status === Notifications.IosAuthorizationStatus.DENIED ? 'denied' : 'granted';
   }
 
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  const channel = await findChannel();
   if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
   if (status === 'granted') return 'granted';
   // Android 13 answers the same before the prompt as after one refusal. The channel tells the two

@@ -1,16 +1,17 @@
-import { openSettings, sendIntent } from 'expo-linking';
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import {
-  askPermission,
-  CHANNEL_ID,
-  createChannel,
-  readPermission,
-} from './notification-permission';
+import { asDelivered, CATEGORY_ID, createButtons, onAnswer, payloadOf } from './answers';
+import { createChannel } from './channel';
+import { askPermission, readPermission } from './notification-permission';
 import type { ReminderService } from './reminder-service';
+import { triggerFor } from './trigger';
 
 const ANDROID_12 = 31;
+const ANDROID_14 = 34;
 
 // Without a handler, a reminder that comes due while the app is open is hidden.
 Notifications.setNotificationHandler({
@@ -22,65 +23,30 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let channelExists = false;
+let preparation: Promise<unknown> | null = null;
 
-/** iOS drops the milliseconds before it compares. */
-const hasPassed = (date: Date) => Math.floor(date.getTime() / 1000) * 1000 <= Date.now();
-
-async function schedule(id: string, date: Date, text: string) {
-  if (hasPassed(date)) return;
-  if (!channelExists) await createChannel();
-  channelExists = true;
-  try {
-    await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { body: text, sound: true },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date,
-        channelId: CHANNEL_ID,
-      },
-    });
-  } catch (error) {
-    // The moment can pass on the way to the system, which then refuses it.
-    if (!hasPassed(date)) throw error;
-  }
-}
+/** Once for each launch, or again after a failure. */
+const prepare = () =>
+  (preparation ??= Promise.all([createChannel(), createButtons()]).catch((error: unknown) => {
+    preparation = null;
+    throw error;
+  }));
 
 /**
  * On Android the pending list is the library's own record, not the system's. A force stop cancels
  * the alarms and leaves the list, and alarms set before exact ones were allowed stay inexact.
  */
-let alarmsNeedSetting = Platform.OS === 'android';
-
-async function pendingIds() {
-  const pending = await Notifications.getAllScheduledNotificationsAsync();
-  if (alarmsNeedSetting) {
-    for (const { identifier, content, trigger } of pending) {
-      if (trigger && 'value' in trigger && typeof trigger.value === 'number') {
-        await schedule(identifier, new Date(trigger.value), content.body ?? '');
-      }
-    }
-    alarmsNeedSetting = false;
-  }
-  return pending.map((request) => request.identifier);
-}
+const surelySet = new Set<string>();
 
 async function openExactAlarmSettings() {
-  // Some makers leave that page out. The app's own page has the same switch.
-  await sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() => openSettings());
-  alarmsNeedSetting = true;
-}
-
-function onTap(listener: () => void) {
-  const handle = () => {
-    // The library would otherwise report the same tap to the next listener.
-    Notifications.clearLastNotificationResponse();
-    listener();
-  };
-  const subscription = Notifications.addNotificationResponseReceivedListener(handle);
-  if (Notifications.getLastNotificationResponse()) handle();
-  return () => subscription.remove();
+  const data = `package:${Constants.expoConfig?.android?.package}`;
+  try {
+    await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
+  } catch {
+    // Some makers leave that page out. The app's own page has the same switch.
+    await startActivityAsync(ActivityAction.APPLICATION_DETAILS_SETTINGS, { data });
+  }
+  surelySet.clear();
 }
 
 export const reminderService: ReminderService = {
@@ -88,20 +54,33 @@ export const reminderService: ReminderService = {
   capacity: Platform.OS === 'ios' ? 60 : 400,
   permission: readPermission,
   requestPermission: askPermission,
-  schedule,
+  async schedule(id, date, text, { payload, followsClock }) {
+    await prepare();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { body: text, sound: true, categoryIdentifier: CATEGORY_ID, data: { payload } },
+      trigger: triggerFor(date, followsClock),
+    });
+    surelySet.add(id);
+  },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
   async cancelAll() {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
   },
-  pendingIds,
-  async deliveredIds() {
-    const delivered = await Notifications.getPresentedNotificationsAsync();
-    return delivered.map((notification) => notification.request.identifier);
-  },
+  pending: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map((request) => ({
+      id: request.identifier,
+      text: request.content.body ?? '',
+      payload: payloadOf(request),
+      mayBeLost: Platform.OS === 'android' && !surelySet.has(request.identifier),
+    })),
+  delivered: async () => (await Notifications.getPresentedNotificationsAsync()).map(asDelivered),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
-  onTap,
+  onAnswer,
   openSystemSettings: () => openSettings(),
-  openExactAlarmSettings:
-    Platform.OS !== 'android' || Platform.Version < ANDROID_12 ? null : openExactAlarmSettings,
+  get exactAlarms() {
+    if (Platform.OS !== 'android' || Platform.Version < ANDROID_12) return null;
+    return { offByDefault: Platform.Version >= ANDROID_14, openSettings: openExactAlarmSettings };
+  },
 };

@@ -9,17 +9,17 @@ import { StackPage } from '@/components/StackPage';
 import { Segments, choicesOf } from '@/components/fields/Segments';
 import { useRecords } from '@/hooks/use-records';
 import { dispatchOrTell } from '@/features/common/feedback';
+import { ReminderSettings } from '@/features/reminders/ReminderSettings';
 
 import { DataSettings } from './DataSettings';
 import { ReminderNote } from './ReminderNote';
-import { ReminderSettings } from './ReminderSettings';
 
 export function SettingsPage() {
   const { t } = useTranslation();
   const { settings } = useRecords();
   return (
     <StackPage title={t('settings.title')}>
-      <ReminderNote />
+      <ReminderNote inFull />
       <Panel variant="rows">
         <ListRow
           icon="medkit-outline"
