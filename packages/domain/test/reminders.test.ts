@@ -135,7 +135,10 @@ describe('a follow-up', () => {
   test('never costs a dose of the next 48 hours its first reminder', () => {
     const world = withDoses(1, { times: ['08:00', '14:00', '20:00'] });
     expect(lines(world, 7).map((line) => line.split(' ')[2])).toEqual([
-'due', 'followUp', ...Array(5).fill('due'), 'last',
+      'due',
+      'followUp',
+      ...Array(5).fill('due'),
+      'last',
     ]);
   });
 
@@ -211,7 +214,10 @@ describe('a reminder that is late', () => {
     const world = withDoses(1);
     const { reminders } = plan(world);
     setZone('America/Los_Angeles');
-    expect(today(world.at('01-04 06:00'), 60, reminders)).toEqual(['08:00 due 1', '08:30 followUp 1']);
+    expect(today(world.at('01-04 06:00'), 60, reminders)).toEqual([
+      '08:00 due 1',
+      '08:30 followUp 1',
+    ]);
   });
 });
 

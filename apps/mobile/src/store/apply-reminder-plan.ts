@@ -51,8 +51,13 @@ export async function applyReminderPlan(latestRecords: () => Records, permitted:
   const shown = delivered.map((one) => ({ ...one, reminder: readReminder(one.payload) }));
 
   const stale = pending.filter(({ id }) => !planned.has(id));
-  const answered = shown.filter(({ reminder }) => !reminder || !remainderOf(records, reminder, now));
-  const missing = permitted ? requests.filter((one) => !isSet(one, now, pendingById.get(one.id))) : [];
+  const answered = shown.filter(
+    ({ reminder }) => !reminder || !remainderOf(records, reminder, now),
+  );
+  const missing = permitted
+    ? requests.filter((one) => !isSet(one, now, pendingById.get(one.id)))
+    : [];
+  if (missing.length > 0) await reminderService.prepare();
   // Cancelling comes first, to stay under the system's cap.
   const done = [
     await tryEach(stale, ({ id }) => reminderService.cancel(id)),

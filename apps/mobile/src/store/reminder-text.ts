@@ -5,7 +5,8 @@ import { showTime } from '@/i18n/format';
 
 function namesIn({ schedules, treatments }: Records, { doses }: Reminder) {
   const names = doses.flatMap(
-    ({ scheduleId }) => findById(treatments, findById(schedules, scheduleId)?.treatmentId)?.name ?? [],
+    ({ scheduleId }) =>
+      findById(treatments, findById(schedules, scheduleId)?.treatmentId)?.name ?? [],
   );
   return [...new Set(names)].join(', ');
 }

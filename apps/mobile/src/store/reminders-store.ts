@@ -1,4 +1,10 @@
-import { cameLate, dateOf, hasRemindersOn, type Arrival, type LocalDate } from '@treatment-log/domain';
+import {
+  cameLate,
+  dateOf,
+  hasRemindersOn,
+  type Arrival,
+  type LocalDate,
+} from '@treatment-log/domain';
 import { createStore } from 'zustand';
 
 import { reminderService, type ReminderPermission } from '@/device/reminders';
@@ -37,7 +43,11 @@ const latestRecords = () => recordsStore.getState().records;
 export const syncReminders = ({ mayAsk = false } = {}) =>
   inOrder(async () => {
     let permission = await reminderService.permission();
-    if (permission === 'neverAsked' && mayAsk && hasRemindersOn(latestRecords(), dateOf(new Date()))) {
+    if (
+      permission === 'neverAsked' &&
+      mayAsk &&
+      hasRemindersOn(latestRecords(), dateOf(new Date()))
+    ) {
       permission = await reminderService.requestPermission();
     }
     remindersStore.setState({ permission });

@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { EMPTY_RECORDS } from '@treatment-log/domain';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -7,7 +6,7 @@ import { snacks } from '@/components/snackbar-queue';
 import { recordsStore } from '@/store/records-store';
 import { remindersStore } from '@/store/reminders-store';
 
-import { resetPhone } from './doubles';
+import { pickers, resetPhone } from './doubles';
 
 export { screen };
 
@@ -67,11 +66,11 @@ export async function fill(label, text) {
 /** Answers the system's date or time picker with a local date and time. */
 export async function pick(label, at) {
   if (Platform.OS === 'android') {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
     await press(`${label},`);
-    await act(async () => open.mock.lastCall[0].onValueChange({}, new Date(at)));
+    pickers.dialog.choose(at);
   } else {
-    fireEvent(screen.getByLabelText(label), 'valueChange', {}, new Date(at));
+    const picker = screen.getByLabelText(label);
+    fireEvent(picker, 'change', { nativeEvent: pickers.resultOf(picker.props, at) });
   }
   await wait();
 }

@@ -16,12 +16,19 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
     ...require('./doubles/system-pages').linkingOverrides,
   },
 }));
-// Android's picker is a native dialog. iOS's is a view, which renders as it is.
-jest.mock('@react-native-community/datetimepicker', () =>
-  process.env.EXPO_OS === 'android'
-    ? { DateTimePickerAndroid: { open() {} } }
-    : jest.requireActual('@react-native-community/datetimepicker'),
-);
+jest.mock('expo-intent-launcher', () => require('./doubles/system-pages').intentLauncherModule);
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const { expo } = require('../../app.json');
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: expo } };
+});
+// Beneath the picker library, so that its own code runs. iOS's picker is a view, which renders as it is.
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}Picker`, () => ({
+    __esModule: true,
+    default: require('./doubles/pickers').dialogModule(name.endsWith('Date') ? 'date' : 'time'),
+  }));
+}
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
   getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
@@ -32,3 +39,9 @@ jest.mock('expo-crypto', () => ({
 
 // Hermes lacks it.
 delete Intl.PluralRules;
+
+if (process.env.EXPO_OS === 'android') {
+  const { systemPages } = require('./doubles/system-pages');
+  const { Platform } = require('react-native');
+  Object.defineProperty(Platform, 'Version', { get: () => systemPages.androidVersion });
+}

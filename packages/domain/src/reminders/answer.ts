@@ -36,7 +36,9 @@ export function needsSheet(
   // The two differ for a late alarm, and after travel.
   const since = Math.min(reminder.at.getTime(), shownAt.getTime());
   const isAsReminded = ({ key, amount, unit }: Occurrence) =>
-    reminder.doses.some((dose) => keyOf(dose) === key && dose.amount === amount && dose.unit === unit);
+    reminder.doses.some(
+      (dose) => keyOf(dose) === key && dose.amount === amount && dose.unit === unit,
+    );
   return (
     now.getTime() - since > FRESH_FOR_MS ||
     unrecorded.some(
@@ -51,7 +53,9 @@ export const snoozeDoses =
   (records, { now }) => {
     const { settings } = records;
     // In whole seconds, which is all that iOS keeps of a time.
-    const until = startOfSecond(now.getTime() + settings.reminderInterval * MINUTE_MS).toISOString();
+    const until = startOfSecond(
+      now.getTime() + settings.reminderInterval * MINUTE_MS,
+    ).toISOString();
     const added = refs
       .filter((ref) => !isSnoozedPast(records, ref, now, now))
       .map(({ date, time, scheduleId }) => ({ date, time, scheduleId, until }));

@@ -75,7 +75,10 @@ function followUpsOf(records: Records, prompts: Prompt[], now: Date): Prompt[] {
   const { followUps, reminderInterval } = records.settings;
   if (!followUps) return [];
   return prompts
-    .filter(({ at, occurrence }) => wasForeseen(occurrence) && !isSnoozedPast(records, occurrence, at, now))
+    .filter(
+      ({ at, occurrence }) =>
+        wasForeseen(occurrence) && !isSnoozedPast(records, occurrence, at, now),
+    )
     .map(({ at, occurrence }) => ({
       at: new Date(at.getTime() + reminderInterval * MINUTE_MS),
       occurrence,

@@ -12,7 +12,10 @@ import { useFieldStyles } from './FieldFrame';
 import type { DateTimeInputProps } from './date-time-props';
 
 // The picker works in UTC, since the engine and the system can disagree about any other zone's past.
-const toUtc = { date: (date: string) => `${date}T12:00Z`, time: (time: string) => `2024-01-17T${time}Z` };
+const toUtc = {
+  date: (date: string) => `${date}T12:00Z`,
+  time: (time: string) => `2024-01-17T${time}Z`,
+};
 
 /** The system's picker: a dialog on Android, the compact control on iOS. It hides no dates. */
 export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTimeInputProps) {

@@ -16,7 +16,13 @@ interface SwitchRowProps {
 
 const ON_THE_WEB = Platform.OS === 'web' && { activeThumbColor: LIGHT.card };
 
-export function SwitchRow({ icon = 'notifications-outline', label, hint, value, onChange }: SwitchRowProps) {
+export function SwitchRow({
+  icon = 'notifications-outline',
+  label,
+  hint,
+  value,
+  onChange,
+}: SwitchRowProps) {
   const { accent, neutral } = usePalette().tones;
   return (
     <ListRow icon={icon} title={label} captions={[hint]}>

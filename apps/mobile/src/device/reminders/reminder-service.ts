@@ -45,6 +45,8 @@ export interface ReminderService {
   readonly capacity: number;
   permission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
+  /** Sets up what scheduled reminders need: their buttons, and Android's channel. */
+  prepare(): Promise<void>;
   /** Replaces any reminder of the same id. One whose date has passed comes a minute from now. */
   schedule(id: string, date: Date, text: string, options: ScheduleOptions): Promise<void>;
   cancel(id: string): Promise<void>;

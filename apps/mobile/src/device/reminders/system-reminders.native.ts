@@ -23,15 +23,6 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let preparation: Promise<unknown> | null = null;
-
-/** Once for each launch, or again after a failure. */
-const prepare = () =>
-  (preparation ??= Promise.all([createChannel(), createButtons()]).catch((error: unknown) => {
-    preparation = null;
-    throw error;
-  }));
-
 /**
  * On Android the pending list is the library's own record, not the system's. A force stop cancels
  * the alarms and leaves the list, and alarms set before exact ones were allowed stay inexact.
@@ -54,8 +45,10 @@ export const reminderService: ReminderService = {
   capacity: Platform.OS === 'ios' ? 60 : 400,
   permission: readPermission,
   requestPermission: askPermission,
+  async prepare() {
+    await Promise.all([createChannel(), createButtons()]);
+  },
   async schedule(id, date, text, { payload, followsClock }) {
-    await prepare();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { body: text, sound: true, categoryIdentifier: CATEGORY_ID, data: { payload } },

@@ -7,6 +7,7 @@ export const reminderService: ReminderService = {
   capacity: 0,
   permission: async () => 'unavailable',
   requestPermission: async () => 'unavailable',
+  prepare: nothing,
   schedule: nothing,
   cancel: nothing,
   cancelAll: nothing,

@@ -15,9 +15,13 @@ function isNamedByClock(date: Date) {
   return instantOf(clock.date, clock.time).getTime() === date.getTime();
 }
 
-export function triggerFor(date: Date, followsClock: boolean): Notifications.NotificationTriggerInput {
+export function triggerFor(
+  date: Date,
+  followsClock: boolean,
+): Notifications.NotificationTriggerInput {
   const wait = date.getTime() - Date.now();
-  const atInstant = (at: Date | number) => ({ type: DATE, date: at, channelId: CHANNEL_ID }) as const;
+  const atInstant = (at: Date | number) =>
+    ({ type: DATE, date: at, channelId: CHANNEL_ID }) as const;
   if (wait <= 0) return atInstant(Date.now() + MINUTE_MS);
   if (wait < MARGIN_MS) return atInstant(Date.now() + MARGIN_MS);
 

@@ -52,7 +52,9 @@ export async function answerReminder({ payload, shownAt, button }: ReminderAnswe
   const unrecorded = all.filter(({ dose }) => !dose);
   if (unrecorded.length === 0) {
     showToday();
-    showSnack({ message: describeProblem({ code: all.length > 0 ? 'alreadyLogged' : 'notScheduled' }) });
+    showSnack({
+      message: describeProblem({ code: all.length > 0 ? 'alreadyLogged' : 'notScheduled' }),
+    });
     return true;
   }
 

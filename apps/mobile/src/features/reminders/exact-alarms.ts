@@ -19,7 +19,9 @@ export async function allowExactAlarms() {
 /** Why to ask for exact alarms now, if at all. */
 export function useExactAlarmsRequest(): 'first' | 'late' | null {
   const askedAt = useStore(recordsStore, ({ records }) => records.settings.exactAlarmsAskedAt);
-  const wanted = useStore(recordsStore, ({ records }) => hasRemindersOn(records, dateOf(new Date())));
+  const wanted = useStore(recordsStore, ({ records }) =>
+    hasRemindersOn(records, dateOf(new Date())),
+  );
   const { permission, lateAt } = useStore(remindersStore);
   const { exactAlarms } = reminderService;
   if (!exactAlarms || !wanted || permission !== 'granted') return null;

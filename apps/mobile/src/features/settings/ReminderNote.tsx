@@ -5,7 +5,11 @@ import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { reminderService } from '@/device/reminders';
 import { dispatchOrTell } from '@/features/common/feedback';
-import { allowExactAlarms, settleExactAlarms, useExactAlarmsRequest } from '@/features/reminders/exact-alarms';
+import {
+  allowExactAlarms,
+  settleExactAlarms,
+  useExactAlarmsRequest,
+} from '@/features/reminders/exact-alarms';
 import { openSystemPage } from '@/features/reminders/system-page';
 import { useNow } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
@@ -26,7 +30,10 @@ export function ReminderNote({ inFull }: ReminderNoteProps) {
   const records = useRecords();
   const wanted = hasRemindersOn(records, dateOf(useNow()));
   const late = useExactAlarmsRequest() === 'late';
-  const action = (title: string, onPress: () => void) => ({ title: inFull ? title : undefined, onPress });
+  const action = (title: string, onPress: () => void) => ({
+    title: inFull ? title : undefined,
+    onPress,
+  });
 
   if (failed) {
     const retry = { title: t('common.retry'), onPress: sync };
@@ -37,16 +44,20 @@ export function ReminderNote({ inFull }: ReminderNoteProps) {
       <Notice
         icon="alarm-outline"
         message={t('reminders.notes.late')}
-        action={action(t('reminders.onTime.open'), allowExactAlarms)}
+        action={{ onPress: allowExactAlarms }}
         onDismiss={settleExactAlarms}
       />
     );
   }
   if (!wanted || permission === null || permission === 'granted') return null;
 
-  const note = { icon: 'notifications-off-outline', message: t(`reminders.notes.${permission}`) } as const;
+  const note = {
+    icon: 'notifications-off-outline',
+    message: t(`reminders.notes.${permission}`),
+  } as const;
   const { openSystemSettings } = reminderService;
-  if (permission === 'neverAsked') return <Notice {...note} action={action(t('reminders.allow'), sync)} />;
+  if (permission === 'neverAsked')
+    return <Notice {...note} action={action(t('reminders.allow'), sync)} />;
   if (openSystemSettings) {
     const open = () => openSystemPage(openSystemSettings);
     return <Notice {...note} action={action(t('reminders.openSettings'), open)} />;

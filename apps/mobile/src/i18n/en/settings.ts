@@ -10,8 +10,6 @@ export const settings = {
   title: 'Settings',
   units: 'Units',
   unitSystems: { metric: 'Metric', imperial: 'Imperial' },
-  reminderDefault: 'Reminder default',
-  reminderDefaultHint: 'Whether new schedules start with reminders on',
   data: 'Your data',
   about: 'About',
   noCloud: 'Records are in no cloud backup, so an export is your only copy.',

@@ -1,4 +1,4 @@
-import { notifications as phone, type Reminder } from './notification-centre';
+import { asNotification, asRequest, newAlarm, notifications as phone } from './notification-centre';
 
 const onIos = process.env.EXPO_OS === 'ios';
 const IOS_CAP = 64;
@@ -30,60 +30,72 @@ async function requestPermissionsAsync() {
   return getPermissionsAsync();
 }
 
-async function scheduleNotificationAsync(request: {
-  identifier: string;
-  content: { body: string };
-  trigger: { type: string; date: Date; channelId?: string };
-}) {
-  const { identifier: id, content, trigger } = request;
+/** When a trigger fires, by the phone's zone at the time of asking. */
+function timingOf({ type, date, year, month, day, hour, minute, timezone }) {
+  if (type === 'date') return () => new Date(onIos ? Math.floor(+date / 1000) * 1000 : +date);
+  if (!onIos) throw new Error(`Trigger of type: ${type} is not supported on Android.`);
+  if (type !== 'calendar' || timezone) throw new Error('This trigger is not modelled.');
+  return () => new Date(year, month - 1, day, hour, minute);
+}
+
+async function scheduleNotificationAsync({ identifier: id, content, trigger }) {
+  phone.calls++;
   if (phone.failing) throw new Error('Failed to schedule the notification.');
-  if (trigger.type !== 'date') throw new Error('Only date triggers are modelled.');
-  if (+trigger.date <= Date.now()) throw new Error('The date has passed.');
+  const timing = timingOf(trigger);
+  if (+timing() <= Date.now()) {
+    if (onIos && trigger.type === 'date') throw new Error('time interval must be greater than 0');
+    phone.scheduled.delete(id);
+    return id;
+  }
   if (!onIos && !phone.scheduled.has(id) && phone.scheduled.size >= ANDROID_CAP) {
     throw new Error('Maximum limit of concurrent alarms 500 reached');
   }
-  const { date, channelId } = trigger;
-  phone.scheduled.set(id, { id, date, text: content.body, channelId, armed: true });
+  phone.scheduled.set(id, {
+    id,
+    get date() {
+      return timing();
+    },
+    text: content.body,
+    data: JSON.stringify(content.data),
+    category: content.categoryIdentifier,
+    channelId: trigger.channelId,
+    alarm: newAlarm(),
+  });
   // iOS keeps the soonest and says nothing about the rest.
-  if (onIos)
-    for (const dropped of phone.pending().slice(IOS_CAP)) phone.scheduled.delete(dropped.id);
+  if (onIos && phone.scheduled.size > IOS_CAP) phone.scheduled.delete(phone.pending().at(-1).id);
   return id;
 }
-
-const asRequest = ({ id, date, text }: Reminder) => ({
-  identifier: id,
-  content: { body: text },
-  trigger: onIos ? { type: 'timeInterval' } : { type: 'date', value: date.getTime() },
-});
 
 export const notificationsModule = {
   AndroidImportance: { NONE: 2, HIGH: 6 },
   IosAuthorizationStatus: { NOT_DETERMINED: 0, DENIED: 1 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
   getPermissionsAsync,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   getAllScheduledNotificationsAsync: async () => phone.pending().map(asRequest),
-  cancelScheduledNotificationAsync: async (id: string) => void phone.scheduled.delete(id),
+  async cancelScheduledNotificationAsync(id: string) {
+    phone.calls++;
+    phone.scheduled.delete(id);
+  },
   cancelAllScheduledNotificationsAsync: async () => phone.scheduled.clear(),
-  getPresentedNotificationsAsync: async () =>
-    phone.delivered.map((reminder) => ({ request: asRequest(reminder) })),
-  async dismissNotificationAsync(id: string) {
-    phone.delivered = phone.delivered.filter((reminder) => reminder.id !== id);
-  },
+  getPresentedNotificationsAsync: async () => phone.delivered.map(asNotification),
+  dismissNotificationAsync: async (id: string) => phone.remove(id),
   dismissAllNotificationsAsync: async () => void (phone.delivered = []),
-  getNotificationChannelAsync: async (id: string) => phone.channels.get(id) ?? null,
-  async setNotificationChannelAsync(id: string, channel: { name: string; importance: number }) {
-    // Once a channel exists, its importance is the user's.
-    const { importance } = phone.channels.get(id) ?? channel;
-    if (!onIos) phone.channels.set(id, { ...channel, importance });
+  getNotificationChannelsAsync: async () => [...phone.channels.values()],
+  async setNotificationChannelAsync(id: string, { name, importance, enableVibrate = false }) {
+    // Once a channel exists, all but its name is the user's.
+    const kept = phone.channels.get(id) ?? { id, importance, enableVibrate };
+    if (!onIos) phone.channels.set(id, { ...kept, name });
   },
+  deleteNotificationChannelAsync: async (id: string) => void phone.channels.delete(id),
+  setNotificationCategoryAsync: async (id: string, buttons) =>
+    void phone.categories.set(id, buttons),
   setNotificationHandler: (handler: typeof phone.handler) => void (phone.handler = handler),
-  getLastNotificationResponse: () =>
-    phone.lastTap && { notification: { request: { identifier: phone.lastTap } } },
-  clearLastNotificationResponse: () => void (phone.lastTap = null),
+  getLastNotificationResponse: () => phone.lastResponse,
+  clearLastNotificationResponse: () => void (phone.lastResponse = null),
   addNotificationResponseReceivedListener(listener: () => void) {
-    phone.tapListeners.add(listener);
-    return { remove: () => phone.tapListeners.delete(listener) };
+    phone.responseListeners.add(listener);
+    return { remove: () => phone.responseListeners.delete(listener) };
   },
 };
