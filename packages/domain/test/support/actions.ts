@@ -59,10 +59,41 @@ const on = (collection, act) => (world: World, c) => {
   return item && act(item, c, world);
 };
 const answers = ({ flag, pick }) => ({ endEarlier: flag, goOn: pick % 2 === 0 });
-const editSchedule = (fields) =>
-  on('schedules', (schedule, c, world) =>
-    domain.saveSchedule(schedule.id, world.draftOf(schedule.id, fields(world, c)), answers(c)),
-  );
+const editing = (fields) =>
+  on('schedules', ({ id }, c, world) => ({ id, draft: world.draftOf(id, fields(world, c)) }));
+
+/** What each action on the schedule form hands in. */
+const SCHEDULE_FORMS = {
+  addSchedule: (world, c) => ({
+    id: null,
+    draft: scheduleDraft(world.treatmentId, { ...regimen(world, c), times: c.times }),
+  }),
+  editTimes: editing((_world, { times }) => ({ times })),
+  editPattern: editing(regimen),
+  editStart: editing((world, { pick }) => ({ startDate: dayOf(world, { days: (pick % 9) - 2 }) })),
+  editEndDate: editing((world, c) => ({ endDate: c.flag ? dayOf(world, c) : null })),
+  stepUp: editing((_world, { amount, times }) => ({
+    amount,
+    amountAt: { [times[1] ?? '20:00']: 3 },
+  })),
+  addStep: editing((world, { amount, pick, times }) => ({
+    steps: [
+      { from: domain.shiftDate(world.today, 1 + (pick % 4)), amount, amountAt: { [times[0]]: 2 } },
+    ],
+  })),
+};
+
+/** The schedule that an action would save, with the answers that it would give. */
+export function scheduleFormOf(world: World, action) {
+  const form = SCHEDULE_FORMS[action.kind]?.(world, action);
+  return form && { ...form, answers: answers(action) };
+}
+
+function saveSchedule(world: World, action) {
+  const form = scheduleFormOf(world, action);
+  return form && domain.saveSchedule(form.id, form.draft, form.answers);
+}
+
 const editDose = (fields) =>
   on('doses', (dose, c, world) =>
     domain.editDose(dose.id, {
@@ -77,6 +108,11 @@ const editDose = (fields) =>
 const ACTIONS = {
   take: (world, c) => record(world, c, 'taken'),
   skip: (world, c) => record(world, c, 'skipped'),
+  takeEarlyOrLate: (world, c) => {
+    const next = domain.nextOnAgenda(world.records, domain.shiftDate(world.today, 1));
+    const occurrence = c.flag ? next : domain.earlierOccurrences(world.records, world.now)[0];
+    return occurrence && domain.recordOccurrence(occurrence, doseInput());
+  },
   recordAll: (world, c) =>
     domain.recordMany(
       world
@@ -98,27 +134,19 @@ const ACTIONS = {
     (c.flag ? domain.archiveTreatment : domain.pauseTreatment)(world.treatmentId),
   resume: (world, c) =>
     (c.flag ? domain.restoreTreatment : domain.resumeTreatment)(world.treatmentId),
-  addSchedule: (world, c) =>
-    domain.saveSchedule(
-      null,
-      scheduleDraft(world.treatmentId, { ...regimen(world, c), times: c.times }),
-      answers(c),
-    ),
-  editTimes: editSchedule((_world, { times }) => ({ times })),
-  editPattern: editSchedule(regimen),
-  stepUp: editSchedule((_world, { amount }) => ({ amount })),
-  addStep: editSchedule((world, { amount, pick, times }) => ({
-    steps: [
-      { from: domain.shiftDate(world.today, 1 + (pick % 4)), amount, amountAt: { [times[0]]: 2 } },
-    ],
-  })),
+  addSchedule: saveSchedule,
+  editTimes: saveSchedule,
+  editPattern: saveSchedule,
+  editStart: saveSchedule,
+  editEndDate: saveSchedule,
+  stepUp: saveSchedule,
+  addStep: saveSchedule,
   countFromDose: (world, c) => {
     const move = oneOf(domain.movesOnOffer(world.history, world.today), c);
     return move && domain.countFromDose(move.dose.id);
   },
-  editEndDate: editSchedule((world, c) => ({ endDate: c.flag ? dayOf(world, c) : null })),
   endSchedule: on('schedules', ({ id }) => domain.endSchedule(id)),
-  deleteSchedule: on('schedules', ({ id }) => domain.deleteSchedule(id)),
+  deleteSchedule: on('schedules', ({ id }, c) => domain.deleteSchedule(id, { runOn: c.flag })),
   restock: on('supplies', ({ id }, c) =>
     domain.restockSupply(id, c.amount, { coversShortfall: c.flag }),
   ),
@@ -144,6 +172,7 @@ export interface Action {
 
 const WEIGHTS: Partial<Record<Kind, number>> = {
   take: 9,
+  takeEarlyOrLate: 2,
   editTimes: 4,
   wait: 3,
   resume: 2,
@@ -174,11 +203,11 @@ export function perform(world: World, action: Action) {
 }
 
 /** Two doses a day from a vial, with needles, a day before New York's clocks change. */
-export function startingWorld(stock = 4) {
+export function startingWorld(stock = 4, schedule: Partial<domain.ScheduleDraft> = {}) {
   setZone('America/New_York');
   const world = new World('03-01 07:00');
   world.addSupply(stock);
   world.addSupply(stock, { perDoseUse: 0.25, perAmount: { amount: 1, unit: 'mg' } });
-  world.at('03-13 07:00').addSchedule({ times: ['08:00', '20:00'] });
+  world.at('03-13 07:00').addSchedule({ times: ['08:00', '20:00'], ...schedule });
   return world;
 }
