@@ -23,15 +23,13 @@ export function parseTypedNumber(typed: string, mark: DecimalMark): number | Pro
   return value;
 }
 
-const plainDigits = new Intl.NumberFormat('en-US', {
-  useGrouping: false,
-  maximumSignificantDigits: 15,
-});
+const PLAIN_DIGITS = { useGrouping: false, maximumSignificantDigits: 15 };
 
 /** Writes a number with no grouping or exponent, so that the parser reads it back. */
 export function writeNumber(value: number, mark: DecimalMark): string {
   const short = String(value);
-  const digits = short.length > 15 || short.includes('e') ? plainDigits.format(value) : short;
+  const digits =
+    short.length > 15 || short.includes('e') ? value.toLocaleString('en-US', PLAIN_DIGITS) : short;
   return digits.replace('.', mark);
 }
 

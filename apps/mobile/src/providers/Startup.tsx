@@ -1,9 +1,5 @@
 import '@/i18n';
 
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
@@ -11,23 +7,19 @@ import { useStore } from 'zustand';
 import { fileService } from '@/device/files';
 import { loadRecords } from '@/store/load-records';
 import { recordsStore } from '@/store/records-store';
-import { FONTS } from '@/theme/tokens';
 
 import { ReminderKeeper } from './ReminderKeeper';
 import { StartupProblem } from './StartupProblem';
 import { ThemeRoot } from './ThemeRoot';
+import { useAppFonts } from './use-app-fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Shows its children once the fonts and the records are loaded. */
 export function Startup({ children }: PropsWithChildren) {
   const phase = useStore(recordsStore, (state) => state.phase);
-  const [fontsLoaded, fontError] = useFonts({
-    [FONTS.regular]: Inter_400Regular,
-    [FONTS.semibold]: Inter_600SemiBold,
-    ...Ionicons.font,
-  });
-  const waiting = phase === 'loading' || !(fontsLoaded || fontError);
+  const fontsReady = useAppFonts();
+  const waiting = phase === 'loading' || !fontsReady;
 
   useEffect(() => {
     if (recordsStore.getState().phase === 'loading') void loadRecords();

@@ -1,7 +1,7 @@
 import type { DoseEntry, MetricEntry, SymptomEntry } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { ScrollView, StyleSheet, View, VirtualizedList, type ScrollViewProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/components/BlankState';
@@ -32,6 +32,17 @@ function renderEntry({ item }: { item: Entry }) {
     </Panel>
   );
 }
+
+/**
+ * A browser reports a hidden list as scrolled to the top, and says nothing when it shows it again
+ * in its old place. Told of that, the list would draw its rows out of view.
+ */
+const renderScroller = ({ onScroll, ...props }: ScrollViewProps) => (
+  <ScrollView
+    {...props}
+    onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+  />
+);
 
 const Gap = () => <View style={styles.gap} />;
 
@@ -71,6 +82,7 @@ export function LogTab() {
         getItem={(_data, index) => entries[entries.length - 1 - index] as Entry}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
+        renderScrollComponent={renderScroller}
         windowSize={5}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={

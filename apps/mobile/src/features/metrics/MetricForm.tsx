@@ -11,9 +11,9 @@ import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormEntryTime } from '@/components/form/FormEntryTime';
 import { FormPage } from '@/components/form/FormPage';
-import { FormText } from '@/components/form/FormText';
 import { Panel } from '@/components/Panel';
 import { DeleteEntry } from '@/features/common/DeleteEntry';
+import { NoteField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRecords } from '@/hooks/use-records';
 
@@ -62,12 +62,7 @@ export function MetricForm({ entry, initialType }: MetricFormProps) {
       </Panel>
       <Panel>
         <FormEntryTime control={control} name="at" stored={entry} />
-        <FormText
-          control={control}
-          name="note"
-          label={t('common.optional', { label: t('common.note') })}
-          multiline
-        />
+        <NoteField control={control} name="note" />
       </Panel>
       {entry && <DeleteEntry journal="metrics" id={entry.id} onDeleted={form.finish} />}
     </FormPage>

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormText } from '@/components/form/FormText';
+import { AmountField } from '@/features/common/EntryFields';
 
 import type { MetricInput, MetricValues } from './metric-fields';
 
@@ -52,11 +53,6 @@ export function ReadingFields({ control, type, system }: ReadingFieldsProps) {
       choices={SCORES}
     />
   ) : (
-    <FormText
-      control={control}
-      name="value"
-      label={withUnit(name, t(`units.${unit}`))}
-      inputMode="decimal"
-    />
+    <AmountField control={control} name="value" label={name} unit={t(`units.${unit}`)} />
   );
 }

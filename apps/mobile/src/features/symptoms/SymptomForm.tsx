@@ -12,6 +12,7 @@ import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
 import { Panel } from '@/components/Panel';
 import { DeleteEntry } from '@/features/common/DeleteEntry';
+import { NoteField } from '@/features/common/EntryFields';
 import { entryTimeField } from '@/hooks/field-schemas';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 
@@ -59,12 +60,7 @@ export function SymptomForm({ entry, initialName = '' }: SymptomFormProps) {
       </Panel>
       <Panel>
         <FormEntryTime control={control} name="at" stored={entry} />
-        <FormText
-          control={control}
-          name="notes"
-          label={t('common.optional', { label: t('common.notes') })}
-          multiline
-        />
+        <NoteField control={control} name="notes" label={t('common.notes')} />
       </Panel>
       {entry && <DeleteEntry journal="symptoms" id={entry.id} onDeleted={finish} />}
     </FormPage>
