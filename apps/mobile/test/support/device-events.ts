@@ -2,9 +2,9 @@
 import { runInThisContext } from 'node:vm';
 
 import { act } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, Modal } from 'react-native';
 
-import { wait } from './app';
+import { screen, wait } from './app';
 
 // Tests see a copy of `process`, and only the real one moves the clock's zone.
 const { env } = runInThisContext('process');
@@ -30,5 +30,15 @@ export function setAppState(state: 'active' | 'background') {
 
 export async function returnToApp() {
   setAppState('active');
+  await wait();
+}
+
+/** Android's back button. An open modal takes it before any listener. */
+export async function pressSystemBack() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
+  act(() => {
+    if (modal) modal.props.onRequestClose();
+    else DeviceEventEmitter.emit('hardwareBackPress');
+  });
   await wait();
 }

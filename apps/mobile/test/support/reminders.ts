@@ -3,7 +3,7 @@ import { act } from 'expo-router/testing-library';
 
 import { records, restart, screen, wait } from './app';
 import { notifications } from './doubles';
-import { given, moveClockTo } from './routine';
+import { given } from './routine';
 
 /** When the first reminders of doses will come, such as "2027-01-04 08:00". */
 export const doseReminders = () =>
@@ -30,8 +30,10 @@ export async function addAlongside(...names: string[]) {
 
 /** Moves the clock on, and returns the texts of the reminders that come. */
 export async function deliverAt(at: string) {
-  await moveClockTo(at);
-  return notifications.deliverDue().map(({ text }) => text);
+  jest.setSystemTime(new Date(at));
+  const shown = notifications.deliverDue();
+  await wait(1000);
+  return shown.map(({ text }) => text);
 }
 
 /** Taps the latest reminder, or one of its buttons. Returns a way to send that response again. */

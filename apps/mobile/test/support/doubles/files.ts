@@ -6,6 +6,8 @@ const blank = () => ({
   /** The cache folder: text by URI. */
   cache: new Map<string, string>(),
   shared: [] as { name: string; text: string; mimeType?: string }[],
+  /** The user closes the share sheet, which resolves all the same. */
+  cancelsShare: false,
   /** Writing a file throws, as on a full phone. */
   full: false,
   /** How often a file's content has been read. */
@@ -73,6 +75,7 @@ export const sharingModule = {
   async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}) {
     const text = files.cache.get(uri);
     if (text === undefined) throw new Error('The file does not exist.');
+    if (files.cancelsShare) return;
     files.shared.push({ name: uri.slice(uri.lastIndexOf('/') + 1), text, mimeType });
   },
 };
