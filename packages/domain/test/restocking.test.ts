@@ -6,6 +6,7 @@ import {
   dosesOfTreatment,
   dosesThatFellShort,
   fullQuantityOf,
+  isOneContainer,
   ledgerOf,
   openNewOne,
   recountStock,
@@ -96,10 +97,12 @@ describe('opening a new one', () => {
     expect(fullQuantityOf(world.records, world.supply())).toBe(3);
   });
 
-  test('is offered spares for as long as there are any', () => {
-    const { world, open } = withSpares();
-    const offered = () => world.run(open()) && sparesFor(world.records, world.supply()).length;
-    expect([offered(), offered()]).toEqual([1, 0]);
+  test('is for what is left in one container, and is offered whole spares only', () => {
+    const { world, spareId } = withSpares();
+    const add = (unit, perDoseUse = 1) => world.supply(world.addSupply(9, { unit, perDoseUse }));
+    const supplies = [world.supply(), add('mL'), add('Doses'), add('needles'), add('mL', 0)];
+    expect(supplies.map(isOneContainer)).toEqual([true, true, true, false, false]);
+    expect(sparesFor(world.records, world.supply())).toEqual([world.supply(spareId)]);
   });
 
   test('is not refilled by deleting a dose from the old one', () => {

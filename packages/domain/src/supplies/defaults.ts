@@ -3,8 +3,8 @@ import type { Command } from '../change';
 import { concentrationIn, volumeOf } from '../concentration';
 import { historyOf, type TreatmentHistory } from '../history/history';
 import type { DoseUnit } from '../model/fields';
-import { findById } from '../model/records';
-import type { UseRate } from '../model/supply';
+import { findById, type Records } from '../model/records';
+import type { SupplyItem, UseRate } from '../model/supply';
 import type { Treatment } from '../model/treatment';
 import { occurrencesBetween } from '../occurrences/search';
 import { amountAtTime, fromDate } from '../patterns/amounts';
@@ -12,7 +12,7 @@ import { datesFrom, firstOf, hasEnded } from '../patterns/versions';
 import { refuse } from '../problems';
 import { exact, sum, type DoseAmount } from '../units';
 import { addSupply } from './commands';
-import { impliedRate, stockNeeded } from './rate';
+import { impliedRate, rateCorrection, stockNeeded } from './rate';
 
 /** The amounts that the schedules ask for from today on, the present one first. */
 const plannedDoses = ({ schedules }: TreatmentHistory, today: LocalDate): DoseAmount[] =>
@@ -39,6 +39,13 @@ export function expectedDoses(history: TreatmentHistory, today: LocalDate): Dose
 export const usualDose = (history: TreatmentHistory, today: LocalDate): DoseAmount | null =>
   expectedDoses(history, today)[0] ?? null;
 
+/** The correction to offer for a stored supply's rate, if its treatment's entries call for one. */
+export function offeredRate(records: Records, supply: SupplyItem, today: LocalDate) {
+  const treatment = findById(records.treatments, supply.treatmentId);
+  if (!treatment) return null;
+  return rateCorrection(supply, treatment, expectedDoses(historyOf(records, treatment), today));
+}
+
 const COUNTED_AS: Partial<Record<DoseUnit, string>> = {
   tablet: 'tablets',
   capsule: 'capsules',
@@ -55,6 +62,8 @@ const UNITS_BY_FORM: Record<Treatment['form'], string[]> = {
   liquid: ['doses', 'mL', 'drops'],
   other: ['doses', 'tablets', 'capsules', 'patches', 'mL', 'mg'],
 };
+
+export const SPARE_UNITS = ['vials', 'pens', 'bottles', 'boxes'];
 
 /** The units in which a treatment's supply could be counted, the likeliest first. */
 export function supplyUnitsFor(treatment: Treatment | undefined, doseUnit = treatment?.unit) {

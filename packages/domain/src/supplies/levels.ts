@@ -7,7 +7,7 @@ import type { SupplyItem } from '../model/supply';
 import { nextUnrecorded } from '../occurrences/search';
 import { tryOut } from '../sequence';
 import { exact, sum, type DoseAmount } from '../units';
-import { stockNeeded } from './rate';
+import { doseUnitNamed, spellsUnit, stockNeeded } from './rate';
 import { isEnoughFor } from './stock-rules';
 
 const USE_BY_NOTICE_DAYS = 3;
@@ -15,11 +15,19 @@ const USE_BY_NOTICE_DAYS = 3;
 export const suppliesOf = (records: Pick<Records, 'supplies'>, treatmentId: string | null) =>
   records.supplies.filter((supply) => supply.treatmentId === treatmentId);
 
-/** Supplies that doses leave alone, from which a new one of `supply` could be taken. */
+/** Whole vials or pens that doses leave alone, from which a new one of `supply` could be taken. */
 export const sparesFor = (records: Records, supply: SupplyItem) =>
   suppliesOf(records, supply.treatmentId).filter(
-    ({ id, perDoseUse, quantity }) => id !== supply.id && perDoseUse === 0 && quantity > 0,
+    ({ id, perDoseUse, unit }) => id !== supply.id && perDoseUse === 0 && !doseUnitNamed(unit),
   );
+
+const CONTENTS = ['dose', 'mL', 'mg', 'mcg', 'g', 'IU', 'pump', 'drop', 'click'];
+
+/** Whether it counts what is left in one vial, pen or bottle, rather than separate items. */
+export const isOneContainer = ({ unit, perDoseUse, openedOn, useWithinDays }: SupplyItem) =>
+  openedOn !== null ||
+  useWithinDays !== null ||
+  (perDoseUse > 0 && CONTENTS.some((name) => spellsUnit(unit, name)));
 
 const isTooLittleFor = (dose: DoseAmount, supply: SupplyItem) =>
   !isEnoughFor(stockNeeded(supply, dose), supply.quantity);
@@ -59,7 +67,10 @@ export const lowSupplies = (records: Records, today: LocalDate) =>
   suppliesInUse(records).filter((supply) => stockLevel(records, supply, today) !== 'enough');
 
 /** The last day of the period on the user's label. */
-export const lastUsableDay = ({ openedOn, useWithinDays }: SupplyItem): LocalDate | null =>
+export const lastUsableDay = ({
+  openedOn,
+  useWithinDays,
+}: Pick<SupplyItem, 'openedOn' | 'useWithinDays'>): LocalDate | null =>
   openedOn && useWithinDays ? shiftDate(openedOn, useWithinDays) : null;
 
 /** The supplies with stock left whose use-by date is at most three days off, or has passed. */

@@ -13,11 +13,12 @@ export function stockNeeded(rate: UseRate, dose: DoseAmount): number {
   return exact(Math.min(needed, LIMITS.storedQuantity));
 }
 
-/** The dose unit that a supply's own unit spells, in any case, singular or plural. */
-export function doseUnitNamed(supplyUnit: string): DoseUnit | undefined {
-  const name = foldName(supplyUnit);
-  return DOSE_UNITS.find((unit) => ['', 's', 'es'].some((end) => foldName(unit) + end === name));
-}
+/** Whether a supply's own unit is this one, in any case, singular or plural. */
+export const spellsUnit = (supplyUnit: string, singular: string) =>
+  ['', 's', 'es'].some((ending) => foldName(singular) + ending === foldName(supplyUnit));
+
+export const doseUnitNamed = (supplyUnit: string): DoseUnit | undefined =>
+  DOSE_UNITS.find((unit) => spellsUnit(supplyUnit, unit));
 
 /** An amount in another unit: directly, or through the treatment's concentration. */
 function amountIn(unit: DoseUnit, dose: DoseAmount, treatment: Treatment): number | null {
@@ -29,7 +30,7 @@ function amountIn(unit: DoseUnit, dose: DoseAmount, treatment: Treatment): numbe
   return convertDose(dose.amount * concentration.amount, concentration.unit, unit);
 }
 
-const ONE_A_DOSE: UseRate = { perDoseUse: 1, perAmount: null };
+export const ONE_A_DOSE: UseRate = { perDoseUse: 1, perAmount: null };
 
 function rateFor(dose: DoseAmount, unit: DoseUnit, treatment: Treatment): UseRate | null {
   const use = exact(amountIn(unit, dose, treatment) ?? 0);

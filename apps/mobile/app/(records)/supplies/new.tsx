@@ -5,10 +5,10 @@ import { SupplyForm } from '@/features/supplies/SupplyForm';
 import { useRecord } from '@/hooks/use-records';
 
 export default function NewSupplyRoute() {
-  const { treatmentId } = useLocalSearchParams<{ treatmentId?: string }>();
+  const { treatmentId, spares } = useLocalSearchParams<{ treatmentId?: string; spares?: string }>();
   const treatment = useRecord('treatments', treatmentId);
   return treatment || !treatmentId ? (
-    <SupplyForm key={treatmentId} treatment={treatment} />
+    <SupplyForm key={treatmentId} treatment={treatment} forSpares={!!spares} />
   ) : (
     <MissingRecord />
   );

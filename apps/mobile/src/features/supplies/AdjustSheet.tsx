@@ -1,21 +1,30 @@
 import {
   countSupply,
+  dosesThatFellShort,
+  noteSchema,
   positiveQuantitySchema,
   restockSupply,
   typedQuantitySchema,
   type SupplyItem,
 } from '@treatment-log/domain';
-import { z } from 'zod';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
+import { numberField } from '@/hooks/field-schemas';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { choiceField, numberField } from '@/hooks/field-schemas';
+import { useRecords } from '@/hooks/use-records';
+
+import { shortfallField, StockOutcome } from './StockOutcome';
+import { inUnitOf } from './supply-words';
 
 const KINDS = ['restock', 'correction'] as const;
+
+const quantityField = (kind: string) =>
+  numberField(kind === 'restock' ? positiveQuantitySchema : typedQuantitySchema);
 
 interface AdjustSheetProps {
   supply: SupplyItem;
@@ -24,16 +33,26 @@ interface AdjustSheetProps {
 
 export function AdjustSheet({ supply, onClose }: AdjustSheetProps) {
   const { t } = useTranslation();
-  const form = useCheckedForm({ kind: 'restock', quantity: '' }, ({ kind }) =>
+  const shortDoses = dosesThatFellShort(useRecords(), supply).length;
+  const form = useCheckedForm({ kind: 'restock', quantity: '', covers: '', note: '' }, ({ kind }) =>
     z.object({
-      kind: choiceField(KINDS),
-      quantity: numberField(kind === 'restock' ? positiveQuantitySchema : typedQuantitySchema),
+      kind: z.string(),
+      quantity: quantityField(kind),
+      covers: shortfallField(kind === 'restock' && shortDoses > 0),
+      note: noteSchema,
     }),
   );
-  const counting = form.values.kind === 'correction';
-  const save = form.handleSubmit(({ kind, quantity }) =>
-    form.save((kind === 'restock' ? restockSupply : countSupply)(supply.id, quantity)),
+  const { control, values } = form;
+  const counting = values.kind === 'correction';
+  const commandFor = (quantity: number, coversShortfall: boolean, note = '') =>
+    counting
+      ? countSupply(supply.id, quantity, { note })
+      : restockSupply(supply.id, quantity, { note, coversShortfall });
+  const typed = quantityField(values.kind).safeParse(values.quantity).data;
+  const save = form.handleSubmit(({ quantity, covers, note }) =>
+    form.save(commandFor(quantity, covers, note)),
   );
+
   return (
     <FormSheet
       title={t('supplies.adjustTitle', { name: supply.name })}
@@ -42,20 +61,30 @@ export function AdjustSheet({ supply, onClose }: AdjustSheetProps) {
       onClose={onClose}
     >
       <FormChoice
-        control={form.control}
+        control={control}
         name="kind"
         label={t('supplies.kind')}
         choices={choicesOf(KINDS, (kind) => t(`supplies.kinds.${kind}`))}
       />
       <FormText
-        control={form.control}
+        control={control}
         name="quantity"
         inputMode="decimal"
-        label={t('common.withUnit', {
-          label: t(counting ? 'supplies.counted' : 'supplies.added'),
-          unit: supply.unit,
-        })}
+        label={inUnitOf(supply, t(counting ? 'supplies.counted' : 'supplies.added'))}
         hint={counting && t('supplies.countHint')}
+      />
+      <StockOutcome
+        control={control}
+        name="covers"
+        supply={supply}
+        shortDoses={counting ? 0 : shortDoses}
+        answer={values.covers}
+        commandFor={typed === undefined ? undefined : (covers) => commandFor(typed, covers)}
+      />
+      <FormText
+        control={control}
+        name="note"
+        label={t('common.optional', { label: t('common.note') })}
       />
     </FormSheet>
   );

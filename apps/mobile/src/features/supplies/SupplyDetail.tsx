@@ -1,27 +1,39 @@
-import { deleteSupply, ledgerOf, forecastOf, type SupplyItem } from '@treatment-log/domain';
+import {
+  deleteSupply,
+  editSupply,
+  forecastOf,
+  isOneContainer,
+  offeredRate,
+  sparesFor,
+  type SupplyItem,
+} from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BigFigure } from '@/components/BigFigure';
-import { HStack, VStack } from '@/components/Stacks';
-import { Typography } from '@/components/Typography';
-import { ListRow } from '@/components/ListRow';
+import { goBack } from '@/components/go-back';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { StackPage } from '@/components/StackPage';
+import { HStack, VStack } from '@/components/Stacks';
 import { StatusBadge } from '@/components/StatusBadge';
+import { Typography } from '@/components/Typography';
+import { DeleteButton } from '@/features/common/DeleteButton';
+import { dispatchOrTell } from '@/features/common/feedback';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { goBack } from '@/components/go-back';
-import { DeleteButton } from '@/features/common/DeleteButton';
-import { dotted, showAmount, showDate, showInstant, showNumber, showSigned } from '@/i18n/format';
+import { showNumber } from '@/i18n/format';
 
 import { AdjustSheet } from './AdjustSheet';
-import { showStock, showStockUnit, stockBadges } from './supply-words';
-
-const LINES_AT_FIRST = 10;
+import { describeDaysLeft, describeReach, stockBadges } from './forecast-words';
+import { Ledger } from './Ledger';
+import { NewOneSheet } from './NewOneSheet';
+import { RateOffer } from './RateOffer';
+import { fullNameOf, showStockUnit } from './supply-words';
+import { SupplyFacts } from './SupplyFacts';
+import { SupplyRow } from './SupplyRow';
 
 interface SupplyDetailProps {
   supply: SupplyItem;
@@ -29,19 +41,20 @@ interface SupplyDetailProps {
 
 export function SupplyDetail({ supply }: SupplyDetailProps) {
   const { t } = useTranslation();
-  const today = useToday();
   const records = useRecords();
+  const today = useToday();
+  const [sheet, setSheet] = useState<'adjust' | 'newOne' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const { id, treatmentId, quantity } = supply;
   const forecast = forecastOf(records, supply, today);
-  const [adjusting, setAdjusting] = useState(false);
-  const [lineCount, setLineCount] = useState(LINES_AT_FIRST);
-  const lines = ledgerOf(records, supply, lineCount + 1);
-  const use = showStock(supply.perDoseUse, supply);
-  const estimate =
-    forecast &&
-    dotted(
-      t('supplies.daysLeft', { count: forecast.daysLeft ?? 0 }),
-      forecast.through && t('supplies.runsOut', { date: showDate(forecast.through) }),
-    );
+  const isDrawnOn = treatmentId !== null && supply.perDoseUse > 0;
+  const caption = forecast
+    ? describeDaysLeft(forecast)
+    : isDrawnOn
+      ? t('supplies.noEstimate')
+      : treatmentId === null && t('supplies.byHand');
+  const isContainer = isOneContainer(supply);
+  const spares = isContainer ? sparesFor(records, supply) : [];
 
   return (
     <StackPage
@@ -50,77 +63,62 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
         <RoundButton
           icon="create-outline"
           label={t('supplies.editTitle')}
-          onPress={() => router.navigate(`/supplies/${supply.id}/edit`)}
+          onPress={() => router.navigate(`/supplies/${id}/edit`)}
         />
       }
     >
-      <Panel heading={supply.name}>
+      <Panel heading={fullNameOf(records, supply)}>
         <VStack gap="xs">
           <Typography variant="caption">{t('supplies.quantity')}</Typography>
           <HStack>
-            <BigFigure
-              value={showNumber(supply.quantity)}
-              unit={showStockUnit(supply.quantity, supply)}
-            />
+            <BigFigure value={showNumber(quantity)} unit={showStockUnit(quantity, supply)} />
             {stockBadges(records, supply, today).map((badge) => (
               <StatusBadge key={badge.label} {...badge} />
             ))}
           </HStack>
-          <Typography variant="caption">
-            {estimate ?? t(supply.treatmentId ? 'supplies.noEstimate' : 'supplies.byHand')}
-          </Typography>
+          {forecast && <Typography>{describeReach(forecast)}</Typography>}
+          {caption && <Typography variant="caption">{caption}</Typography>}
         </VStack>
-        <PillButton title={t('supplies.adjust')} onPress={() => setAdjusting(true)} />
-      </Panel>
-      <Panel variant="rows">
-        <ListRow
-          title={t('supplies.lowThreshold')}
-          captions={[showStock(supply.lowThreshold, supply)]}
-        />
-        {supply.treatmentId && (
-          <ListRow
-            title={t('supplies.perDoseUse')}
-            captions={[
-              supply.perAmount
-                ? t('supplies.useFor', { use, amount: showAmount(supply.perAmount) })
-                : use,
-            ]}
-          />
-        )}
-      </Panel>
-      <Panel variant="rows" heading={t('supplies.ledger')}>
-        {lines
-          .slice(0, lineCount)
-          .map(({ adjustment: { id, detail, reason, at, delta }, balance }) => (
-            <ListRow
-              key={id}
-              title={t(
-                `supplies.entry.${detail === 'opening' || detail === 'merge' ? detail : reason}`,
-              )}
-              captions={[
-                dotted(
-                  showInstant(at, today),
-                  t('supplies.left', { quantity: showNumber(balance) }),
-                ),
-              ]}
-              value={showSigned(delta)}
+        <VStack>
+          <PillButton title={t('supplies.adjust')} onPress={() => setSheet('adjust')} />
+          {isContainer && (
+            <PillButton
+              variant="outlined"
+              title={t('supplies.openNew')}
+              onPress={() => setSheet('newOne')}
             />
-          ))}
+          )}
+          {isContainer && isDrawnOn && spares.length === 0 && (
+            <PillButton
+              variant="text"
+              title={t('supplies.addSpares')}
+              onPress={() => router.navigate(`/supplies/new?treatmentId=${treatmentId}&spares=1`)}
+            />
+          )}
+        </VStack>
       </Panel>
-      {lines.length > lineCount && (
-        <PillButton
-          variant="text"
-          title={t('common.showMore')}
-          onPress={() => setLineCount(lineCount * 3)}
-        />
+      <RateOffer
+        supply={supply}
+        offered={offeredRate(records, supply, today)}
+        onAccept={(rate) => dispatchOrTell(editSupply(id, rate))}
+      />
+      {spares.length > 0 && (
+        <Panel variant="rows" heading={t('supplies.spares')}>
+          {spares.map((spare) => (
+            <SupplyRow key={spare.id} supply={spare} />
+          ))}
+        </Panel>
       )}
+      <SupplyFacts supply={supply} />
+      <Ledger supply={supply} />
       <DeleteButton
         title={t('supplies.deleteTitle', { name: supply.name })}
         message={t('supplies.deleteMessage')}
-        removal={{ command: deleteSupply(supply.id), done: t('supplies.deleted') }}
+        removal={{ command: deleteSupply(id), done: t('supplies.deleted') }}
         onDeleted={goBack}
       />
-      {adjusting && <AdjustSheet supply={supply} onClose={() => setAdjusting(false)} />}
+      {sheet === 'adjust' && <AdjustSheet supply={supply} onClose={closeSheet} />}
+      {sheet === 'newOne' && <NewOneSheet supply={supply} onClose={closeSheet} />}
     </StackPage>
   );
 }

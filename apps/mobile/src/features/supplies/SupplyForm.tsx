@@ -1,145 +1,165 @@
 import {
   addSupply,
-  amountSchema,
-  DOSE_UNITS,
+  countSupply,
   editSupply,
-  nameSchema,
-  positiveQuantitySchema,
-  typedQuantitySchema,
-  unitNameSchema,
+  historyOf,
+  lastUsableDay,
+  sequence,
+  SPARE_UNITS,
+  suppliesOf,
+  supplyUnitsFor,
+  usualDose,
   type SupplyItem,
   type Treatment,
 } from '@treatment-log/domain';
-import { z } from 'zod';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Panel } from '@/components/Panel';
 import { Pills } from '@/components/fields/Pills';
 import { choicesOf } from '@/components/fields/Segments';
-import { FormChoice } from '@/components/form/FormChoice';
+import { TickBox } from '@/components/fields/TickBox';
+import { FormDate } from '@/components/form/FormDate';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
+import { Panel } from '@/components/Panel';
+import { PillButton } from '@/components/PillButton';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { choiceField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
-import { numberText } from '@/i18n/format';
+import { useToday } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
 
-import { COMMON_UNITS } from './supply-words';
-
-const schemaFor = (isNew: boolean) =>
-  z.object({
-    name: nameSchema,
-    quantity: isNew ? numberField(typedQuantitySchema) : hiddenField,
-    unit: unitNameSchema,
-    lowThreshold: optionalField(numberField(typedQuantitySchema)),
-    perDoseUse: numberField(positiveQuantitySchema),
-    forAmount: optionalField(numberField(amountSchema)),
-    forUnit: choiceField(DOSE_UNITS),
-  });
-
-const USUAL_UNITS: Partial<Record<Treatment['form'], string>> = {
-  tablet: 'tablets',
-  capsule: 'capsules',
-};
+import { describeUseBy } from './forecast-words';
+import { RateFields } from './RateFields';
+import { SuggestedText } from './SuggestedText';
+import {
+  asksForQuantity,
+  readValues,
+  startingValues,
+  supplyFormSchema,
+  type SupplyOutput,
+  type SupplyValues,
+} from './supply-values';
+import { inUnitOf, showStock, showStockUnit } from './supply-words';
 
 interface SupplyFormProps {
   treatment?: Treatment;
   supply?: SupplyItem;
+  /** A new supply starts as spares. */
+  forSpares?: boolean;
 }
 
-export function SupplyForm({ treatment, supply }: SupplyFormProps) {
+export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormProps) {
   const { t } = useTranslation();
+  const records = useRecords();
+  const today = useToday();
+  const history = treatment ? historyOf(records, treatment) : null;
+  const [hasOthers] = useState(!treatment || suppliesOf(records, treatment.id).length > 0);
+  const setting = { history, stored: supply, hasOthers, today };
+  const units = supplyUnitsFor(treatment, (history && usualDose(history, today))?.unit);
   const form = useCheckedForm(
-    {
-      name: supply?.name ?? treatment?.name ?? '',
-      quantity: '',
-      unit: supply?.unit ?? (treatment ? (USUAL_UNITS[treatment.form] ?? 'doses') : ''),
-      lowThreshold: numberText(supply?.lowThreshold),
-      perDoseUse: numberText(supply?.perDoseUse ?? 1),
-      forAmount: numberText(supply?.perAmount?.amount),
-      forUnit: String(supply?.perAmount?.unit ?? treatment?.unit ?? 'mg'),
-    },
-    () => schemaFor(!supply),
+    startingValues(setting, hasOthers ? '' : (units[0] ?? ''), forSpares),
+    (values) => supplyFormSchema(values, setting),
   );
   const { control, values } = form;
-  const save = form.handleSubmit(({ quantity, lowThreshold, forAmount, forUnit, ...fields }) => {
-    const perAmount = forAmount === null ? null : { amount: forAmount, unit: forUnit };
-    const draft = {
-      ...fields,
-      lowThreshold: lowThreshold ?? 0,
-      perAmount,
-      openedOn: null,
-      useWithinDays: null,
-    };
-    return form.save(
-      supply
-        ? editSupply(supply.id, draft)
-        : addSupply(treatment?.id ?? null, draft, quantity ?? 0),
-    );
-  });
-  const optional = (label: string) => t('common.optional', { label });
+  const { suggestions } = readValues(values, setting);
+  const [dated, setDated] = useState(values.openedOn !== '' || values.useWithinDays !== '');
+  const useBy = form.output && lastUsableDay(form.output.draft);
+
+  function set(fields: Partial<SupplyValues>) {
+    for (const name of Object.keys(fields) as (keyof SupplyValues)[]) {
+      form.setValue(name, fields[name] ?? null, { shouldDirty: true });
+    }
+  }
+  function commandFor({ draft, quantity }: SupplyOutput) {
+    if (!supply) return addSupply(treatment?.id ?? null, draft, quantity ?? 0);
+    const counting = quantity === null ? [] : [countSupply(supply.id, quantity)];
+    return sequence(editSupply(supply.id, draft), ...counting);
+  }
 
   return (
     <FormPage
-      title={t(supply ? 'supplies.editTitle' : 'supplies.add')}
+      title={t(supply ? 'supplies.editTitle' : forSpares ? 'supplies.addSpares' : 'supplies.add')}
       status={form.status}
-      onSave={save}
+      onSave={form.handleSubmit((output) => form.save(commandFor(output)))}
     >
       <Panel>
-        <FormText
+        <SuggestedText
           control={control}
           name="name"
+          suggestions={suggestions}
           label={t('common.name')}
           hint={!treatment && t('supplies.byHand')}
         />
-        {!supply && (
+        <FormText control={control} name="unit" autoCapitalize="none" label={t('common.unit')} />
+        <Pills
+          label={t('supplies.commonUnits')}
+          choices={choicesOf(values.isSpare ? SPARE_UNITS : units, (unit) =>
+            showStockUnit(2, { unit }),
+          )}
+          chosen={[values.unit]}
+          onToggle={(unit) => set({ unit })}
+        />
+        {asksForQuantity(values, setting) && (
           <FormText
             control={control}
             name="quantity"
             inputMode="decimal"
-            label={t('supplies.quantity')}
+            label={inUnitOf(values, t('supplies.quantity'))}
+            hint={
+              supply &&
+              t('supplies.unitNotConverted', { stock: showStock(supply.quantity, supply) })
+            }
           />
         )}
-        <FormText control={control} name="unit" autoCapitalize="none" label={t('common.unit')} />
-        <Pills
-          label={t('supplies.commonUnits')}
-          choices={choicesOf<string>(COMMON_UNITS)}
-          chosen={[values.unit]}
-          onToggle={(unit) => form.setValue('unit', unit, { shouldDirty: true })}
-        />
-        <FormText
+      </Panel>
+      <Panel>
+        {history && (hasOthers || values.isSpare) && (
+          <TickBox
+            label={t('supplies.areSpares')}
+            hint={t('supplies.areSparesHint')}
+            value={values.isSpare}
+            onChange={(isSpare) => set({ isSpare })}
+          />
+        )}
+        {history && !values.isSpare && (
+          <RateFields
+            control={control}
+            values={values}
+            setting={setting}
+            history={history}
+            onSet={set}
+          />
+        )}
+        <SuggestedText
           control={control}
           name="lowThreshold"
+          suggestions={suggestions}
           inputMode="decimal"
-          label={optional(t('supplies.lowThreshold'))}
+          label={inUnitOf(values, t('supplies.lowThreshold'))}
           hint={t('supplies.lowThresholdHint')}
         />
-        {treatment && (
-          <>
-            <FormText
-              control={control}
-              name="perDoseUse"
-              inputMode="decimal"
-              label={t('supplies.perDoseUse')}
-              hint={t('supplies.perDoseHint')}
-            />
-            <FormText
-              control={control}
-              name="forAmount"
-              inputMode="decimal"
-              label={optional(t('supplies.perAmount'))}
-              hint={t('supplies.perAmountHint')}
-            />
-            {values.forAmount !== '' && (
-              <FormChoice
-                control={control}
-                name="forUnit"
-                label={t('supplies.perAmountUnit')}
-                choices={choicesOf(DOSE_UNITS)}
-              />
-            )}
-          </>
-        )}
       </Panel>
+      {dated ? (
+        <Panel>
+          <FormDate control={control} name="openedOn" optional label={t('supplies.openedOn')} />
+          <FormText
+            control={control}
+            name="useWithinDays"
+            inputMode="numeric"
+            label={t('common.optional', { label: t('supplies.useWithinDays') })}
+            hint={useBy ? describeUseBy(useBy, today) : t('supplies.useWithinHint')}
+          />
+        </Panel>
+      ) : (
+        <PillButton
+          variant="text"
+          icon="calendar-outline"
+          title={t('supplies.showDates')}
+          onPress={() => {
+            setDated(true);
+            set({ openedOn: today });
+          }}
+        />
+      )}
     </FormPage>
   );
 }

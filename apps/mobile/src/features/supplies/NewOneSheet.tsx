@@ -1,0 +1,112 @@
+import {
+  dosesThatFellShort,
+  fullQuantityOf,
+  lastUsableDay,
+  openNewOne,
+  positiveQuantitySchema,
+  sparesFor,
+  type SupplyItem,
+} from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormChoice } from '@/components/form/FormChoice';
+import { FormDate } from '@/components/form/FormDate';
+import { FormSheet } from '@/components/form/FormSheet';
+import { FormText } from '@/components/form/FormText';
+import { numberField } from '@/hooks/field-schemas';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useToday } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { dotted, numberText } from '@/i18n/format';
+
+import { describeUseBy } from './forecast-words';
+import { shortfallField, StockOutcome } from './StockOutcome';
+import { openedOnField } from './supply-values';
+import { inUnitOf, showStock, showStockLeft } from './supply-words';
+
+const quantityField = numberField(positiveQuantitySchema);
+
+interface NewOneSheetProps {
+  supply: SupplyItem;
+  onClose: () => void;
+}
+
+export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const today = useToday();
+  const spares = sparesFor(records, supply).filter(({ quantity }) => quantity > 0);
+  const shortDoses = dosesThatFellShort(records, supply).length;
+  const form = useCheckedForm(
+    {
+      quantity: numberText(fullQuantityOf(records, supply) || null),
+      openedOn: today,
+      spareId: spares[0]?.id ?? '',
+      covers: '',
+    },
+    () =>
+      z.object({
+        quantity: quantityField,
+        openedOn: openedOnField(today),
+        spareId: z.string().transform((id) => id || null),
+        covers: shortfallField(shortDoses > 0),
+      }),
+  );
+  const { control, values } = form;
+  const save = form.handleSubmit(({ covers, ...newOne }) =>
+    form.save(openNewOne(supply.id, { ...newOne, coversShortfall: covers })),
+  );
+  const quantity = quantityField.safeParse(values.quantity).data;
+  const openedOn = openedOnField(today).safeParse(values.openedOn).data ?? null;
+  const useBy = lastUsableDay({ ...supply, openedOn });
+
+  return (
+    <FormSheet title={t('supplies.openNew')} status={form.status} onSave={save} onClose={onClose}>
+      <FormText
+        control={control}
+        name="quantity"
+        inputMode="decimal"
+        label={inUnitOf(supply, t('supplies.inNewOne'))}
+        hint={
+          supply.quantity > 0 &&
+          t('supplies.discards', { quantity: showStock(supply.quantity, supply) })
+        }
+      />
+      <FormDate
+        control={control}
+        name="openedOn"
+        label={t('supplies.openedOn')}
+        hint={useBy !== null && describeUseBy(useBy, today)}
+      />
+      {spares.length > 0 && (
+        <FormChoice
+          control={control}
+          name="spareId"
+          label={t('supplies.takenFrom')}
+          columns={2}
+          choices={[
+            ...spares.map((spare) => ({
+              value: spare.id,
+              label: dotted(spare.name, showStockLeft(spare)),
+            })),
+            { value: '', label: t('supplies.notASpare') },
+          ]}
+        />
+      )}
+      <StockOutcome
+        control={control}
+        name="covers"
+        supply={supply}
+        shortDoses={shortDoses}
+        answer={values.covers}
+        commandFor={
+          quantity === undefined
+            ? undefined
+            : (coversShortfall) =>
+                openNewOne(supply.id, { quantity, openedOn: today, spareId: null, coversShortfall })
+        }
+      />
+    </FormSheet>
+  );
+}
