@@ -32,6 +32,8 @@ export interface Accepted {
   id?: string;
   /** Takes back this change alone, whatever has happened since. */
   undo?: Command;
+  /** The records start afresh, so none that storage has set aside as damaged may return. */
+  startsOver?: boolean;
 }
 
 export type Outcome = Accepted | Refusal;
@@ -39,7 +41,7 @@ export type Outcome = Accepted | Refusal;
 /** One thing that a user does. It runs against the records as they stand when its turn comes. */
 export type Command = (records: Records, context: Context) => Outcome;
 
-export const accept = (change: Change, extras?: Pick<Accepted, 'id' | 'undo'>): Accepted => ({
+export const accept = (change: Change, extras?: Omit<Accepted, 'ok' | 'change'>): Accepted => ({
   ok: true,
   change,
   ...extras,

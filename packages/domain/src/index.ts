@@ -58,6 +58,7 @@ export * from './schedules/save-schedule';
 export * from './schedules/span';
 export * from './sequence';
 export * from './settings/commands';
+export * from './settings/export-due';
 export * from './sorted';
 export * from './supplies/adjust';
 export * from './supplies/commands';

@@ -78,7 +78,23 @@ export function entriesFrom<Item extends { at: string }>(
 export function sharedRunLength(run: readonly object[], list: readonly object[], start = 0) {
   const { length } = run;
   let shared = 0;
-  // A bare loop: each save runs it over the whole history, and phones interpret it.
   while (shared < length && run[shared] === list[start + shared]) shared++;
   return shared;
 }
+
+const sharedStarts = new WeakMap<readonly object[], WeakMap<readonly object[], number>>();
+
+/** A list with the same items up to `start`, and then `end`. It remembers that for `sharedStart`. */
+export function withNewEnd<Item extends object>(
+  list: readonly Item[],
+  start: number,
+  end: readonly Item[],
+) {
+  const next = (start === list.length ? list : list.slice(0, start)).concat(end);
+  sharedStarts.set(next, new WeakMap([[list, start]]));
+  return next;
+}
+
+/** How many first items two lists are known to share, so that a save need not compare them. */
+export const sharedStart = (before: readonly object[], after: readonly object[]) =>
+  before === after ? before.length : (sharedStarts.get(after)?.get(before) ?? 0);

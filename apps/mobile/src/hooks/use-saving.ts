@@ -1,28 +1,51 @@
 import type { Accepted, Command } from '@treatment-log/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/problems';
-import { dispatch, type Saved } from '@/store/records-store';
+import { dispatch, SLOW_SAVE_MS, type Saved } from '@/store/records-store';
 
 /**
  * One save for a form or sheet that then closes. Further taps are ignored while it runs and once
- * it has succeeded, so a double tap cannot save twice. After a failure it can be tried again.
+ * it has succeeded, so a double tap cannot save twice. After a failure it can be tried again. One
+ * that hangs stops being busy, so that the user can leave; Today then tells how it stands.
  */
 export function useSaving() {
   const locked = useRef(false);
+  const left = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  useEffect(() => {
+    left.current = false;
+    return () => void (left.current = true);
+  }, []);
+
+  function stopWith(message: string) {
+    setBusy(false);
+    setFailure(message);
+  }
 
   async function attempt(action: () => Promise<Saved>, onSaved?: (saved: Accepted) => void) {
     if (locked.current) return;
     locked.current = true;
     setBusy(true);
     setFailure(null);
+    let hung = false;
+    const timer = setTimeout(() => {
+      hung = true;
+      stopWith(t('storage.slowSave'));
+    }, SLOW_SAVE_MS);
     const saved = await action();
-    if (saved.ok) return onSaved?.(saved);
+    clearTimeout(timer);
+
+    // By now `onSaved` would close or leave some other screen.
+    if (hung && left.current) return;
+    if (saved.ok) {
+      if (hung) setFailure(null);
+      return onSaved?.(saved);
+    }
     locked.current = false;
-    setBusy(false);
-    setFailure(describeProblem(saved.problem));
+    stopWith(describeProblem(saved.problem));
   }
 
   return {

@@ -10,7 +10,7 @@ import { learn, tools } from './en/reference';
 import { reminders } from './en/reminders';
 import { schedules } from './en/schedules';
 import { settings, welcome } from './en/settings';
-import { startup } from './en/storage';
+import { startup, storage } from './en/storage';
 import { supplies } from './en/supplies';
 import { today } from './en/today';
 import { treatments } from './en/treatments';
@@ -28,6 +28,7 @@ const english = {
   schedules,
   settings,
   startup,
+  storage,
   supplies,
   symptoms,
   today,

@@ -4,10 +4,16 @@ import type { z } from 'zod';
 import { t } from '.';
 import { showNumber } from './format';
 
-export function describeProblem({
-  code,
-  values = {},
-}: Problem | { code: 'saveFailed'; values?: never }) {
+export interface SaveProblem {
+  code: 'saveFailed';
+  cause: 'full' | 'takenOver' | 'notLoaded' | 'storage' | 'app';
+}
+
+export function describeProblem(problem: Problem | SaveProblem) {
+  if (problem.code === 'saveFailed') {
+    return t('storage.saveFailed', { cause: t(`storage.causes.${problem.cause}`) });
+  }
+  const { code, values = {} } = problem;
   const shown = (name: string) => {
     const value = values[name] ?? '';
     return typeof value === 'number' ? showNumber(value) : value;

@@ -1,38 +1,50 @@
-import { EMPTY_RECORDS, mergeRecords, type Records } from '@treatment-log/domain';
+import { applyChange, EMPTY_RECORDS, mergeRecords, type Records } from '@treatment-log/domain';
 
-import { storage } from '@/device/storage';
-import type { StorageKey } from '@/device/storage/record-storage';
+import { newId } from '@/device/ids';
+import { storage, type StorageKey } from '@/device/storage';
 
-import { dispatch, inTurn, recordsStore } from './records-store';
+import { changedParts } from './changed-parts';
+import { inTurn, recordsStore, show } from './records-store';
 
 const KEYS = Object.keys(EMPTY_RECORDS) as StorageKey[];
+/** Past this, a launch says that storage is unavailable. It still opens if storage then answers. */
+const SLOW_LOAD_MS = 20_000;
 
 async function readAll() {
   const parts = await Promise.all(KEYS.map(async (key) => ({ key, ...(await storage.load(key)) })));
-  const gather = (which: 'value' | 'returned') =>
-    Object.fromEntries(
-      parts.map((part) => [part.key, part[which] ?? EMPTY_RECORDS[part.key]]),
-    ) as unknown as Records;
-  return {
-    records: gather('value'),
-    returned: parts.some((part) => part.returned) ? gather('returned') : null,
-    damaged: parts.filter((part) => part.damaged).map((part) => part.key),
-    incomplete: parts.filter((part) => part.damaged || part.returned).map((part) => part.key),
-  };
+  const gather = (which: 'value' | 'returned'): Partial<Records> =>
+    Object.fromEntries(parts.flatMap((part) => (part[which] ? [[part.key, part[which]]] : [])));
+  const lacking = parts.filter((part) => part.damaged).map((part) => part.key);
+  const stored = { ...EMPTY_RECORDS, ...gather('value') };
+  // Whoever has stored anything has been past Welcome.
+  if (lacking.includes('settings')) stored.settings = { ...stored.settings, acceptedWelcome: true };
+  if (!parts.some((part) => part.returned)) return stored;
+
+  const returned = { ...EMPTY_RECORDS, ...gather('returned') };
+  const merge = mergeRecords(returned, { replay: lacking.length === 0 });
+  const outcome = merge(stored, { now: new Date(), newId });
+  if (!outcome.ok) return stored;
+  const records = applyChange(stored, outcome.change);
+  storage.absorb(changedParts(stored, records));
+  return records;
+}
+
+async function open(insist: boolean) {
+  const phase = await storage.open({ insist });
+  if (phase === 'ready') show(await readAll());
+  return phase;
 }
 
 /** Opens storage and reads everything into memory. It can be called again to retry. */
 export async function loadRecords() {
-  const phase = await inTurn(() => storage.open()).catch(() => 'unreachable' as const);
-  if (phase !== 'ready') return recordsStore.setState({ phase });
+  const insist = recordsStore.getState().phase === 'unreachable';
+  const timer = setTimeout(() => recordsStore.setState({ phase: 'unreachable' }), SLOW_LOAD_MS);
+  await inTurn(async () => {
+    const phase = await open(insist).catch(() => 'unreachable' as const);
+    clearTimeout(timer);
+    recordsStore.setState({ phase });
+  });
 
-  const { records, returned, damaged, incomplete } = await inTurn(readAll);
-  recordsStore.setState({ records, damaged });
-  if (returned) {
-    // Replaying stock while doses are still missing would hand their stock back.
-    const merge = mergeRecords(returned, { replay: damaged.length === 0 });
-    const saved = await dispatch(merge, { absorbReturned: true });
-    if (!saved.ok) recordsStore.setState({ damaged: incomplete });
-  }
-  recordsStore.setState({ phase });
+  // The app is usable by now, and saves take turns with this. What fails waits for the next launch.
+  while (await inTurn(storage.renew).catch(() => false));
 }

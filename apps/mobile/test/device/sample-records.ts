@@ -58,7 +58,10 @@ export const supply = (quantity: number): SupplyItem => ({
   lowThreshold: 5,
   perDoseUse: 1,
   perAmount: null,
+  openedOn: null,
+  useWithinDays: null,
   quantity,
+  stockedFrom: instant(0),
   countedAt: null,
 });
 

@@ -1,7 +1,7 @@
 import { EMPTY_RECORDS, type Records } from '@treatment-log/domain';
 
 import { disk, resetPhone } from '../support/doubles';
-import { install, launch } from './launch-storage';
+import { install, launch, recordsOn } from './launch-storage';
 import { dose, history, many, oneMoreDose, supply } from './sample-records';
 
 interface Scenario {
@@ -57,8 +57,8 @@ async function expectAfterRestart(expected: Records) {
   expect({ records, damaged, returned }).toEqual({ records: expected, damaged: [], returned: {} });
 
   // Nothing is left on the disk but the live records.
-  const pages = [...disk.values].filter(([key]) => !key.includes('root'));
-  const stored = pages.flatMap(([, text]) => JSON.parse(text)).filter((record) => record.id);
+  const pages = [...disk.values].filter(([key]) => !/root|reserve/.test(key));
+  const stored = pages.flatMap(([key]) => recordsOn(key)).filter((record) => record.id);
   expect(stored).toHaveLength(Object.values(records).filter(Array.isArray).flat().length);
 }
 

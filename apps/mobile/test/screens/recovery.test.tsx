@@ -12,7 +12,7 @@ import { loadRecords } from '@/store/load-records';
 import { dispatch, recordsStore } from '@/store/records-store';
 
 import { press, records, restart } from '../support/app';
-import { disk, resetPhone } from '../support/doubles';
+import { disk, files, resetPhone } from '../support/doubles';
 import {
   addRoutine,
   expectRows,
@@ -80,10 +80,11 @@ describe.each(['crashAt', 'failAt'] as const)('%s each write step', (fault) => {
   });
 });
 
-describe('a damaged page of doses', () => {
+describe('a damaged page of doses with no second copy', () => {
   beforeEach(async () => {
     await launchWithRoutine({ schedule: { times: ['07:00', '08:00'] } });
     await take('07:00');
+    files.kept.clear();
   });
 
   it('is noted on Today, and a new dose and a restart lose nothing else', async () => {

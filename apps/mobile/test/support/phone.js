@@ -35,6 +35,9 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => require('node:crypto').randomFillSync(array),
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm.replace('-', '')).update(text).digest('hex'),
 }));
 
 // Hermes lacks it.

@@ -26,6 +26,8 @@ export const settingsSchema = z.object({
   /** Whether the note that reminders need the phone app was dismissed from Today. */
   browserNoteDismissed: z.boolean(),
   lastExportAt: instantSchema.nullable(),
+  /** When Today's line about a long time with no export was last dismissed. */
+  exportLineDismissedAt: instantSchema.nullable(),
   /** The time zone that the user last acknowledged. */
   knownZone: nameSchema.nullable(),
   /** The keys of recent missed occurrences that the user chose to leave unrecorded. */
@@ -48,6 +50,7 @@ export const DEFAULT_SETTINGS: Settings = {
   exactAlarmsAskedAt: null,
   browserNoteDismissed: false,
   lastExportAt: null,
+  exportLineDismissedAt: null,
   knownZone: null,
   leftUnrecorded: [],
   endsSeen: [],

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import type { KeyValueBackend } from './key-value-backend';
 
@@ -11,4 +12,5 @@ export const backend: KeyValueBackend = {
   setMany: (entries) => AsyncStorage.multiSet(entries),
   // Never `clear()`: on iOS it deletes the folder, and the iCloud exclusion with it.
   removeMany: (keys) => AsyncStorage.multiRemove(keys),
+  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
 };

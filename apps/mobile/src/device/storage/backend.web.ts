@@ -1,7 +1,10 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { createStore, get, getMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import { newId } from '../ids';
 import type { KeyValueBackend } from './key-value-backend';
+import { TakenOver } from './record-storage';
 import { takeTabLock } from './tab-lock';
 
 const store = createStore('treatment-log', 'records');
@@ -21,7 +24,7 @@ function write(change: (records: IDBObjectStore) => void) {
       else records.transaction.abort();
     };
     return promisifyRequest(records.transaction).catch((error) => {
-      throw error ?? new Error('Another tab has taken over the records.');
+      throw error ?? new TakenOver();
     });
   });
 }
@@ -43,4 +46,10 @@ export const backend: KeyValueBackend = {
   setMany: (entries) =>
     write((records) => entries.forEach(([key, text]) => records.put(text, key))),
   removeMany: (names) => write((records) => names.forEach((name) => records.delete(name))),
+  async sha256(text) {
+    const bytes = new TextEncoder().encode(text);
+    // Plain http has no `crypto.subtle` either.
+    const hash = await crypto.subtle?.digest('SHA-256', bytes);
+    return bytesToHex(hash ? new Uint8Array(hash) : sha256(bytes));
+  },
 };

@@ -1,14 +1,17 @@
-import type { Records } from '@treatment-log/domain';
+import { FORMAT_VERSION, type Records } from '@treatment-log/domain';
 
 import { pageKey } from './key-names';
 import type { Entry } from './key-value-backend';
 import type { CollectionState } from './load-collection';
-import { paginate } from './paginate';
+import { markOfPage, noteRestored } from './marks';
+import { paginate, type UnwrittenPage } from './paginate';
 import type { Page } from './read-pages';
 import type { StorageKey } from './record-storage';
 import { STORAGE_KEYS, type Root } from './root';
 
 export type CollectionStates = Partial<Record<StorageKey, CollectionState>>;
+
+const EMPTY_STATE: CollectionState = { pages: [], saved: [], aside: [] };
 
 /** Android would save a longer value, and then fail to read it back. */
 const MAX_VALUE_BYTES = 2_000_000;
@@ -18,29 +21,43 @@ const isTooLong = (text: string) =>
   text.length * MAX_BYTES_PER_CHARACTER > MAX_VALUE_BYTES &&
   new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
 
-/** Works out the pages to write and the root that will list them, changing none of its inputs. */
+/**
+ * Works out the pages to write, still without checksums, and what the root will list. It changes
+ * none of its inputs. Up to `renewals` stale pages are written again too.
+ */
 export function draftCommit(
-  base: { root: Root; states: CollectionStates },
+  before: CollectionStates,
   values: Partial<Records>,
   takeSerial: () => number,
+  renewals = 0,
 ) {
-  const root = { ...base.root, pages: { ...base.root.pages }, aside: [...base.root.aside] };
-  const states = { ...base.states };
+  const listing: Omit<Root, 'nextSerial'> = { pages: {}, aside: [] };
+  const states: CollectionStates = {};
   const entries: Entry[] = [];
 
   for (const key of STORAGE_KEYS) {
-    const list = key === 'settings' ? values.settings && [values.settings] : values[key];
-    if (!list) continue;
-    const pages = paginate(list, states[key]?.pages ?? []).map((page): Page => {
-      if ('seal' in page) return page;
-      if (isTooLong(page.text)) throw new Error(`A record in ${key} is too large to store.`);
+    const state = before[key] ?? EMPTY_STATE;
+    const list = (key === 'settings' ? values.settings && [values.settings] : values[key]) ?? null;
+    const written: Page['records'][] = [];
+
+    function write({ text, records }: UnwrittenPage): Page {
+      if (isTooLong(text)) throw new Error(`A record in ${key} is too large to store.`);
       const serial = takeSerial();
-      entries.push([pageKey(key, serial), page.text]);
-      return { seal: [serial, page.text.length, page.records.length], records: page.records };
+      const name = pageKey(key, serial);
+      entries.push([name, `{"format":${FORMAT_VERSION},"name":"${name}","records":${text}}`]);
+      written.push(records);
+      return { seal: [serial, records.length, markOfPage(records)], length: text.length, records };
+    }
+
+    const pages = (list ? paginate(list, state) : state.pages).map((page) => {
+      if (!('seal' in page)) return write(page);
+      const renewed = page.stale && renewals-- > 0;
+      return renewed ? write({ text: JSON.stringify(page.records), records: page.records }) : page;
     });
-    root.pages[key] = pages.map((page) => page.seal);
-    root.aside.push(...(states[key]?.failed ?? []));
-    states[key] = { pages, failed: [] };
+    const aside = noteRestored(state.aside, written);
+    states[key] = { pages, saved: list ?? state.saved, aside };
+    listing.pages[key] = pages.map((page) => page.seal);
+    listing.aside.push(...aside);
   }
-  return { root, states, entries };
+  return { listing, states, entries };
 }

@@ -1,71 +1,70 @@
+import { FORMAT_VERSION } from '@treatment-log/domain';
+
+import { parseChecked } from './checksum';
 import { isRootKey, rootCopyKey, rootKey, serialOf } from './key-names';
-import { readEach, type KeyValueBackend } from './key-value-backend';
-import { EMPTY_ROOT, isNewerRoot, parseRoot, STORAGE_KEYS, type Root } from './root';
+import { parseStored, readEach, type KeyValueBackend } from './key-value-backend';
+import { listedNames, strayPages, type Root } from './root';
+import type { SecondCopy } from './second-copy';
+import { parseVersion1Root } from './version-1';
 
 export interface FoundRoot {
   root: Root;
+  /** The serial in the root's own name. */
   serial: number;
-  /** False if the root was taken from its copy, or made up because there is none to read. */
-  stored: boolean;
-  /** A crash or a failed write came between the root and its copy. */
-  copyIsBehind: boolean;
+  /** Its text, if it is stored under that name and has a checksum. */
+  text: string | null;
+  /** The root or its spare has to be written again. */
+  needsWriting: boolean;
+  /** A read failed, and neither the root nor its spare could be had. */
+  unread: boolean;
 }
 
-const readBoth = (backend: KeyValueBackend, serial: number) =>
-  readEach(backend, [rootKey(serial), rootCopyKey(serial)]);
+type StoredRoot = Root & { format: number };
 
 const highestSerial = (names: string[]) =>
   names.reduce((highest, name) => Math.max(highest, serialOf(name)), -1);
 
-function withOrphans(root: Root, rootSerial: number | null, names: string[]): Root {
-  return names.length === 0 ? root : { ...root, orphans: [...root.orphans, { rootSerial, names }] };
+const isNewer = (root: unknown) => Number((root as StoredRoot | null)?.format) > FORMAT_VERSION;
+
+function hasItsPages(root: Root, names: string[]) {
+  const unclaimed = new Set(names);
+  return listedNames(root).every((name) => unclaimed.delete(name));
 }
 
 /** Decides which root stands, given the keys that exist. It writes nothing. */
 export async function findRoot(
   backend: KeyValueBackend,
+  copy: SecondCopy,
   names: string[],
 ): Promise<FoundRoot | 'newerVersion'> {
-  const serial = highestSerial(names.filter(isRootKey));
-  const unused = highestSerial(names) + 1;
-  const [text, copyText] = serial < 0 ? [] : await readBoth(backend, serial);
-  if (isNewerRoot(text) || isNewerRoot(copyText)) return 'newerVersion';
+  const serial = Math.max(0, highestSerial(names.filter(isRootKey)));
+  const texts = await readEach(backend, [rootKey(serial), rootCopyKey(serial)]);
+  const check = (text?: string | null) => parseChecked<StoredRoot>(backend, text);
+  const checked = await Promise.all(texts.map(check));
+  const [main, spare] = texts.map((text, at) => checked[at] ?? parseVersion1Root(text));
+  // A changed digit can claim a newer format too, so a claim with no checksum must be all there is.
+  const claims = (main ?? spare) ? checked : texts.map(parseStored);
+  if (claims.some(isNewer)) return 'newerVersion';
 
-  const counted = (root: Root) => ({ ...root, nextSerial: Math.max(root.nextSerial, unused) });
-  const root = parseRoot(text);
-  if (root) {
-    const copyIsBehind =
-      copyText !== text && (!names.includes(rootCopyKey(serial)) || !!parseRoot(copyText));
-    return { root: counted(root), serial, stored: true, copyIsBehind };
-  }
+  const strays = strayPages(names);
+  const unused = strays.reduce((next, { seal }) => Math.max(next, seal[0] + 1), 0);
+  const found = (root: Root, text: string | null = null): FoundRoot => ({
+    root: { ...root, nextSerial: Math.max(root.nextSerial, unused) },
+    serial,
+    text,
+    needsWriting: names.length > 0 && (text === null || text !== texts[1]),
+    unread: !main && !spare && texts.includes(undefined),
+  });
+  if (checked[0]) return found(checked[0], texts[0]);
+  // Version 1's has no checksum, so it needs its spare or its pages to bear it out.
+  if (main && (texts[0] === texts[1] || hasItsPages(main, names))) return found(main);
 
-  const copy = parseRoot(copyText);
-  if (copy) {
-    // Pages younger than the copy may belong to a commit that only the lost root knew of.
-    const younger = names.filter((name) => serialOf(name) >= copy.nextSerial);
-    const root = withOrphans(counted(copy), null, younger);
-    return { root, serial, stored: false, copyIsBehind: false };
-  }
-
-  // Without a root, live pages cannot be told from superseded ones. All are kept and none is used.
-  // The next root takes a new name, so that the unreadable one is not overwritten.
-  const empty = { ...EMPTY_ROOT, nextSerial: unused + 1 };
-  const fresh = withOrphans(empty, serial < 0 ? null : serial, names);
-  return { root: fresh, serial: unused, stored: false, copyIsBehind: false };
-}
-
-/** If a root that was once unreadable can be read again, its pages join those set aside. */
-export async function reclaimOrphans(backend: KeyValueBackend, root: Root): Promise<Root> {
-  const aside = [...root.aside];
-  const orphans: Root['orphans'] = [];
-  for (const group of root.orphans) {
-    const texts = group.rootSerial === null ? [] : await readBoth(backend, group.rootSerial);
-    const earlier = parseRoot(texts[0]) ?? parseRoot(texts[1]);
-    orphans.push(...(earlier?.orphans ?? [group]));
-    aside.push(...(earlier?.aside ?? []));
-    for (const key of STORAGE_KEYS) {
-      for (const seal of earlier?.pages[key] ?? []) aside.push({ key, seal, salvaged: [] });
-    }
-  }
-  return { ...root, aside, orphans };
+  const copied = await check(await copy.read(rootKey(serial)));
+  if (isNewer(copied)) return 'newerVersion';
+  const rebuilt = { nextSerial: 0, pages: {}, aside: strays };
+  const standIn = [spare, copied]
+    .filter((root) => root !== undefined)
+    .sort((a, b) => b.nextSerial - a.nextSerial)[0];
+  // Pages younger than the stand-in belong to a commit that only the lost root knew of.
+  return found(standIn && standIn.nextSerial >= unused ? standIn : rebuilt);
 }

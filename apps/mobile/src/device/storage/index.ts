@@ -1,6 +1,9 @@
 import { backend } from './backend';
+import { copyFolder } from './copy-folder';
 import { createPagedStorage } from './paged-storage';
 
-export type { Loaded, OpenResult, RecordStorage, StorageKey } from './record-storage';
+export { TakenOver } from './record-storage';
+export type { Loss, OpenResult, SaveOptions, StorageKey } from './record-storage';
+export { isOutOfRoom } from './room';
 
-export const storage = createPagedStorage(backend);
+export const storage = createPagedStorage(backend, copyFolder);

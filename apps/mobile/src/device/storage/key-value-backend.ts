@@ -10,12 +10,17 @@ export interface KeyValueBackend {
   getMany(keys: string[]): Promise<(string | null)[]>;
   setMany(entries: Entry[]): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
+  /** In hex. The platform's own: a phone would take seconds to hash a long history in JavaScript. */
+  sha256(text: string): Promise<string>;
 }
 
-/** Null stands for a key that is missing or cannot be read. One such key spoils no other. */
-export function readEach(backend: KeyValueBackend, keys: string[]) {
-  const oneByOne = () => Promise.all(keys.map((key) => backend.get(key).catch(() => null)));
-  return backend.getMany(keys).catch(oneByOne);
+/** Null stands for a missing key, and undefined for a failed read. One such key spoils no other. */
+export async function readEach(
+  backend: KeyValueBackend,
+  keys: string[],
+): Promise<(string | null | undefined)[]> {
+  const oneByOne = () => Promise.all(keys.map((key) => backend.get(key).catch(() => undefined)));
+  return keys.length === 0 ? [] : backend.getMany(keys).catch(oneByOne);
 }
 
 /** Undefined if there is no text or it is malformed. */

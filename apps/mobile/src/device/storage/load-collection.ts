@@ -1,54 +1,56 @@
-import { isPageOf } from './key-names';
 import type { KeyValueBackend } from './key-value-backend';
-import { readPages, type Page, type StoredRecord } from './read-pages';
+import { readPages, type Page, type ReadPage, type StoredRecord } from './read-pages';
 import type { StorageKey } from './record-storage';
 import type { AsidePage, Root } from './root';
+import type { SecondCopy } from './second-copy';
 
-/** What a later save needs to know about a collection. */
+/** What a save needs to know about a collection. */
 export interface CollectionState {
   /** The intact pages, with the very objects that the app holds. */
   pages: readonly Page[];
-  /** Listed pages that are damaged. They go aside when this collection is next saved. */
-  failed: AsidePage[];
+  /** The list that those pages hold. */
+  saved: readonly StoredRecord[];
+  aside: readonly AsidePage[];
 }
 
-/** A set-aside page, and what is left of its entry once its returned records have been saved. */
-export type Absorption = [before: AsidePage, after: AsidePage | null];
+export type LoadedCollection = Awaited<ReturnType<typeof loadCollection>>;
 
 const idsOf = (records: readonly StoredRecord[]) => records.flatMap((record) => record.id ?? []);
 
-async function retryAside(backend: KeyValueBackend, root: Root, key: StorageKey) {
-  const returned: StoredRecord[] = [];
-  const absorptions: Absorption[] = [];
-  for (const entry of root.aside.filter((aside) => aside.key === key)) {
-    for (const page of await readPages(backend, key, [entry.seal], true)) {
-      const records = page.records.filter(({ id = '' }) => !entry.salvaged.includes(id));
-      const salvaged = [...entry.salvaged, ...idsOf(records)];
-      returned.push(...records);
-      absorptions.push([entry, page.intact ? null : { ...entry, salvaged }]);
-    }
+/** What the set-aside pages give back, and what stays aside once the app has taken that in. */
+function salvage(tried: [AsidePage, ReadPage][]) {
+  const returned = new Map<string | undefined, StoredRecord>();
+  const stillAside: AsidePage[] = [];
+  // Where two pages hold one record, the later page has the later version.
+  for (const [entry, page] of tried.sort(([a], [b]) => a.seal[0] - b.seal[0])) {
+    const records = page.records.filter(({ id = '' }) => !entry.salvaged.includes(id));
+    for (const record of records) returned.set(record.id, record);
+    if (!page.intact)
+      stillAside.push({ ...entry, salvaged: [...entry.salvaged, ...idsOf(records)] });
   }
-  return { returned, absorptions };
+  return { returned: [...returned.values()], stillAside };
 }
 
-/** Reads one collection and tries its set-aside pages again. It writes nothing and never rejects. */
-export async function loadCollection(backend: KeyValueBackend, root: Root, key: StorageKey) {
-  const seals = root.pages[key] ?? [];
-  // A collection of one page, as treatments and schedules are, is cheap to validate in full.
-  const pages = await readPages(backend, key, seals, seals.length === 1);
-  const { returned, absorptions } = await retryAside(backend, root, key);
+/** Reads one collection and tries its set-aside pages again. It writes nothing. */
+export async function loadCollection(
+  backend: KeyValueBackend,
+  copy: SecondCopy,
+  root: Root,
+  key: StorageKey,
+) {
+  const listed = root.pages[key] ?? [];
+  const earlier = root.aside.filter((entry) => entry.key === key);
+  const read = await readPages(backend, copy, key, [...listed, ...earlier.map(({ seal }) => seal)]);
 
-  const state: CollectionState = {
-    pages: pages.filter((page) => page.intact),
-    failed: pages
-      .filter((page) => !page.intact)
-      .map(({ seal, records }) => ({ key, seal, salvaged: idsOf(records) })),
-  };
-  const damaged =
-    state.failed.length > 0 ||
-    absorptions.some(([, after]) => after !== null) ||
-    root.orphans.some(({ names }) => names.some((name) => isPageOf(key, name)));
+  const pages: Page[] = [];
+  const tried: [AsidePage, ReadPage][] = [];
+  for (const [index, page] of read.entries()) {
+    const entry = earlier[index - listed.length];
+    if (page.intact && !entry) pages.push(page);
+    else tried.push([entry ?? { key, seal: page.seal, salvaged: [] }, page]);
+  }
   // `concat` copies whole arrays natively; `flatMap` would visit each record.
-  const records = ([] as StoredRecord[]).concat(...pages.map((page) => page.records));
-  return { records, returned, damaged, state, absorptions };
+  const saved = ([] as StoredRecord[]).concat(...pages.map((page) => page.records));
+  const state: CollectionState = { pages, saved, aside: tried.map(([entry]) => entry) };
+  return { state, ...salvage(tried), unread: read.some((page) => page.unread) };
 }

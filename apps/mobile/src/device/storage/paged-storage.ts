@@ -1,14 +1,20 @@
 import type { Records } from '@treatment-log/domain';
 
+import { withChecksum } from './checksum';
 import { draftCommit, type CollectionStates } from './draft-commit';
-import type { KeyValueBackend } from './key-value-backend';
-import { loadCollection } from './load-collection';
+import type { Entry, KeyValueBackend } from './key-value-backend';
+import { isLost, lossesIn, settleAside } from './losses';
+import { openRecords, ourKeys, removeEverything } from './open-records';
 import type { StoredRecord } from './read-pages';
 import type { RecordStorage, StorageKey } from './record-storage';
-import { EMPTY_ROOT, type AsidePage, type Root } from './root';
-import { openRoot, type RootKeeper } from './root-keeper';
+import { isOutOfRoom } from './room';
+import { STORAGE_KEYS } from './root';
+import { openSecondCopy, type CopyFolder } from './second-copy';
 
-function asValue<Key extends StorageKey>(key: Key, records: StoredRecord[]) {
+/** Few enough that an upgrade needs little spare room, and that a save never waits long behind it. */
+const RENEWALS_PER_COMMIT = 16;
+
+function asValue<Key extends StorageKey>(key: Key, records: readonly StoredRecord[]) {
   if (records.length === 0) return null;
   return (key === 'settings' ? records.at(-1) : records) as Records[Key];
 }
@@ -17,60 +23,94 @@ function asValue<Key extends StorageKey>(key: Key, records: StoredRecord[]) {
  * Keeps each collection as immutable pages, listed by one root. Writing the root is the commit, so
  * a save is all or nothing, and it costs only the pages that it changes.
  */
-export function createPagedStorage(backend: KeyValueBackend): RecordStorage {
-  let keeper: RootKeeper | null = null;
+export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder): RecordStorage {
+  let copy = openSecondCopy(backend);
+  /** `unreadable`: the records are ours to hold, but could not be opened. */
+  let opened: Awaited<ReturnType<typeof openRecords>> | 'closed' | 'unreadable' = 'closed';
   let states: CollectionStates = {};
-  const onceAbsorbed = new Map<AsidePage, AsidePage | null>();
+  /** What must go with the next write, if one is owed. */
+  let owed: Partial<Records> | null = null;
 
-  function openKeeper() {
-    if (!keeper) throw new Error('The storage is not open.');
-    return keeper;
+  function whenOpen() {
+    if (typeof opened === 'string') throw new Error('The storage is not open.');
+    return opened;
   }
 
-  async function commit(base: { root: Root; states: CollectionStates }, values: Partial<Records>) {
-    const draft = draftCommit(base, values, openKeeper().takeSerial);
-    await openKeeper().commit(draft.root, draft.entries);
-    states = draft.states;
+  async function commit(
+    base: CollectionStates,
+    values: Partial<Records>,
+    { mayUseReserve = false, renewals = 0 },
+  ) {
+    const { keeper } = whenOpen();
+    const draft = draftCommit(base, values, keeper.takeSerial, renewals);
+    const seal = async ([name, json]: Entry): Promise<Entry> => [
+      name,
+      await withChecksum(backend, json),
+    ];
+    await keeper.commit(draft.listing, await Promise.all(draft.entries.map(seal)), mayUseReserve);
+    [states, owed] = [draft.states, null];
   }
 
-  const withoutReturned = (root: Root): Root => ({
-    ...root,
-    aside: root.aside.flatMap((page) =>
-      onceAbsorbed.has(page) ? (onceAbsorbed.get(page) ?? []) : page,
-    ),
-  });
-
-  const saveAll: RecordStorage['saveAll'] = async (values, options) => {
-    const root = openKeeper().current();
-    await commit({ root: options?.absorbReturned ? withoutReturned(root) : root, states }, values);
+  const open: RecordStorage['open'] = async (options) => {
+    copy.stop();
+    [opened, states, owed] = ['closed', {}, null];
+    if (!(await backend.claim())) return 'heldElsewhere';
+    opened = 'unreadable';
+    const names = await ourKeys(backend);
+    copy = openSecondCopy(backend, folder);
+    opened = await openRecords(backend, copy, names, options?.insist ?? false);
+    if (opened === 'newerVersion') return opened;
+    for (const key of STORAGE_KEYS) states[key] = opened.collections[key].state;
+    owed = opened.needsWriting ? {} : null;
+    return 'ready';
   };
 
+  const saveAll: RecordStorage['saveAll'] = (values, options = {}) =>
+    commit(settleAside(states, options.aside), { ...owed, ...values }, options);
+
   return {
-    async open() {
-      keeper = null;
-      states = {};
-      onceAbsorbed.clear();
-      if (!(await backend.claim())) return 'heldElsewhere';
-      const opened = await openRoot(backend);
-      if (opened === 'newerVersion') return opened;
-      keeper = opened;
-      return 'ready';
-    },
+    open,
+    saveAll,
+    save: (key, value) => saveAll({ [key]: value }),
+    losses: () => lossesIn(states),
+    makeRoom: async () => whenOpen().keeper.makeRoom(),
 
     async load(key) {
-      if (!keeper) return { value: null, damaged: true, returned: null };
-      const loaded = await loadCollection(backend, keeper.current(), key);
-      states[key] = loaded.state;
-      for (const [before, after] of loaded.absorptions) onceAbsorbed.set(before, after);
-      return {
-        value: asValue(key, loaded.records),
-        damaged: loaded.damaged,
-        returned: asValue(key, loaded.returned),
-      };
+      const { state, returned, stillAside } = whenOpen().collections[key];
+      const damaged = stillAside.some(isLost);
+      return { value: asValue(key, state.saved), damaged, returned: asValue(key, returned) };
     },
 
-    save: (key, value) => saveAll({ [key]: value }),
-    saveAll,
-    clearAll: (keep = {}) => commit({ root: EMPTY_ROOT, states: {} }, keep),
+    absorb(values) {
+      for (const key of STORAGE_KEYS) {
+        const { state, stillAside } = whenOpen().collections[key];
+        states[key] = { ...state, aside: stillAside };
+      }
+      owed = values;
+    },
+
+    async renew() {
+      await whenOpen().keeper.tidy();
+      const stale = Object.values(states).some(({ pages }) => pages.some((page) => page.stale));
+      const due = stale || owed !== null;
+      if (due) await commit(states, owed ?? {}, { renewals: RENEWALS_PER_COMMIT });
+      return due;
+    },
+
+    async clearAll(keep = {}) {
+      if (opened !== 'unreadable') whenOpen();
+      try {
+        copy.clear();
+        await commit({}, keep, { mayUseReserve: true });
+      } catch (error) {
+        if (opened !== 'unreadable' && !isOutOfRoom(error)) throw error;
+        await removeEverything(backend);
+        openSecondCopy(backend, folder).giveUp();
+        await open();
+        owed = keep;
+        // With still no room, it goes with the next save.
+        await saveAll({}, { mayUseReserve: true }).catch(() => undefined);
+      }
+    },
   };
 }

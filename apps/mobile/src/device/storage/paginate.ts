@@ -1,5 +1,6 @@
-import { sharedRunLength } from '@treatment-log/domain';
+import { sharedRunLength, sharedStart } from '@treatment-log/domain';
 
+import type { CollectionState } from './load-collection';
 import type { Page, StoredRecord } from './read-pages';
 
 /** In characters. A page is longer only if a single record is. */
@@ -48,8 +49,7 @@ function split(records: readonly StoredRecord[], texts: string[], totalLength: n
   return pages;
 }
 
-/** Lays a list out in pages, reusing every old page that it can. */
-export function paginate(list: readonly StoredRecord[], oldPages: readonly Page[]) {
+function layOut(list: readonly StoredRecord[], oldPages: readonly Page[]) {
   const parts = matchPages(list, oldPages);
   const pages: (Page | UnwrittenPage)[] = [];
   for (let part = parts.shift(); part; part = parts.shift()) {
@@ -66,9 +66,9 @@ export function paginate(list: readonly StoredRecord[], oldPages: readonly Page[
 
     // A short run takes in the neighbours that fit, or pages would only ever get smaller.
     const takeIfFits = (neighbour: (typeof pages | typeof parts)[number] | undefined) => {
-      if (!neighbour || !('seal' in neighbour) || length + neighbour.seal[1] > PAGE_LENGTH)
+      if (!neighbour || !('seal' in neighbour) || length + neighbour.length > PAGE_LENGTH)
         return [];
-      length += neighbour.seal[1];
+      length += neighbour.length;
       return neighbour.records;
     };
     const before = takeIfFits(pages.at(-1));
@@ -79,4 +79,17 @@ export function paginate(list: readonly StoredRecord[], oldPages: readonly Page[
     pages.push({ text: JSON.stringify(records), records });
   }
   return pages;
+}
+
+/** Lays a list out in pages, reusing every old page that it can. */
+export function paginate(list: readonly StoredRecord[], { pages, saved }: CollectionState) {
+  // Pages before the first change need no comparing, but the last of them may take in a short run.
+  const unchanged = sharedStart(saved, list);
+  let [kept, start, end] = [0, 0, 0];
+  for (const [index, { records }] of pages.entries()) {
+    if (end + records.length > unchanged) break;
+    [kept, start] = [index, end];
+    end += records.length;
+  }
+  return [...pages.slice(0, kept), ...layOut(list.slice(start), pages.slice(kept))];
 }

@@ -1,50 +1,86 @@
-import { RECORD_SCHEMAS, settingsSchema } from '@treatment-log/domain';
+import {
+  FORMAT_VERSION,
+  RECORD_SCHEMAS,
+  settingsSchema,
+  upgradeRecord,
+} from '@treatment-log/domain';
 
+import { parseChecked } from './checksum';
 import { pageKey } from './key-names';
-import { parseStored, readEach, type KeyValueBackend } from './key-value-backend';
+import { readEach, type KeyValueBackend } from './key-value-backend';
 import type { StorageKey } from './record-storage';
 import type { Seal } from './root';
+import type { SecondCopy } from './second-copy';
+import { parseVersion1Page } from './version-1';
 
 /** Settings are stored as a list of one, and have no id. */
-export type StoredRecord = object & { id?: string };
+export type StoredRecord = object & { id?: string; at?: string; updatedAt?: string };
 
 export interface Page {
   seal: Seal;
+  /** Of its text, in characters. */
+  length: number;
   records: readonly StoredRecord[];
+  /** It has an old format, or came from the second copy, and so is to be written again. */
+  stale?: boolean;
 }
 
 export interface ReadPage extends Page {
   /** If false, `records` holds only those that could be saved from it. */
   intact: boolean;
+  /** The read itself failed, which says nothing about the page. */
+  unread?: boolean;
+}
+
+interface StoredPage {
+  format: number;
+  name: string;
+  records: unknown[];
 }
 
 const SCHEMAS = { ...RECORD_SCHEMAS, settings: settingsSchema };
 
-/**
- * Validating every record would take ten times as long as parsing it. Pages never change once
- * written, so one that still matches its seal is trusted after a check of a single record.
- */
-function decode(key: StorageKey, seal: Seal, text: string | null, checkAll: boolean): ReadPage {
-  const [, length, recordCount] = seal;
-  const items = parseStored(text);
-  if (!Array.isArray(items)) return { seal, records: [], intact: false };
-
-  const isValid = (item: unknown) => SCHEMAS[key].safeParse(item).success;
-  const complete = items.length === recordCount;
-  const trusted = !checkAll && complete && text?.length === length && isValid(items[0]);
-  const records = trusted ? items : items.filter(isValid);
-  return { seal, records, intact: complete && records.length === recordCount };
-}
-
-/** Never rejects. With `checkAll`, every record is validated whatever the seals say. */
-export async function readPages(
+/** A page whose checksum fails gives nothing, since a changed amount is still a valid amount. */
+async function decode(
   backend: KeyValueBackend,
   key: StorageKey,
+  seal: Seal,
+  text: string | null | undefined,
+): Promise<ReadPage> {
+  const [serial, recordCount, mark] = seal;
+  const length = text?.length ?? 0;
+  const unchecked = mark === '' ? parseVersion1Page(text) : undefined;
+  const checked = unchecked ? undefined : await parseChecked<StoredPage>(backend, text);
+  const page = checked?.name === pageKey(key, serial) ? checked : unchecked;
+  if (!page || page.format > FORMAT_VERSION) {
+    return { seal, length, records: [], intact: false, unread: text === undefined };
+  }
+  if (page.format === FORMAT_VERSION) {
+    return { seal, length, records: page.records as StoredRecord[], intact: true };
+  }
+
+  const records = page.records
+    .map((record) => upgradeRecord(key, record, page.format))
+    .filter((record): record is StoredRecord => SCHEMAS[key].safeParse(record).success);
+  const intact = records.length === Math.max(recordCount, page.records.length);
+  return { seal, length, records, intact, stale: true };
+}
+
+/** Reads pages in the current format, turning to the second copy for any that is damaged. */
+export async function readPages(
+  backend: KeyValueBackend,
+  copy: SecondCopy,
+  key: StorageKey,
   seals: Seal[],
-  checkAll: boolean,
 ) {
-  if (seals.length === 0) return [];
   const names = seals.map((seal) => pageKey(key, seal[0]));
   const texts = await readEach(backend, names);
-  return seals.map((seal, index) => decode(key, seal, texts[index] ?? null, checkAll));
+  return Promise.all(
+    seals.map(async (seal, index) => {
+      const page = await decode(backend, key, seal, texts[index]);
+      if (page.intact) return page;
+      const copied = await decode(backend, key, seal, await copy.read(pageKey(key, seal[0])));
+      return copied.intact ? { ...copied, stale: true } : page;
+    }),
+  );
 }

@@ -1,78 +1,102 @@
-import { findRoot, reclaimOrphans } from './find-root';
-import { isOurKey, rootCopyKey, rootKey } from './key-names';
+import type { FoundRoot } from './find-root';
+import { RESERVE_KEY, rootCopyKey, rootKey } from './key-names';
 import type { Entry, KeyValueBackend } from './key-value-backend';
-import { namesKeptBy, rootText, type Root } from './root';
+import { isOutOfRoom, reserveText } from './room';
+import { asideNames, listedNames, rootText, type Root } from './root';
+import type { SecondCopy } from './second-copy';
 
 export interface RootKeeper {
-  current(): Root;
   /** Not handed out again even if the commit fails, since a failed write may yet have landed. */
   takeSerial(): number;
   /** Writes the pages and then the root that lists them. If it rejects, the old root stands. */
-  commit(next: Root, pages: Entry[]): Promise<void>;
+  commit(next: Omit<Root, 'nextSerial'>, pages: Entry[], mayUseReserve: boolean): Promise<void>;
+  /** Sweeps what the root does not name, and has the second copy catch up. It never rejects. */
+  tidy(): Promise<void>;
+  /** Gives up the second copy and the reserve, for a write that must succeed. */
+  makeRoom(): Promise<void>;
 }
 
 /** Tidying that fails is done again after the next commit, or at the next launch. */
 const leaveForLater = () => {};
 
-/** Finds the root and takes charge of every write. */
-export async function openRoot(backend: KeyValueBackend): Promise<RootKeeper | 'newerVersion'> {
-  const existing = new Set((await backend.keys()).filter(isOurKey));
-  const found = await findRoot(backend, [...existing]);
-  if (found === 'newerVersion') return found;
-
-  const name = rootKey(found.serial);
-  const copyName = rootCopyKey(found.serial);
-  let { root, stored } = found;
+/** Takes charge of every write. `existing` holds the keys that the backend has. */
+export function keepRoot(
+  backend: KeyValueBackend,
+  copy: SecondCopy,
+  found: FoundRoot,
+  existing: Set<string>,
+): RootKeeper {
+  const [name, spareName] = [rootKey(found.serial), rootCopyKey(found.serial)];
+  let { root, text } = found;
   let { nextSerial } = root;
+
+  const put = (key: string, value: string) => backend.setMany([[key, value]]);
 
   async function remove(names: string[]) {
     if (names.length > 0) await backend.removeMany(names);
     for (const removed of names) existing.delete(removed);
   }
 
-  function sweep() {
-    const kept = namesKeptBy(root).add(name).add(copyName);
-    return remove([...existing].filter((key) => !kept.has(key))).catch(leaveForLater);
+  async function tidy() {
+    if (text === null) return;
+    const [listed, aside] = [listedNames(root), asideNames(root)];
+    copy.follow({ root: [name, text], listed, aside });
+    const kept = new Set(listed.concat(aside, name, spareName, RESERVE_KEY));
+    await remove([...existing].filter((key) => !kept.has(key))).catch(leaveForLater);
   }
 
-  const writeRoot = (text: string) => backend.setMany([[name, text]]);
-  const writeCopy = (text: string) => backend.setMany([[copyName, text]]).catch(leaveForLater);
+  async function makeRoom() {
+    copy.giveUp();
+    await remove([RESERVE_KEY]);
+  }
 
-  if (found.copyIsBehind) await writeCopy(rootText(root));
-  if (stored) {
-    await sweep();
-    root = await reclaimOrphans(backend, root);
+  async function write(nextText: string, pages: Entry[], needsReserve: boolean) {
+    // Pages without a root would be taken for a commit, so a root goes down before they do.
+    const oldText = text ?? (await rootText(backend, root));
+    if (text === null) await put(name, oldText);
+    text = oldText;
+    if (needsReserve && !existing.has(RESERVE_KEY)) {
+      await put(RESERVE_KEY, reserveText());
+      existing.add(RESERVE_KEY);
+    }
+
+    const pageNames = pages.map(([pageName]) => pageName);
+    for (const pageName of pageNames) existing.add(pageName);
+    let takeBack = async () => {};
+    try {
+      if (pages.length > 0) await backend.setMany(pages);
+      // A root whose write fails may have landed all the same. Reading it back would not tell,
+      // because iOS caches it. So the old one is restored, and the pages go only after that.
+      takeBack = () => put(name, oldText);
+      await put(name, nextText);
+    } catch (error) {
+      await takeBack()
+        .then(() => remove(pageNames))
+        .catch(leaveForLater);
+      throw error;
+    }
   }
 
   return {
-    current: () => root,
     takeSerial: () => nextSerial++,
+    tidy,
+    makeRoom,
 
-    async commit(next, pages) {
-      // Pages without a root mean damage, so a root goes down before the first page does.
-      if (!stored) await writeRoot(rootText(root));
-      stored = true;
+    async commit(listing, pages, mayUseReserve) {
+      const next = { ...listing, nextSerial: ++nextSerial };
+      const nextText = await rootText(backend, next);
+      const attempt = () => write(nextText, pages, !mayUseReserve);
+      await attempt().catch(async (error) => {
+        if (!isOutOfRoom(error)) throw error;
+        if (mayUseReserve) await makeRoom();
+        else if (!copy.giveUp()) throw error;
+        await attempt();
+      });
 
-      const pageNames = pages.map(([pageName]) => pageName);
-      for (const pageName of pageNames) existing.add(pageName);
-      const committed = { ...next, nextSerial };
-      const text = rootText(committed);
-      try {
-        if (pages.length > 0) await backend.setMany(pages);
-        await writeRoot(text);
-      } catch (error) {
-        // The root may have landed all the same. Reading it back would not tell, because iOS caches
-        // a value whose write failed. So restore the old one, and drop the pages only after that.
-        await writeRoot(rootText(root))
-          .then(() => remove(pageNames))
-          .catch(leaveForLater);
-        throw error;
-      }
-
-      root = committed;
-      await writeCopy(text);
-      // Even if the copy stayed behind: with its pages gone, it cannot bring old records back.
-      await sweep();
+      [root, text] = [next, nextText];
+      await put(spareName, text).catch(leaveForLater);
+      // Even if the spare stayed behind: with its pages gone, it cannot bring old records back.
+      await tidy();
     },
   };
 }

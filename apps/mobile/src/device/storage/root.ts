@@ -1,64 +1,53 @@
-import { COLLECTION_NAMES } from '@treatment-log/domain';
-import { z } from 'zod';
+import { COLLECTION_NAMES, FORMAT_VERSION } from '@treatment-log/domain';
 
-import { pageKey } from './key-names';
-import { parseStored } from './key-value-backend';
+import { withChecksum } from './checksum';
+import { isPageOf, pageKey, serialOf } from './key-names';
+import type { KeyValueBackend } from './key-value-backend';
 import type { StorageKey } from './record-storage';
 
-const FORMAT = 1;
 /** iOS moves a value of 1,024 characters or fewer out of its file in a way that a crash can lose. */
 const MIN_ROOT_LENGTH = 1025;
 
 export const STORAGE_KEYS: readonly StorageKey[] = [...COLLECTION_NAMES, 'settings'];
 
-const keySchema = z.enum(STORAGE_KEYS);
-const whole = z.int().min(0);
-const sealSchema = z.tuple([whole, whole, whole]);
+/**
+ * Names a page, and says what would be lost with it: how many records, and the mark of the one
+ * changed last. Where they are unknown, the count is 0 and the mark is empty.
+ */
+export type Seal = [serial: number, recordCount: number, mark: string];
 
-const asidePageSchema = z.object({
-  key: keySchema,
-  seal: sealSchema,
+/** A page that could not be read in full. It is never swept, and is tried again at each launch. */
+export interface AsidePage {
+  key: StorageKey;
+  seal: Seal;
   /** Ids already handed to the app. They may since have been edited or deleted, so never return. */
-  salvaged: z.array(z.string()),
-});
-
-const rootSchema = z.object({
-  format: z.literal(FORMAT),
-  nextSerial: whole,
-  pages: z.partialRecord(keySchema, z.array(sealSchema)),
-  aside: z.array(asidePageSchema),
-  /** Keys that no readable root accounted for, and the root to try again for them, if any. */
-  orphans: z.array(z.object({ rootSerial: whole.nullable(), names: z.array(z.string()) })),
-});
-
-/** Names a page, and says enough about it to notice cheaply that it has changed. */
-export type Seal = [serial: number, length: number, recordCount: number];
-export type AsidePage = z.infer<typeof asidePageSchema>;
-export type Root = z.infer<typeof rootSchema>;
-
-export const EMPTY_ROOT: Root = {
-  format: FORMAT,
-  nextSerial: 0,
-  pages: {},
-  aside: [],
-  orphans: [],
-};
-
-export const rootText = (root: Root) => JSON.stringify(root).padEnd(MIN_ROOT_LENGTH);
-
-export const parseRoot = (text: string | null | undefined) =>
-  rootSchema.safeParse(parseStored(text)).data;
-
-const newerRootSchema = z.object({ format: z.number().gt(FORMAT) });
-export const isNewerRoot = (text: string | null | undefined) =>
-  newerRootSchema.safeParse(parseStored(text)).success;
-
-/** The keys that must not be swept while this root stands. */
-export function namesKeptBy(root: Root) {
-  const names = new Set(root.orphans.flatMap((orphans) => orphans.names));
-  for (const { key, seal } of root.aside) names.add(pageKey(key, seal[0]));
-  for (const key of STORAGE_KEYS) {
-    for (const seal of root.pages[key] ?? []) names.add(pageKey(key, seal[0]));
-  }
-  return names;
+  salvaged: string[];
+  /** The user dismissed the notice, or an import brought the records back. */
+  settled?: 'dismissed' | 'restored';
 }
+
+export interface Root {
+  /** It rises with every commit, so it also tells which of two roots is the later. */
+  nextSerial: number;
+  pages: Partial<Record<StorageKey, Seal[]>>;
+  aside: AsidePage[];
+}
+
+export const rootText = (backend: KeyValueBackend, { nextSerial, pages, aside }: Root) =>
+  withChecksum(
+    backend,
+    JSON.stringify({ format: FORMAT_VERSION, nextSerial, pages, aside }).padEnd(MIN_ROOT_LENGTH),
+  );
+
+/** Sets aside the pages among keys that no root accounts for, so that their records return. */
+export const strayPages = (names: readonly string[]) =>
+  STORAGE_KEYS.flatMap((key) =>
+    names
+      .filter((name) => isPageOf(key, name))
+      .map((name): AsidePage => ({ key, seal: [serialOf(name), 0, ''], salvaged: [] })),
+  );
+
+export const listedNames = ({ pages }: Root) =>
+  STORAGE_KEYS.flatMap((key) => (pages[key] ?? []).map((seal) => pageKey(key, seal[0])));
+
+export const asideNames = ({ aside }: Root) => aside.map(({ key, seal }) => pageKey(key, seal[0]));

@@ -32,5 +32,4 @@ export const problems = {
   notScheduled: 'This dose is no longer on the schedule',
   notFound: 'This record no longer exists',
   tooMuchStock: 'That is more stock than the app can count',
-  saveFailed: 'Could not save, so nothing was changed. Check the free space and try again.',
 };

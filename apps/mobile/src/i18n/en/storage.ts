@@ -16,3 +16,26 @@ export const startup = {
     message: 'This screen could not be shown. Your saved records are untouched.',
   },
 };
+
+export const storage = {
+  saveFailed: 'Could not save, so nothing was changed. {{cause}}',
+  causes: {
+    full: 'Storage is full. Free some space on this device and try again. You can still export and delete.',
+    takenOver: 'Your records are now open in another tab. Continue there, or reload this one.',
+    notLoaded: 'Your records have not been opened.',
+    storage: 'The device’s storage reported an error. Try again.',
+    app: 'The app met a fault of its own.',
+  },
+  slowSave:
+    'Storage has not answered, so this is not saved yet. You can leave: it is saved if storage answers while the app is open.',
+  stalled: {
+    waiting: 'A change is still waiting for storage, and does not show here yet.',
+    failed: 'A change that was waiting for storage could not be saved. Check your latest entries.',
+  },
+  damaged:
+    'Some stored records could not be read ({{kinds}}). They are tried again at each start, and merging an export restores what it holds.',
+  damagedDoses: 'Doses that you have already taken may show as unrecorded.',
+  exportLacks: 'This export lacks records that could not be read: {{list}}.',
+  someOf: 'some {{kind}}',
+  exportDue: 'No export shared in {{days}} days. An export is your only backup.',
+};

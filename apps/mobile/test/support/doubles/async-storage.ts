@@ -13,6 +13,8 @@ const blank = () => ({
   unreadable: new Set<string>(),
   /** Every call rejects. */
   unreachable: false,
+  /** In characters. A write that would take the store past this fails, as on a full phone. */
+  capacity: Infinity,
   /** Each write call waits this long first. */
   delayMs: 0,
   /** One step is one key set or removed. */
@@ -43,6 +45,7 @@ export const disk = lasting('disk', () => ({
     disk.gate = new Promise((resolve) => (release = resolve));
     return release;
   },
+  used: (): number => [...disk.values.values()].reduce((sum, text) => sum + text.length, 0),
   /** The keys of a collection's pages, or of `root` or `root-copy`, oldest first. */
   keysOf: (kind: string): string[] =>
     [...disk.values.keys()].filter((key) => key.startsWith(`records/${kind}/`)),
@@ -67,6 +70,10 @@ async function write(changes: [key: string, text: string | null][]) {
   await disk.gate;
   reach();
   for (const [key, text] of changes) {
+    const growth = (text?.length ?? 0) - (disk.values.get(key)?.length ?? 0);
+    if (growth > 0 && disk.capacity < Infinity && disk.used() + growth > disk.capacity) {
+      throw [new Error('database or disk is full (code 13 SQLITE_FULL)')];
+    }
     const step = ++disk.steps;
     const { kind, step: faultStep = Infinity } = disk.fault ?? {};
     const faulty = kind === 'crash' ? step >= faultStep : step === faultStep;

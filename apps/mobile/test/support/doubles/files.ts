@@ -1,10 +1,19 @@
 import { lasting } from './lasting';
 
 const CACHE = 'file:///cache';
+const DOCUMENTS = 'file:///app/Documents';
+/** Folders that are there from the start. AsyncStorage makes the last on iOS. */
+const FOLDERS = [
+  CACHE,
+  DOCUMENTS,
+  'file:///app/Library/Application Support/app.treatmentlog.tracker/RCTAsyncLocalStorage_V1',
+];
 
 const blank = () => ({
   /** The cache folder: text by URI. */
   cache: new Map<string, string>(),
+  /** Every other file, likewise. */
+  kept: new Map<string, string>(),
   shared: [] as { name: string; text: string; mimeType?: string }[],
   /** The user closes the share sheet, which resolves all the same. */
   cancelsShare: false,
@@ -30,46 +39,68 @@ class Item {
   constructor(...parts: (string | Item)[]) {
     this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
   }
+  get name() {
+    return this.uri.slice(this.uri.lastIndexOf('/') + 1);
+  }
+  get parentDirectory() {
+    return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
+  }
+  get store() {
+    return this.uri.startsWith(CACHE) ? files.cache : files.kept;
+  }
 }
 
-const urisIn = (folder: string) =>
-  [...files.cache.keys()].filter((uri) => uri.startsWith(`${folder}/`));
-
 class Directory extends Item {
+  list() {
+    const uris = [...this.store.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    return uris.map((uri) => new File(uri));
+  }
   get exists() {
-    return urisIn(this.uri).length > 0;
+    return FOLDERS.includes(this.uri) || this.list().length > 0;
   }
   delete() {
     if (!this.exists) throw new Error('The folder does not exist.');
-    for (const uri of urisIn(this.uri)) files.cache.delete(uri);
+    for (const file of this.list()) file.delete();
   }
 }
 
 class File extends Item {
+  get exists() {
+    return this.store.has(this.uri);
+  }
   get size() {
-    return files.claimedSizes.get(this.uri) ?? Buffer.byteLength(files.cache.get(this.uri) ?? '');
+    return files.claimedSizes.get(this.uri) ?? Buffer.byteLength(this.store.get(this.uri) ?? '');
   }
   create({ intermediates = false, overwrite = false } = {}) {
-    const folder = this.uri.slice(0, this.uri.lastIndexOf('/'));
-    if (!intermediates && folder !== CACHE && urisIn(folder).length === 0) {
+    if (!intermediates && !this.parentDirectory.exists) {
       throw new Error('The folder does not exist.');
     }
-    if (!overwrite && files.cache.has(this.uri)) throw new Error('The file already exists.');
-    files.cache.set(this.uri, '');
+    if (!overwrite && this.exists) throw new Error('The file already exists.');
+    this.store.set(this.uri, '');
   }
   write(text: string) {
     if (files.full) throw new Error('No space left on device');
-    files.cache.set(this.uri, text);
+    this.store.set(this.uri, text);
+  }
+  moveSync(to: File, { overwrite = false } = {}) {
+    if (!overwrite && to.exists) throw new Error('The file already exists.');
+    to.store.set(to.uri, this.store.get(this.uri));
+    this.delete();
+    this.uri = to.uri;
+  }
+  delete() {
+    if (!this.store.delete(this.uri)) throw new Error('The file does not exist.');
   }
   /** Like Android's, it leaves a byte order mark in. */
   async text() {
-    if (!files.cache.has(this.uri)) throw new Error('The file does not exist.');
+    if (!this.exists) throw new Error('The file does not exist.');
     files.reads++;
-    return files.cache.get(this.uri);
+    return this.store.get(this.uri);
   }
 }
 
-export const fileSystemModule = { Directory, File, Paths: { cache: new Directory(CACHE) } };
+const Paths = { cache: new Directory(CACHE), document: new Directory(DOCUMENTS) };
+export const fileSystemModule = { Directory, File, Paths };
 
 export const sharingModule = {
   async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}) {
