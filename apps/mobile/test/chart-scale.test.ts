@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { valueTicks } from '@/features/progress/chart-scale';
 
 function ticksFor(subject, values: number[]) {
-  const { scale } = trendOf(EMPTY_RECORDS, subject, 7, new Date());
+  const { scale } = trendOf(EMPTY_RECORDS, subject, 7, '2027-01-04');
   const points = values.map((value) => ({ time: 0, value }));
   return valueTicks({ scale, lines: [{ name: 'value', points }] });
 }

@@ -4,6 +4,7 @@ import {
   changeSettings,
   saveMetric,
   saveSymptom,
+  dateOf,
   displayUnit,
   summarise,
   trendOf,
@@ -15,7 +16,8 @@ import { inEveryZone } from './support/zones';
 
 const log = (world: World, moment: string, reading: object) =>
   world.at(moment).run(saveMetric(null, { ...NO_READING, ...reading })).id;
-const trend = (world: World, subject, days = 7) => trendOf(world.records, subject, days, world.now);
+const trend = (world: World, subject, days = 7) =>
+  trendOf(world.records, subject, days, dateOf(world.now));
 const valuesOf = ({ lines }) => lines.map(({ points }) => points.map(({ value }) => value));
 
 inEveryZone(() => {

@@ -1,4 +1,4 @@
-import { dateOf, instantOf, noonOf, shiftDate } from '../calendar';
+import { dateOf, instantOf, noonOf, shiftDate, type LocalDate } from '../calendar';
 import { displayUnit, type ShownUnit } from '../journal/metric-units';
 import { METRIC_RANGES, storedUnitOf, type MetricType } from '../model/metric';
 import type { Records } from '../model/records';
@@ -6,7 +6,6 @@ import { SEVERITY_RANGE } from '../model/symptom';
 import { foldName } from '../names';
 import { entriesFrom, groupBy } from '../sorted';
 import { exact, roundTo, sum } from '../units';
-import { rangeStart } from './adherence';
 
 export const TREND_RANGES = [7, 30, 90, 365] as const;
 
@@ -77,9 +76,14 @@ function metricLines({ metrics, settings }: Records, type: MetricType, from: Dat
 }
 
 /** A metric or symptom over the last `days` days, in the user's units. */
-export function trendOf(records: Records, subject: TrendSubject, days: number, now: Date): Trend {
-  const from = instantOf(rangeStart(days, now), '00:00');
-  const to = instantOf(shiftDate(dateOf(now), 1), '00:00');
+export function trendOf(
+  records: Records,
+  subject: TrendSubject,
+  days: number,
+  today: LocalDate,
+): Trend {
+  const from = instantOf(shiftDate(today, 1 - days), '00:00');
+  const to = instantOf(shiftDate(today, 1), '00:00');
   const found =
     'symptom' in subject
       ? symptomLines(records, subject.symptom, from, to)

@@ -17,6 +17,7 @@ import { SymptomRow } from '@/features/symptoms/SymptomRow';
 import { COLUMN, SPACE } from '@/theme/tokens';
 
 const SEGMENTS = ['symptoms', 'metrics', 'doses'] as const;
+const ROWS_ON_A_SCREEN = 8;
 type Entry = DoseEntry | MetricEntry | SymptomEntry;
 
 function renderEntry({ item }: { item: Entry }) {
@@ -83,6 +84,7 @@ export function LogTab() {
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
         renderScrollComponent={renderScroller}
+        initialNumToRender={ROWS_ON_A_SCREEN}
         windowSize={5}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={

@@ -1,18 +1,18 @@
 import type { Trend } from '@treatment-log/domain';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
 
 import { showNumber } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
-import { SPACE, TYPE } from '@/theme/tokens';
+import { SIZE, SPACE, TYPE } from '@/theme/tokens';
 
 import { linearScale, valueTicks } from './chart-scale';
 import { lineLook } from './line-look';
 import { describeTrend, showAxisDate } from './trend-words';
 
 const HEIGHT = 200;
-const WIDTH_BEFORE_LAYOUT = 240;
+/** The page's padding and the card's, on both sides. */
+const MARGINS = 4 * SIZE.gutter;
 const WIDTH_FOR_THREE_DATES = 280;
 const DIGIT_WIDTH = 8;
 /** With more points than this, dots would hide the line. */
@@ -25,8 +25,8 @@ interface TrendChartProps {
 
 export function TrendChart({ trend, name }: TrendChartProps) {
   const palette = usePalette();
-  const [measured, setMeasured] = useState(0);
-  const width = measured || WIDTH_BEFORE_LAYOUT;
+  // Worked out, since measuring it would draw the chart twice.
+  const width = Math.min(useWindowDimensions().width, SIZE.column) - MARGINS;
   const { from, to, lines } = trend;
 
   const ticks = valueTicks(trend);
@@ -42,13 +42,8 @@ export function TrendChart({ trend, name }: TrendChartProps) {
   const lettering = { fontFamily, fontSize, fill: palette.tones.neutral.ink };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describeTrend(trend, name)}
-      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
-    >
-      <Svg width={width} height={HEIGHT}>
+    <View accessible role="img" aria-label={describeTrend(trend, name)}>
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
         {ticks.map((tick) => (
           <G key={tick}>
             <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={palette.line} />

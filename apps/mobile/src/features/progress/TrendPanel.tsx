@@ -7,7 +7,7 @@ import { HStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
-import { useNow } from '@/hooks/use-now';
+import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 
 import { NoTrend } from './NoTrend';
@@ -32,7 +32,7 @@ export function TrendPanel({ days }: TrendPanelProps) {
   const [choosing, setChoosing] = useState(false);
   const subject = picked ?? lastLogged(records);
   const name = subjectName(subject);
-  const trend = trendOf(records, subject, days, useNow());
+  const trend = trendOf(records, subject, days, useToday());
   const shortfall = trendShortfall(records, subject, trend);
 
   return (
