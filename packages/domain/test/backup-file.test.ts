@@ -119,7 +119,7 @@ describe('a mangled file is refused, or else can be imported and shown', () => {
     for (const schedule of records.schedules) {
       domain.previewSchedule(records, domain.editSchedule(schedule.id, schedule), now);
     }
-    domain.trendOf(records, { metric: 'weight' }, 365, now);
+    domain.trendOf(records, { metric: 'weight' }, 365, domain.dateOf(now));
     return [phone.rows(), phone.earlier(), phone.next(), phone.reminders(60)];
   }
 
