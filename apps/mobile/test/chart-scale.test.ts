@@ -1,5 +1,5 @@
 import { EMPTY_RECORDS, trendOf } from '@treatment-log/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { valueTicks } from '@/features/progress/chart-scale';
 
