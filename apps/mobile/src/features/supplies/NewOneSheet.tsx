@@ -18,12 +18,12 @@ import { numberField } from '@/hooks/field-schemas';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { dotted, numberText } from '@/i18n/format';
+import { numberText, showNumber } from '@/i18n/format';
 
 import { describeUseBy } from './forecast-words';
 import { shortfallField, StockOutcome } from './StockOutcome';
 import { openedOnField } from './supply-values';
-import { inUnitOf, showStock, showStockLeft } from './supply-words';
+import { inUnitOf, showStock } from './supply-words';
 
 const quantityField = numberField(positiveQuantitySchema);
 
@@ -88,7 +88,10 @@ export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
           choices={[
             ...spares.map((spare) => ({
               value: spare.id,
-              label: dotted(spare.name, showStockLeft(spare)),
+              label: t('supplies.spareChoice', {
+                name: spare.name,
+                quantity: showNumber(spare.quantity),
+              }),
             })),
             { value: '', label: t('supplies.notASpare') },
           ]}

@@ -87,7 +87,7 @@ export function RateFields({ control, values, setting, history, onSet }: RateFie
         <PillButton
           compact
           variant="text"
-          title={t('supplies.showPerAmount')}
+          title={t(rate?.perAmount ? 'supplies.changeAmount' : 'supplies.tieToAmount')}
           onPress={() => setExpanded(true)}
         />
       )}

@@ -19,7 +19,7 @@ export function SupplyRow({ supply, title }: SupplyRowProps) {
   const { t } = useTranslation();
   const today = useToday();
   const records = useRecords();
-  const forecast = forecastOf(records, supply, today);
+  const forecast = supply.quantity > 0 && forecastOf(records, supply, today);
   const useBy = supply.quantity > 0 && lastUsableDay(supply);
   const doubts = offeredRate(records, supply, today) ? [{ label: t('supplies.checkUse') }] : [];
   return (

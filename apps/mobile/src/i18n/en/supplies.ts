@@ -36,7 +36,8 @@ export const supplies = {
   perAmount: 'For a dose of',
   perAmountUnit: 'Unit of that dose',
   perAmountHint: 'Leave this empty if every dose uses the same, whatever its amount.',
-  showPerAmount: 'Set the dose that this is for',
+  tieToAmount: 'Tie this to a dose amount',
+  changeAmount: 'Change the dose that this is for',
   use: {
     none: 'Doses leave this supply alone.',
     flat: 'Each dose uses {{use}}.',
@@ -109,6 +110,7 @@ export const supplies = {
   inNewOne: 'Quantity in the new one',
   discards: 'What is left of the old one, {{quantity}}, is logged as thrown away.',
   takenFrom: 'Taken from',
+  spareChoice: '{{name}} ({{quantity}})',
   notASpare: 'Not from spares',
 
   ledger: 'Adjustments',
