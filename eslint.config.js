@@ -2,9 +2,10 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const mobile = './apps/mobile';
+const domain = './packages/domain/src';
 
-// Imports run down this list only.
-const layers = [
+// Imports run down these lists only.
+const appLayers = [
   'app',
   'src/providers',
   'src/features',
@@ -16,11 +17,39 @@ const layers = [
   'src/i18n',
 ].map((folder) => `${mobile}/${folder}`);
 
-const upwardImports = layers.slice(1).map((target, index) => ({
-  target,
-  from: layers.slice(0, index + 1),
-  message: 'Imports run down the layers only. See docs/architecture.md.',
-}));
+const domainLayers = [
+  'backup',
+  'reminders',
+  'progress',
+  'tools',
+  'guides',
+  'journal',
+  'settings',
+  'treatments',
+  'schedules',
+  'doses',
+  'supplies',
+  'occurrences',
+  'cover',
+  'history',
+  'patterns',
+  'model',
+].map((folder) => `${domain}/${folder}`);
+
+const message = 'Imports run down the layers only. See docs/architecture.md.';
+const downwardOnly = (layers) =>
+  layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1), message }));
+
+const upwardImports = [
+  ...downwardOnly(appLayers),
+  ...downwardOnly(domainLayers),
+  // The files beside the domain's folders serve them all, so they reach no higher than `history`.
+  {
+    target: `${domain}/!(index).ts`,
+    from: domainLayers.slice(0, domainLayers.indexOf(`${domain}/history`)),
+    message,
+  },
+];
 
 const missingInHermes = [
   { property: 'toSorted' },

@@ -44,8 +44,13 @@ export const isAfterOnClock = (a: WallClock, b: WallClock) =>
 const dayNumberOf = (date: LocalDate) => Date.parse(date) / DAY_MS;
 const dateAt = (dayNumber: number) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 
-export const shiftDate = (date: LocalDate, days: number) =>
-  days === 0 ? date : dateAt(dayNumberOf(date) + days);
+export function shiftDate(date: LocalDate, days: number): LocalDate {
+  if (days === 0) return date;
+  // Most steps stay within the days that every month has, and those need no calendar.
+  const day = Number(date.slice(8)) + days;
+  if (day < 1 || day > 28) return dateAt(dayNumberOf(date) + days);
+  return `${date.slice(0, 8)}${day < 10 ? '0' : ''}${day}`;
+}
 
 export const daysBetween = (from: LocalDate, to: LocalDate) => dayNumberOf(to) - dayNumberOf(from);
 
@@ -72,8 +77,9 @@ export const earlierOf = (a: string, b: string) => (a < b ? a : b);
 /** Every date from `from` through `to`. */
 export function datesBetween(from: LocalDate, to: LocalDate): LocalDate[] {
   const dates: LocalDate[] = [];
-  for (let day = dayNumberOf(from), last = dayNumberOf(to); day <= last; day++) {
-    dates.push(dateAt(day));
+  for (let date = from, left = daysBetween(from, to); left >= 0; left--) {
+    dates.push(date);
+    date = shiftDate(date, 1);
   }
   return dates;
 }

@@ -80,6 +80,14 @@ describe('the overlap question', () => {
     expect([doses.map(({ date }) => date), shortestGapMs]).toEqual([dates.map(day), DAY_MS]);
   });
 
+  test('ends a schedule that was last edited, further east, on what is here tomorrow', () => {
+    const world = new World();
+    const id = world.addSchedule();
+    world.at('01-07 01:00').editSchedule(id, { startDate: day('01-07') });
+    world.at('01-06 15:00').addSchedule({ amount: 2 }, ENDING);
+    expect(world.plan('01-05', '01-07')).toEqual(['01-05 1', '01-06 2', '01-07 2']);
+  });
+
   test('replaces a schedule that starts on the same day', () => {
     const { world } = withPlannedStep();
     world.addSchedule(weekly(1, '02-01'), ENDING);
@@ -100,9 +108,13 @@ describe('an edit that ends another schedule leaves the days before today', () =
     world.addSchedule(weekly(1, '01-04'));
     const extra = world.addSchedule(weekly(2, '01-07', { endDate: day('01-14') }));
     world.at('01-20 07:00').editSchedule(extra, { endDate: null }, ENDING);
-    expect(world.plan('01-11', '01-28')).toEqual(
-      ['01-11 1', '01-14 2', '01-18 1', '01-21 2', '01-28 2'],
-    );
+    expect(world.plan('01-11', '01-28')).toEqual([
+      '01-11 1',
+      '01-14 2',
+      '01-18 1',
+      '01-21 2',
+      '01-28 2',
+    ]);
   });
 
   test('when it is itself the one that ends', () => {
@@ -181,7 +193,8 @@ describe('a later start date', () => {
 describe('deleting a planned schedule', () => {
   test('offers to let the one that it replaced run on, and can be undone', () => {
     const { world, first, second } = withPlannedStep();
-    const offered = (id: string) => schedulesReplacedBy(world.records, world.schedule(id), world.today);
+    const offered = (id: string) =>
+      schedulesReplacedBy(world.records, world.schedule(id), world.today);
     expect([offered(second), offered(first)]).toMatchObject([[{ id: first }], []]);
     const { undo } = world.run(deleteSchedule(second, { runOn: true }));
     expect(world.plan('02-01', '02-08')).toEqual(['02-01 0.25', '02-08 0.25']);

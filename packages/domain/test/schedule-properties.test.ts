@@ -46,7 +46,14 @@ test('no recorded dose is asked for again: a day has no more to record than it g
       const [was, is] = [before, after].map((world) => world.agenda(date).occurrences);
       // A dose taken early for another day follows the edit, back to its own day too.
       const visitors = was.filter(({ dose }) => dose && dose.occurrence.date !== date);
-      const allowed = Math.max(0, is.length - was.length) + visitors.length;
+      // Times pair with the day as a dose saw it, so a time that was dropped since can come back.
+      const seen = was.flatMap(({ dose, time }) =>
+        dose && dose.occurrence.time !== time
+          ? [dose.occurrence.dayTimes.length + dose.occurrence.alongside.length]
+          : [],
+      );
+      const dropped = Math.min(seen.length, Math.max(was.length, ...seen) - was.length);
+      const allowed = Math.max(0, is.length - was.length) + visitors.length + dropped;
       const gained = after.unrecorded(date).length - before.unrecorded(date).length;
       expect([date, gained <= allowed]).toEqual([date, true]);
     }
@@ -80,7 +87,10 @@ test('a save that asks nothing touches no other schedule, and a later start drop
     expect(others(after)).toEqual(others(before));
     if (action.kind !== 'editStart' || before.schedule(form.id).startDate > before.today) return;
     const untilStart = datesBetween(before.today, shiftDate(form.draft.startDate, -1));
-    const open = (world: World) => untilStart.flatMap((date) => world.unrecorded(date));
+    const open = (world: World) =>
+      untilStart
+        .flatMap((date) => world.agenda(date).occurrences)
+        .filter(({ scheduleId, dose }) => scheduleId === form.id && !dose);
     expect(open(after).length).toBeGreaterThanOrEqual(open(before).length);
   });
 });

@@ -91,7 +91,7 @@ export const earlyCover = perHistory<void, EarlyCover>((history) => {
     const [slot] = homes.flatMap((home) => firstOpenSlot(dose, home));
     if (!slot) continue;
     doseByKey.set(slot.key, dose);
-    slotByDoseId.set(dose.id, slot);
+    slotByDoseId.set(dose.id, { ...slot, dose });
   }
   return { doseByKey, slotByDoseId };
 });

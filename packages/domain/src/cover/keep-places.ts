@@ -1,6 +1,6 @@
 import { applyChange } from '../apply-change';
 import { edited, followedBy, type Change, type Context } from '../change';
-import { historyOf, type TreatmentHistory } from '../history/history';
+import { dosesRecordedFor, historyOf, type TreatmentHistory } from '../history/history';
 import { isScheduled, type ScheduledDose } from '../model/dose';
 import { findById, type Records } from '../model/records';
 import { recordedKeyOf, type Slot } from '../patterns/slots';
@@ -9,15 +9,15 @@ import { coverOn, describeDay, slotCoveredBy } from './cover';
 import { earlyCover } from './early-cover';
 import { coverSameDay } from './same-day-cover';
 
-/** The slots that doses cover in place of their own, by dose id: on these doses' days, and early. */
-function borrowedSlots(history: TreatmentHistory, doses: readonly ScheduledDose[]) {
-  const slots = new Map<string, Slot>(earlyCover(history).slotByDoseId);
-  for (const { occurrence } of doses) {
-    for (const slot of coverSameDay(history, occurrence.date).slots) {
-      if (slot.dose && recordedKeyOf(slot.dose) !== slot.key) slots.set(slot.dose.id, slot);
-    }
-  }
-  return slots;
+/** The doses that cover a slot other than their own: on the days of `changed`, and early ones. */
+function borrowedSlots(history: TreatmentHistory, changed: readonly ScheduledDose[]) {
+  const dates = new Set(changed.map(({ occurrence }) => occurrence.date));
+  return [
+    ...earlyCover(history).slotByDoseId.values(),
+    ...[...dates].flatMap((date) => coverSameDay(history, date).slots),
+  ].flatMap((slot) =>
+    slot.dose && recordedKeyOf(slot.dose) !== slot.key ? [{ dose: slot.dose, slot }] : [],
+  );
 }
 
 /** The dose as if it had been recorded for a slot. */
@@ -42,12 +42,12 @@ export function keepingPlaces(before: Records, change: Change, context: Context)
     if (!treatment) continue;
     const was = historyOf(before, treatment);
     const borrowed = borrowedSlots(was, doses);
-    if (borrowed.size === 0) continue;
+    if (borrowed.length === 0) continue;
 
     const is = historyOf((after ??= applyChange(before, change)), treatment);
-    const staying = is.doses.byOccurrence.flatMap((dose) => {
-      const slot = borrowed.get(dose.id);
-      return slot ? [{ dose, slot }] : [];
+    const staying = borrowed.flatMap(({ dose: { id, occurrence }, slot }) => {
+      const dose = findById(dosesRecordedFor(is, occurrence.date), id);
+      return dose ? [{ dose, slot }] : [];
     });
     if (staying.every(({ dose, slot }) => slotCoveredBy(is, dose)?.key === slot.key)) continue;
     const isOwnedByAnother = ({ date, key }: Slot) =>

@@ -1,16 +1,12 @@
 import type { LocalDate } from '../calendar';
-import { dosesRecordedFor, perHistory } from '../history/history';
+import { dosesRecordedFor, type TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
 import { slotsOf, type Slot } from '../patterns/slots';
 import { compareText, groupBy } from '../sorted';
 import { pairTimes } from './pair-times';
 
-export interface CoveredSlot extends Slot {
-  dose: ScheduledDose | null;
-}
-
 export interface DayCover {
-  slots: CoveredSlot[];
+  slots: Slot[];
   /** Doses recorded for this date that cover none of its slots. */
   otherDoses: ScheduledDose[];
 }
@@ -20,7 +16,7 @@ type DayTime = Pick<Slot, 'scheduleId' | 'time'>;
 const isSameTime = (a: DayTime, b: DayTime) => a.scheduleId === b.scheduleId && a.time === b.time;
 
 /** Lets doses that saw the same day cover the times that theirs moved to. */
-function coverMovedTimes(slots: CoveredSlot[], doses: ScheduledDose[]) {
+function coverMovedTimes(slots: Slot[], doses: ScheduledDose[]) {
   const [sample] = doses;
   if (!sample) return;
   const { dayTimes, alongside } = sample.occurrence;
@@ -58,22 +54,20 @@ const dayAsSeenBy = ({ scheduleId, occurrence }: ScheduledDose) =>
   JSON.stringify([scheduleId, occurrence.dayTimes, occurrence.alongside]);
 
 /** One date's slots in time order, each with the dose recorded for that date that covers it. */
-export const coverSameDay = perHistory((history, date: LocalDate): DayCover => {
-  const doses = dosesRecordedFor(history, date);
-  const slots: CoveredSlot[] = [];
-  for (const schedule of history.schedules) {
-    for (const slot of slotsOf(schedule, date)) {
-      const dose = doses.find(({ scheduleId, occurrence: { time } }) =>
-        isSameTime({ scheduleId, time }, slot),
-      );
-      slots.push(Object.assign(slot, { dose: dose ?? null }));
-    }
-  }
-  if (history.schedules.length > 1) slots.sort((a, b) => compareText(a.time, b.time));
+export function coverSameDay(history: TreatmentHistory, date: LocalDate): DayCover {
+  const { schedules } = history;
+  const slots: Slot[] = [];
+  for (const schedule of schedules) slots.push(...slotsOf(schedule, date));
+  if (schedules.length > 1) slots.sort((a, b) => compareText(a.time, b.time));
 
-  const coversNothing = (dose: ScheduledDose) => !slots.some((slot) => slot.dose === dose);
-  const moved = doses.filter(coversNothing);
+  const moved: ScheduledDose[] = [];
+  for (const dose of dosesRecordedFor(history, date)) {
+    const own = { scheduleId: dose.scheduleId, time: dose.occurrence.time };
+    const slot = slots.find((one) => isSameTime(one, own));
+    if (slot && !slot.dose) slot.dose = dose;
+    else moved.push(dose);
+  }
   if (moved.length === 0) return { slots, otherDoses: moved };
   for (const group of groupBy(moved, dayAsSeenBy).values()) coverMovedTimes(slots, group);
-  return { slots, otherDoses: moved.filter(coversNothing) };
-});
+  return { slots, otherDoses: moved.filter((dose) => !slots.some((slot) => slot.dose === dose)) };
+}

@@ -3,6 +3,7 @@ import { accept, edited, type Command, type Context } from '../change';
 import { coveredKeyOf, coverOn, slotCoveredBy } from '../cover/cover';
 import { keepingPlaces, tiedTo } from '../cover/keep-places';
 import { forgetting, withDeletions } from '../deletion';
+import { storedOf } from '../edit-sorted';
 import { dosesOf } from '../history/dose-index';
 import { historyOf } from '../history/history';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
@@ -19,8 +20,7 @@ import { writeEach } from './write-dose';
 export const removeDoses =
   (doses: readonly { id: string }[], { despiteCount = false } = {}): Command =>
   (records, context) => {
-    const ids = new Set(doses.map(({ id }) => id));
-    const present = records.doses.filter(({ id }) => ids.has(id)).reverse();
+    const present = storedOf(records.doses, doses);
     if (present.length === 0) return refuse('notFound');
     const outcome = writeEach(records, present, (dose, { supplies }) => {
       const { change } = settleStock(supplies, dose, null, despiteCount, context);

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '../calendar';
 import type { Edits } from '../change';
+import { editSorted, storedOf } from '../edit-sorted';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
-import { byEntryTime, compareText, groupBy, insertSorted, withoutIds, type Order } from '../sorted';
+import { byEntryTime, compareText, groupBy, type Order } from '../sorted';
 
 /** One treatment's doses, in the orders that the rules search. */
 export interface TreatmentDoses {
@@ -35,16 +36,14 @@ function isBeforeItsDay({ at, utcOffset, occurrence: { date, recordedOn } }: Sch
 
 const byTreatment = (doses: readonly DoseEntry[]) => groupBy(doses, (dose) => dose.treatmentId);
 
+function listsOf(byTime: readonly DoseEntry[]): TreatmentDoses {
+  const scheduled = byTime.filter(isScheduled).sort(byOccurrence);
+  return { byTime, byOccurrence: scheduled, takenEarly: scheduled.filter(isEarly) };
+}
+
 function buildIndex(doses: readonly DoseEntry[]): DoseIndex {
   const index = new Map<string, TreatmentDoses>();
-  for (const [treatmentId, byTime] of byTreatment(doses)) {
-    const scheduled = byTime.filter(isScheduled).sort(byOccurrence);
-    index.set(treatmentId, {
-      byTime,
-      byOccurrence: scheduled,
-      takenEarly: scheduled.filter(isEarly),
-    });
-  }
+  for (const [treatmentId, own] of byTreatment(doses)) index.set(treatmentId, listsOf(own));
   indexes.set(doses, index);
   return index;
 }
@@ -62,23 +61,20 @@ export function carryDoseIndex(
   if (!previous) return;
 
   const index = new Map(previous);
-  const leaving = [...replace, ...remove];
-  for (const [treatmentId, own] of previous) {
-    const byTime = withoutIds(own.byTime, leaving);
-    if (byTime.length === own.byTime.length) continue;
-    index.set(treatmentId, {
-      byTime,
-      byOccurrence: withoutIds(own.byOccurrence, leaving),
-      takenEarly: withoutIds(own.takenEarly, leaving),
-    });
-  }
-  for (const [treatmentId, arriving] of byTreatment([...replace, ...add])) {
+  const leaving = byTreatment(storedOf(before, [...replace, ...remove]));
+  const arriving = byTreatment([...replace, ...add]);
+  for (const treatmentId of new Set([...leaving.keys(), ...arriving.keys()])) {
     const own = index.get(treatmentId) ?? NO_DOSES;
-    const scheduled = arriving.filter(isScheduled);
+    const gone = listsOf(leaving.get(treatmentId) ?? []);
+    const come = listsOf(arriving.get(treatmentId) ?? []);
+    const editsOf = <List extends keyof TreatmentDoses>(list: List) => ({
+      add: come[list],
+      remove: gone[list],
+    });
     index.set(treatmentId, {
-      byTime: insertSorted(own.byTime, arriving, byEntryTime),
-      byOccurrence: insertSorted(own.byOccurrence, scheduled, byOccurrence),
-      takenEarly: insertSorted(own.takenEarly, scheduled.filter(isEarly), byOccurrence),
+      byTime: editSorted(own.byTime, editsOf('byTime'), byEntryTime),
+      byOccurrence: editSorted(own.byOccurrence, editsOf('byOccurrence'), byOccurrence),
+      takenEarly: editSorted(own.takenEarly, editsOf('takenEarly'), byOccurrence),
     });
   }
   indexes.set(after, index);

@@ -33,6 +33,7 @@ export const historiesOf = (records: Records) =>
   records.treatments.map((treatment) => historyOf(records, treatment));
 
 export function dosesRecordedFor({ doses: { byOccurrence } }: TreatmentHistory, date: LocalDate) {
+  if (date > (byOccurrence.at(-1)?.occurrence.date ?? '')) return [];
   return byOccurrence.slice(
     firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date >= date),
     firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date > date),

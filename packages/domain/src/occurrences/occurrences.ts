@@ -1,6 +1,5 @@
 import { HOUR_MS, instantOf, isAfterOnClock, type LocalDate, type LocalTime } from '../calendar';
 import { coverOn } from '../cover/cover';
-import type { CoveredSlot } from '../cover/same-day-cover';
 import { perHistory, type TreatmentHistory } from '../history/history';
 import { wasTakenOffSchedule } from '../history/lookups';
 import type { ScheduledDose } from '../model/dose';
@@ -8,11 +7,11 @@ import type { DoseUnit } from '../model/fields';
 import type { ScheduleVersion } from '../model/schedule';
 import type { Treatment } from '../model/treatment';
 import { amountAtTime, amountsOn } from '../patterns/amounts';
-import { isWaived, wasForeseen } from '../patterns/slots';
+import { isWaived, wasForeseen, type Slot } from '../patterns/slots';
 import { compareText } from '../sorted';
 
 /** One scheduled time on one date, with its amount and the dose that covers it. */
-export class Occurrence implements CoveredSlot {
+export class Occurrence implements Slot {
   readonly scheduleId: string;
   readonly date: LocalDate;
   readonly time: LocalTime;
@@ -23,7 +22,7 @@ export class Occurrence implements CoveredSlot {
   readonly unit: DoseUnit;
   readonly treatment: Treatment;
 
-  constructor({ scheduleId, date, time, key, version, dose }: CoveredSlot, treatment: Treatment) {
+  constructor({ scheduleId, date, time, key, version, dose }: Slot, treatment: Treatment) {
     this.scheduleId = scheduleId;
     this.date = date;
     this.time = time;
@@ -79,14 +78,19 @@ export const isOpen = (occurrence: Occurrence) => !occurrence.dose && !isWhilePa
 /** One date in full, pauses aside: its occurrences, and its doses that cover no occurrence. */
 export const resolveDay = perHistory((history, date: LocalDate) => {
   const { slots, otherDoses } = coverOn(history, date);
-  const occurrences = slots
-    .filter((slot) => slot.dose !== null || !(isWaived(slot) && wasTakenOffSchedule(history, date)))
-    .map((slot) => new Occurrence(slot, history.treatment));
+  const occurrences: Occurrence[] = [];
+  for (const slot of slots) {
+    if (!slot.dose && isWaived(slot) && wasTakenOffSchedule(history, date)) continue;
+    occurrences.push(new Occurrence(slot, history.treatment));
+  }
   return { occurrences, otherDoses };
 });
 
-export const occurrencesOn = (history: TreatmentHistory, date: LocalDate) =>
-  resolveDay(history, date).occurrences.filter(isListed);
+export function occurrencesOn(history: TreatmentHistory, date: LocalDate): readonly Occurrence[] {
+  const { occurrences } = resolveDay(history, date);
+  const { status, pauses } = history.treatment;
+  return status === 'active' && pauses.length === 0 ? occurrences : occurrences.filter(isListed);
+}
 
 export const isPastDue = ({ at }: Occurrence, now: Date) =>
   now.getTime() - at.getTime() >= DUE_FOR_MS;

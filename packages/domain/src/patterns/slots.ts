@@ -11,11 +11,13 @@ export interface OccurrenceRef {
   time: LocalTime;
 }
 
-/** An occurrence as its schedule alone defines it. */
+/** A scheduled time on a date. */
 export interface Slot extends OccurrenceRef {
   key: string;
   /** The version that governs its date. */
   version: ScheduleVersion;
+  /** The dose that covers it, which the cover folder fills in. */
+  dose: ScheduledDose | null;
 }
 
 export const keyOf = ({ scheduleId, date, time }: OccurrenceRef) => `${date} ${time} ${scheduleId}`;
@@ -34,6 +36,7 @@ export function slotsOf(schedule: Schedule, date: LocalDate): Slot[] {
     time,
     key: keyOf({ scheduleId, date, time }),
     version,
+    dose: null,
   }));
 }
 

@@ -3,7 +3,7 @@ import { earlierOf, laterOf, shiftDate, type LocalDate } from '../calendar';
 import { edited, type Context } from '../change';
 import { EARLIEST_DATE } from '../model/fields';
 import type { Schedule } from '../model/schedule';
-import { hasEnded, versionsOf } from '../patterns/versions';
+import { hasEnded, versionOn, versionsOf } from '../patterns/versions';
 import { versionsBy } from './revise';
 
 /** For each version that ran by `lastDay`, the first and last day on which it did. */
@@ -21,7 +21,7 @@ function runsUpTo(schedule: Schedule, lastDay: LocalDate) {
 
 /** The day from which a schedule runs: its start date, or earlier if it was moved while running. */
 export function beginningOf(schedule: Schedule, today: LocalDate): LocalDate {
-  const { startDate } = schedule;
+  const { startDate } = versionOn(schedule, today);
   return startDate > today ? startDate : (runsUpTo(schedule, today)[0]?.from ?? startDate);
 }
 
