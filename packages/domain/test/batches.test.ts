@@ -30,7 +30,10 @@ describe('eight doses at 08:00, two of them drawing on one supply of 10', () => 
   test('make eight entries and stock 8, and one undo gives none and 10', () => {
     const { world, due } = morning();
     const { undo } = world.run(takingNow(due));
-    expect([state(world), state(world.copy())]).toEqual([[8, 8], [8, 8]]);
+    expect([state(world), state(world.copy())]).toEqual([
+      [8, 8],
+      [8, 8],
+    ]);
     world.run(undo);
     expect(state(world)).toEqual([0, 10]);
   });
@@ -44,6 +47,15 @@ describe('eight doses at 08:00, two of them drawing on one supply of 10', () => 
     expect([world.records.doses, world.stock()]).toEqual([[skipped], 10]);
   });
 
+  test('keep their order through an edit', () => {
+    const { world, due } = morning();
+    world.run(takingNow(due));
+    const ids = () => world.history.doses.byTime.map(({ id }) => id);
+    const before = ids();
+    world.editDose(before[0], { note: 'With food' });
+    expect(ids()).toEqual(before);
+  });
+
   test('are recorded once, however often they are sent', () => {
     const { world, due } = morning();
     const twice = takingNow([...due, ...due]);
@@ -53,7 +65,9 @@ describe('eight doses at 08:00, two of them drawing on one supply of 10', () => 
 
   test('are saved whole or not at all', () => {
     const { world, due } = morning();
-    const times = due.map((one, n) => asScheduled(one, 'taken', n === 7 ? local('01-04 09:00') : one.at));
+    const times = due.map((one, n) =>
+      asScheduled(one, 'taken', n === 7 ? local('01-04 09:00') : one.at),
+    );
     expect([world.refusal(recordMany(times)), state(world)]).toEqual(['futureTime', [0, 10]]);
   });
 

@@ -125,6 +125,31 @@ test.each([
   },
 );
 
+describe('with later schedules planned', () => {
+  function takenLate(...later) {
+    const world = new World();
+    world.addSchedule({ pattern: 'weekly' });
+    for (const fields of later) world.addSchedule(fields, { endEarlier: true });
+    return { world, dose: world.at('01-13 19:00').take('01-11 08:00') };
+  }
+  const weekly = (amount: number, start: string) => ({
+    pattern: 'weekly',
+    amount,
+    startDate: day(start),
+  });
+
+  test('those that take over move along, as steps do', () => {
+    const { world, dose } = takenLate(weekly(2, '01-25'), weekly(3, '02-01'));
+    world.run(countFromDose(dose));
+    expect(world.plan('01-12', '02-10')).toEqual(['01-20 1', '01-27 2', '02-03 3', '02-10 3']);
+  });
+
+  test('nothing is offered that would run into one that cannot move', () => {
+    const mondays = { pattern: 'weekdays', weekdays: [1], startDate: day('01-19') };
+    expect(offered(takenLate(mondays).world)).toEqual([]);
+  });
+});
+
 test('on a schedule entered today, a correction after moving keeps the past as it is', () => {
   const world = new World('01-07 12:00');
   const id = world.addSchedule({ pattern: 'weekly', startDate: day('01-04') });

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../calendar';
 import type { Edits } from '../change';
 import { editSorted, storedOf } from '../edit-sorted';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
-import { byEntryTime, compareText, groupBy, type Order } from '../sorted';
+import { byEntryTime, compareText, groupBy, withoutIds, type Order } from '../sorted';
 
 /** One treatment's doses, in the orders that the rules search. */
 export interface TreatmentDoses {
@@ -51,6 +51,12 @@ function buildIndex(doses: readonly DoseEntry[]): DoseIndex {
 export const dosesOf = (doses: readonly DoseEntry[], treatmentId: string): TreatmentDoses =>
   (indexes.get(doses) ?? buildIndex(doses)).get(treatmentId) ?? NO_DOSES;
 
+/** A dose that stays in a list is replaced there, so that it keeps its place among its equals. */
+function editsBetween<Dose extends DoseEntry>(gone: readonly Dose[], come: readonly Dose[]) {
+  const add = withoutIds(come, gone);
+  return { add, replace: withoutIds(come, add), remove: withoutIds(gone, come) };
+}
+
 /** Derives the next list's index from the last, so that a save does not walk the whole history. */
 export function carryDoseIndex(
   before: readonly DoseEntry[],
@@ -67,14 +73,18 @@ export function carryDoseIndex(
     const own = index.get(treatmentId) ?? NO_DOSES;
     const gone = listsOf(leaving.get(treatmentId) ?? []);
     const come = listsOf(arriving.get(treatmentId) ?? []);
-    const editsOf = <List extends keyof TreatmentDoses>(list: List) => ({
-      add: come[list],
-      remove: gone[list],
-    });
     index.set(treatmentId, {
-      byTime: editSorted(own.byTime, editsOf('byTime'), byEntryTime),
-      byOccurrence: editSorted(own.byOccurrence, editsOf('byOccurrence'), byOccurrence),
-      takenEarly: editSorted(own.takenEarly, editsOf('takenEarly'), byOccurrence),
+      byTime: editSorted(own.byTime, editsBetween(gone.byTime, come.byTime), byEntryTime),
+      byOccurrence: editSorted(
+        own.byOccurrence,
+        editsBetween(gone.byOccurrence, come.byOccurrence),
+        byOccurrence,
+      ),
+      takenEarly: editSorted(
+        own.takenEarly,
+        editsBetween(gone.takenEarly, come.takenEarly),
+        byOccurrence,
+      ),
     });
   }
   indexes.set(after, index);

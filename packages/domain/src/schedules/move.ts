@@ -1,17 +1,17 @@
-import { dateOf, daysBetween, earlierOf, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { dateOf, daysBetween, laterOf, shiftDate, type LocalDate } from '../calendar';
 import { accept, edited, type Command } from '../change';
 import { slotCoveredBy } from '../cover/cover';
 import { clockOf } from '../entry-time';
 import { historyOf, type TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
 import { findById } from '../model/records';
-import type { Pattern, Regimen, Schedule } from '../model/schedule';
+import type { Pattern, Schedule } from '../model/schedule';
 import { resolveDay } from '../occurrences/occurrences';
-import { amountsOn } from '../patterns/amounts';
 import { firstDateFrom } from '../patterns/pattern';
 import { hasEnded, nextDateOf, previousDateOf, versionOn } from '../patterns/versions';
 import { refuse } from '../problems';
-import { newVersion, versionsBy } from './revise';
+import { newVersion, reviseVersions, versionsBy } from './revise';
+import { shifted, shiftedFollowers } from './shift';
 
 const MOVABLE: Record<Pattern, boolean> = {
   daily: false,
@@ -28,37 +28,19 @@ export interface Move {
   takenOn: LocalDate;
   /** How many days after its own the dose was taken; negative if early. */
   days: number;
-  regimen: Regimen & Pick<Schedule, 'endDate'>;
-}
-
-/** The pattern counted from the day taken, with the later steps and the end shifted as far. */
-function shifted(schedule: Schedule, ownDate: LocalDate, days: number) {
-  const { amount, amountAt } = amountsOn(schedule, ownDate);
-  const moved = { ...schedule, amount, amountAt, startDate: shiftDate(ownDate, days) };
-
-  // Months differ in length, so a shifted date is held between the same two doses as before.
-  function shift(date: LocalDate): LocalDate {
-    if (schedule.pattern !== 'monthly') return shiftDate(date, days);
-    const after = (plan: Regimen, dose: LocalDate) => firstDateFrom(plan, shiftDate(dose, 1));
-    let [was, is] = [ownDate, moved.startDate];
-    while (after(schedule, was) < date) [was, is] = [after(schedule, was), after(moved, is)];
-    return earlierOf(laterOf(shiftDate(date, days), shiftDate(is, 1)), after(moved, is));
-  }
-  const steps = schedule.steps
-    .filter(({ from }) => from > ownDate)
-    .map((step) => ({ ...step, from: shift(step.from) }))
-    .filter(({ from }, index, all) => from !== all[index + 1]?.from);
-  const endDate = schedule.endDate && shiftDate(shift(shiftDate(schedule.endDate, 1)), -1);
-  return { ...moved, steps, endDate };
+  regimen: Schedule;
+  /** The planned schedules that follow it, shifted too: they are its later steps. */
+  followers: Schedule[];
 }
 
 function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate): Move | null {
   if (!MOVABLE[schedule.pattern] || schedule.intervalDays === 1) return null;
   if (hasEnded(schedule, today)) return null;
   const dose = history.doses.byOccurrence.findLast(({ scheduleId }) => scheduleId === schedule.id);
-  const ownDate = dose?.status === 'taken' && slotCoveredBy(history, dose)?.date;
-  if (!dose || !ownDate) return null;
+  const slot = dose?.status === 'taken' ? slotCoveredBy(history, dose) : undefined;
+  if (!dose || slot?.scheduleId !== schedule.id) return null;
 
+  const ownDate = slot.date;
   const takenOn = clockOf(dose).date;
   const days = daysBetween(ownDate, takenOn);
   // The pattern has been moved since, by hand or from this very dose.
@@ -73,7 +55,8 @@ function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate)
   const isDayDone = resolveDay(history, ownDate)
     .occurrences.filter(({ scheduleId }) => scheduleId === schedule.id)
     .every((one) => one.dose && (!one.dose.takenAt || clockOf(one.dose).date === takenOn));
-  return isDayDone ? { schedule, dose, takenOn, days, regimen } : null;
+  const followers = shiftedFollowers(schedule, regimen, history.schedules);
+  return isDayDone && followers ? { schedule, dose, takenOn, days, regimen, followers } : null;
 }
 
 /** Each schedule whose latest dose was taken on another day than its own, until its next dose. */
@@ -105,5 +88,11 @@ export const countFromDose =
       },
       context,
     );
-    return accept({ schedules: { replace: [moved] } }, { id: schedule.id });
+    const followers = records.schedules.flatMap((stored) => {
+      const plan = findById(move.followers, stored.id);
+      if (!plan) return [];
+      const versions = reviseVersions(stored, plan, context.now);
+      return edited(stored, { ...versions, endDate: plan.endDate }, context);
+    });
+    return accept({ schedules: { replace: [moved, ...followers] } }, { id: schedule.id });
   };
