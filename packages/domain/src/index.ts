@@ -77,3 +77,4 @@ export * from './treatments/commands';
 export * from './typed-number';
 export * from './units';
 export * from './upgrade';
+export * from './treatments/wants-schedule';

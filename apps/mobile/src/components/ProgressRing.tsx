@@ -5,8 +5,8 @@ import { usePalette } from '@/theme/palette';
 
 import { Icon, type IconName } from './Icon';
 
-const DIAMETER = 68;
-const STROKE = 8;
+const DIAMETER = 56;
+const STROKE = 7;
 const CENTRE = DIAMETER / 2;
 const RING = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, fill: 'none', strokeWidth: STROKE };
 const LENGTH = 2 * Math.PI * RING.r;

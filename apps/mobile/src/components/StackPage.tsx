@@ -14,6 +14,8 @@ interface StackPageProps extends PropsWithChildren {
   /** A round button at the right of the header. */
   action?: ReactNode;
   footer?: ReactNode;
+  /** The children bring their own scrolling list. */
+  list?: boolean;
 }
 
 export function StackPage({ title, action, ...props }: StackPageProps) {

@@ -2,15 +2,17 @@ import { dateOf, MINUTE_MS } from '@treatment-log/domain';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { currentZone } from '@/device/zone';
+
 // Polling, unlike a timer to the next minute, also notices a clock that was set or slept.
 const POLL_MS = 1000;
 
-let current = { stamp: '', now: new Date(), today: '' };
+let current = { stamp: '', now: new Date(), today: '', zone: '' };
 
 function readClock() {
   const now = new Date();
   const stamp = `${Math.floor(now.getTime() / MINUTE_MS)} ${now.getTimezoneOffset()}`;
-  if (stamp !== current.stamp) current = { stamp, now, today: dateOf(now) };
+  if (stamp !== current.stamp) current = { stamp, now, today: dateOf(now), zone: currentZone() };
   return current;
 }
 
@@ -40,3 +42,5 @@ export const useNow = () => useSyncExternalStore(watchClock, () => readClock().n
 
 /** For what changes with the date alone. */
 export const useToday = () => useSyncExternalStore(watchClock, () => readClock().today);
+
+export const useZone = () => useSyncExternalStore(watchClock, () => readClock().zone);

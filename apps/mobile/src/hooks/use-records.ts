@@ -20,3 +20,10 @@ export function useRecord<Name extends CollectionName>(name: Name, id: string | 
   if (stored && stored !== lastSeen) setLastSeen(stored);
   return stored ?? (lastSeen?.id === id ? lastSeen : undefined);
 }
+
+/**
+ * The records and the time as a sheet found them. Nothing else can be reached while it is open, and
+ * its save is checked against the records as they then stand.
+ */
+export const useSnapshot = () =>
+  useState(() => ({ records: readRecords(), opened: new Date() }))[0];

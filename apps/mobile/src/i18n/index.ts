@@ -12,13 +12,15 @@ import { schedules } from './en/schedules';
 import { settings, welcome } from './en/settings';
 import { startup, storage } from './en/storage';
 import { supplies } from './en/supplies';
-import { today } from './en/today';
+import { calendar, gaps, today } from './en/today';
 import { treatments } from './en/treatments';
 
 const english = {
   backup,
+  calendar,
   common,
   doses,
+  gaps,
   learn,
   log,
   metrics,

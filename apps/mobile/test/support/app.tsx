@@ -3,6 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { Platform } from 'react-native';
 
 import { snacks } from '@/components/snackbar-queue';
+import { todayView } from '@/features/today/show-today';
 import { recordsStore } from '@/store/records-store';
 import { remindersStore } from '@/store/reminders-store';
 
@@ -19,7 +20,7 @@ export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 export async function restart({ at = undefined, url = '/' } = {}) {
   const now = at ? new Date(at) : new Date();
   if (!screen.isDetached) screen.unmount();
-  for (const store of [remindersStore, snacks]) store.setState(store.getInitialState());
+  for (const store of [remindersStore, snacks, todayView]) store.setState(store.getInitialState());
   recordsStore.setState({ phase: 'loading', records: EMPTY_RECORDS, damaged: [] });
   jest.useFakeTimers({ now });
   renderRouter('./app', { initialUrl: url });

@@ -7,7 +7,7 @@ import type { Treatment } from '../model/treatment';
 import { isPastDue, type Occurrence } from '../occurrences/occurrences';
 
 /** For a missed dose of an earlier day, "now" is no safe guess, so the user chooses the time. */
-export const needsTimeChosen = (occurrence: Occurrence, now: Date) =>
+export const needsTimeChosen = (occurrence: Pick<Occurrence, 'date' | 'at'>, now: Date) =>
   occurrence.date < dateOf(now) && isPastDue(occurrence, now);
 
 /** When an unrecorded row's dose would most likely be said to have been taken. */

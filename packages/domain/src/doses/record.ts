@@ -85,9 +85,18 @@ export const asScheduled = (
   occurrence: Occurrence,
   status: DoseInput['status'],
   at?: Date,
+  more?: Partial<DoseInput>,
 ): Recording => ({
   ref: occurrence,
-  input: { status, amount: occurrence.amount, unit: occurrence.unit, site: null, note: '', at },
+  input: {
+    status,
+    amount: occurrence.amount,
+    unit: occurrence.unit,
+    site: null,
+    note: '',
+    at,
+    ...more,
+  },
 });
 
 export const recordOneOff =

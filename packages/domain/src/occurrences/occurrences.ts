@@ -92,7 +92,7 @@ export function occurrencesOn(history: TreatmentHistory, date: LocalDate): reado
   return status === 'active' && pauses.length === 0 ? occurrences : occurrences.filter(isListed);
 }
 
-export const isPastDue = ({ at }: Occurrence, now: Date) =>
+export const isPastDue = ({ at }: Pick<Occurrence, 'at'>, now: Date) =>
   now.getTime() - at.getTime() >= DUE_FOR_MS;
 
 export function statusOf(occurrence: Occurrence, now: Date): OccurrenceStatus {

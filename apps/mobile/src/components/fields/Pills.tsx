@@ -9,7 +9,7 @@ import type { Choice } from './Segments';
 
 interface PillsProps<Value> {
   label: string;
-  choices: (Choice<Value> & { caption?: string; spokenLabel?: string })[];
+  choices: (Choice<Value> & { caption?: string; spokenLabel?: string; marked?: boolean })[];
   chosen: readonly Value[];
   /** Two even columns, for choices that come in left and right. */
   paired?: boolean;
@@ -21,7 +21,7 @@ export function Pills<Value>({ label, choices, chosen, paired, onToggle }: Pills
   const styles = useStyles();
   return (
     <HStack role="group" aria-label={label} style={styles.group}>
-      {choices.map(({ value, label: title, spokenLabel, caption }) => {
+      {choices.map(({ value, label: title, spokenLabel, caption, marked }) => {
         const checked = chosen.includes(value);
         return (
           <Tappable
@@ -30,7 +30,12 @@ export function Pills<Value>({ label, choices, chosen, paired, onToggle }: Pills
             aria-checked={checked}
             aria-label={spoken(spokenLabel ?? title, caption)}
             onPress={() => onToggle(value)}
-            style={[styles.pill, paired && styles.half, checked && styles.checked]}
+            style={[
+              styles.pill,
+              paired && styles.half,
+              marked && styles.marked,
+              checked && styles.checked,
+            ]}
           >
             <Typography variant="label" tone={checked ? 'onFilled' : 'plain'} centered>
               {title}
@@ -59,5 +64,6 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.xs,
   },
   half: { flexGrow: 1, minWidth: '45%' },
+  marked: { backgroundColor: palette.tones.neutral.tint, borderColor: palette.tones.neutral.ink },
   checked: { backgroundColor: palette.tones.accent.ink, borderColor: palette.tones.accent.ink },
 }));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spoken } from '@/i18n/format';
-import { SPACE } from '@/theme/tokens';
+import { SPACE, type Tone } from '@/theme/tokens';
 
 import { Typography } from '../Typography';
 import { Icon } from '../Icon';
@@ -9,17 +9,19 @@ import { Tappable } from '../Tappable';
 
 interface TickBoxProps {
   label: string;
+  detail?: string;
   hint?: string;
+  hintTone?: Tone;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function TickBox({ label, hint, value, onChange }: TickBoxProps) {
+export function TickBox({ label, detail, hint, hintTone, value, onChange }: TickBoxProps) {
   return (
     <Tappable
       role="checkbox"
       aria-checked={value}
-      aria-label={spoken(label, hint)}
+      aria-label={spoken(label, detail, hint)}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
@@ -30,13 +32,18 @@ export function TickBox({ label, hint, value, onChange }: TickBoxProps) {
       />
       <View style={styles.words}>
         <Typography variant="strong">{label}</Typography>
-        {hint && <Typography variant="caption">{hint}</Typography>}
+        {detail && <Typography variant="caption">{detail}</Typography>}
+        {hint && (
+          <Typography variant="caption" tone={hintTone}>
+            {hint}
+          </Typography>
+        )}
       </View>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.xs },
   words: { flex: 1 },
 });

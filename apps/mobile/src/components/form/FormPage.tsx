@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
 import { goBack } from '../go-back';
+import { Notice } from '../Notice';
 import { StackPage } from '../StackPage';
 import { DiscardSheet } from './DiscardSheet';
 import { SaveBar, type SaveBarProps } from './SaveBar';
@@ -14,6 +15,8 @@ interface FormPageProps extends PropsWithChildren<SaveBarProps> {
   title: string;
   /** What saving would lead to. It sits by Save, where it cannot be missed, if there is room. */
   preview?: ReactNode;
+  /** What saving would take away. It always sits by Save. */
+  warning?: string | false;
   /** Where to go when the form has finished, if not back. */
   onFinished?: () => void;
 }
@@ -23,6 +26,7 @@ export function FormPage({
   title,
   status,
   preview,
+  warning,
   saveTitle,
   onSave,
   onFinished = goBack,
@@ -43,6 +47,7 @@ export function FormPage({
       footer={
         <>
           {roomy && preview}
+          {warning && <Notice tone="warning" icon="alert-circle-outline" message={warning} />}
           <SaveBar status={status} saveTitle={saveTitle} onSave={onSave} />
         </>
       }

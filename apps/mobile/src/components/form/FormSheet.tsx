@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
 
 import { Sheet } from '../Sheet';
 import { useDiscardQuestion } from './DiscardSheet';
@@ -6,13 +6,11 @@ import { SaveBar, type SaveBarProps } from './SaveBar';
 
 interface FormSheetProps extends PropsWithChildren<SaveBarProps> {
   title: string;
-  /** In place of Save, for a form that has more than one way to finish. */
-  footer?: ReactNode;
   onClose: () => void;
 }
 
 /** A form in a sheet. It asks before dropping changes, and closes when it has finished. */
-export function FormSheet({ title, footer, onClose, children, ...bar }: FormSheetProps) {
+export function FormSheet({ title, onClose, children, ...bar }: FormSheetProps) {
   const { status } = bar;
   const [asking, setAsking] = useState(false);
   const question = useDiscardQuestion({ onStay: () => setAsking(false), onDiscard: onClose });
@@ -29,7 +27,7 @@ export function FormSheet({ title, footer, onClose, children, ...bar }: FormShee
   }
   if (asking) return <Sheet {...question} />;
   return (
-    <Sheet title={title} footer={footer ?? <SaveBar {...bar} />} onClose={requestClose}>
+    <Sheet title={title} footer={<SaveBar {...bar} />} onClose={requestClose}>
       {children}
     </Sheet>
   );

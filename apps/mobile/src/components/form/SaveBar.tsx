@@ -9,16 +9,27 @@ export interface SaveBarProps {
   status: FormStatus;
   /** The button's words, if not "Save". */
   saveTitle?: string;
+  nothingToSave?: boolean;
   onSave: () => void;
 }
 
-export function SaveBar({ status: { blocked, failure, busy }, saveTitle, onSave }: SaveBarProps) {
+export function SaveBar({
+  status: { blocked, failure, busy },
+  saveTitle,
+  nothingToSave,
+  onSave,
+}: SaveBarProps) {
   const { t } = useTranslation();
   const problem = blocked ? t('common.checkFields') : failure;
   return (
     <>
       {problem && <ErrorLine message={problem} />}
-      <PillButton title={saveTitle ?? t('common.save')} busy={busy} onPress={onSave} />
+      <PillButton
+        title={saveTitle ?? t('common.save')}
+        busy={busy}
+        disabled={nothingToSave}
+        onPress={onSave}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  get,
   useController,
   type Control,
   type FieldPathByValue,
@@ -29,6 +30,8 @@ export function useBinding<Values extends FieldValues, Value, Output>({
   return {
     value: field.value as Value,
     error: firstMessage(fieldState.error),
+    /** For a field whose parts each show their own. */
+    errorOf: (part: keyof Value & string) => firstMessage(get(fieldState.error, part)),
     focusTarget: field.ref,
     /** For typing, which is checked once the field is left. */
     type: (value: Value) => field.onChange(value),

@@ -1,12 +1,12 @@
 // The fields that many forms share.
-import { doseUnitsFor, type DoseUnit, type Treatment } from '@treatment-log/domain';
+import { DOSE_UNITS, doseUnitsFor, type Treatment } from '@treatment-log/domain';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormText, type FormTextProps } from '@/components/form/FormText';
-import type { Binding } from '@/components/form/use-binding';
+import { useBinding, type Binding } from '@/components/form/use-binding';
 
 type TextFieldProps<Values extends FieldValues, Output> = Omit<
   FormTextProps<Values, Output>,
@@ -37,8 +37,6 @@ interface UnitFieldProps<Values extends FieldValues, Output> extends Binding<
 > {
   /** The units that fit it are offered too. */
   form: Treatment['form'] | undefined;
-  /** A unit that is on offer whatever the form, as the one already stored must be. */
-  kept?: DoseUnit;
   hint?: string | false;
   onPicked?: (unit: string) => void;
 }
@@ -47,11 +45,14 @@ const UNITS_ON_A_LINE = 6;
 
 export function UnitField<Values extends FieldValues, Output>({
   form,
-  kept,
   ...field
 }: UnitFieldProps<Values, Output>) {
   const { t } = useTranslation();
-  const units = doseUnitsFor(form, kept);
+  const { value } = useBinding<Values, string, Output>(field);
+  const units = doseUnitsFor(
+    form,
+    DOSE_UNITS.find((unit) => unit === value),
+  );
   return (
     <FormChoice
       {...field}

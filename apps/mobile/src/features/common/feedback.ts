@@ -5,10 +5,11 @@ import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/problems';
 import { dispatch } from '@/store/records-store';
 
-/** For a change made by one tap, with no form to show a failure in. */
-export async function dispatchOrTell(command: Command) {
+/** For a change made by one tap, with no form to show a failure in. `done` offers to undo it. */
+export async function dispatchOrTell(command: Command, done?: string) {
   const saved = await dispatch(command);
   if (!saved.ok) showSnack({ message: describeProblem(saved.problem) });
+  else if (done) offerUndo(done, saved);
 }
 
 /** An undo that fails to save is offered again, since it holds the only copy. */

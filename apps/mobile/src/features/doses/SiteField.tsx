@@ -1,8 +1,7 @@
-import { foldName, sitesLastUsed } from '@treatment-log/domain';
-import { useController, type Control } from 'react-hook-form';
+import { foldName, sitesLastUsed, type Treatment } from '@treatment-log/domain';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { VStack } from '@/components/Stacks';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { Pills } from '@/components/fields/Pills';
 import { FormText } from '@/components/form/FormText';
@@ -10,57 +9,64 @@ import { useNow } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { showAgo } from '@/i18n/format';
 
-import type { CheckedDose, DoseValues } from './dose-values';
+import type { DoseControl } from './dose-values';
 
 const OWN_SITES_SHOWN = 4;
+const isSameSite = (a: string, b: string) => foldName(a) === foldName(b);
 
-interface SiteFieldProps {
-  control: Control<DoseValues, unknown, CheckedDose>;
-  /** Offer the usual injection sites, each with when it was last used. */
-  injection: boolean;
+interface UsualSitesProps {
+  control: DoseControl;
+  form: 'injection' | 'topical';
 }
 
-export function SiteField({ control, injection }: SiteFieldProps) {
+/** The usual sites and the user's latest own, each with when it was last used. */
+function UsualSites({ control, form }: UsualSitesProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const records = useRecords();
+  const used = sitesLastUsed(useRecords(), form);
   const { field } = useController({ control, name: 'site' });
-  const text = (
-    <FormText
-      control={control}
-      name="site"
-      label={t('common.optional', { label: t('doses.otherSite') })}
-    />
-  );
-  if (!injection) return text;
-
-  const used = sitesLastUsed(records, 'injection');
-  const usual: string[] = Object.values(t('doses.sites', { returnObjects: true }));
+  const usual: string[] = Object.values(t(`doses.sites.${form}`, { returnObjects: true }));
   const own = used
     .map(({ site }) => site)
-    .filter((site) => !usual.some((name) => foldName(name) === foldName(site)));
+    .filter((site) => !usual.some((name) => isSameSite(name, site)));
   const sites = [...usual, ...own.slice(0, OWN_SITES_SHOWN)];
-  const chosen = sites.filter((site) => foldName(site) === foldName(field.value));
+  const chosen = sites.filter((site) => isSameSite(site, field.value));
   const choices = sites.map((site) => {
-    const at = used.find((use) => foldName(use.site) === foldName(site))?.at;
-    return {
-      value: site,
-      label: site,
-      caption: at && t('doses.siteUsed', { ago: showAgo(at, now) }),
-    };
+    const use = used.find((one) => isSameSite(one.site, site));
+    const marked = use !== undefined && use === used[0];
+    const caption =
+      use && t(marked ? 'doses.siteUsedLast' : 'doses.siteUsed', { ago: showAgo(use.at, now) });
+    return { value: site, label: site, caption, marked };
   });
+  const label = t(`doses.siteLabel.${form}`);
   return (
-    <VStack gap="lg">
-      <FieldFrame label={t('doses.site')}>
-        <Pills
-          paired
-          label={t('doses.site')}
-          choices={choices}
-          chosen={chosen}
-          onToggle={(site) => field.onChange(chosen.includes(site) ? '' : site)}
-        />
-      </FieldFrame>
-      {text}
-    </VStack>
+    <FieldFrame label={label}>
+      <Pills
+        paired
+        label={label}
+        choices={choices}
+        chosen={chosen}
+        onToggle={(site) => field.onChange(chosen.includes(site) ? '' : site)}
+      />
+    </FieldFrame>
+  );
+}
+
+interface SiteFieldProps {
+  control: DoseControl;
+  form: Treatment['form'] | undefined;
+}
+
+export function SiteField({ control, form }: SiteFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {(form === 'injection' || form === 'topical') && <UsualSites control={control} form={form} />}
+      <FormText
+        control={control}
+        name="site"
+        label={t('common.optional', { label: t('doses.otherSite') })}
+      />
+    </>
   );
 }

@@ -1,50 +1,58 @@
-import { noteSchema, recordOccurrence, type Occurrence } from '@treatment-log/domain';
-import { z } from 'zod';
+import { asScheduled, noteSchema, recordMany, type Occurrence } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { Typography } from '@/components/Typography';
 import { FormSheet } from '@/components/form/FormSheet';
-import { FormText } from '@/components/form/FormText';
+import { Typography } from '@/components/Typography';
+import { NoteField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { showSnack } from '@/components/snackbar-queue';
 import { useToday } from '@/hooks/use-now';
 import { showDayTime } from '@/i18n/format';
 
-const schema = z.object({ note: noteSchema });
+import { announceRecorded } from './announce';
+import { DoseTicks } from './DoseTicks';
+
+const schema = z.object({ note: noteSchema, ticked: z.array(z.boolean()) });
 
 interface SkipSheetProps {
-  occurrence: Occurrence;
+  /** One row's, or all that a reminder stands for. */
+  occurrences: [Occurrence, ...Occurrence[]];
   onClose: () => void;
 }
 
-export function SkipSheet({ occurrence, onClose }: SkipSheetProps) {
+export function SkipSheet({ occurrences, onClose }: SkipSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const form = useCheckedForm({ note: '' }, () => schema);
-  const { name } = occurrence.treatment;
-  const { amount, unit } = occurrence.version;
-  const save = form.handleSubmit(({ note }) =>
-    form.save(
-      recordOccurrence(occurrence, { status: 'skipped', amount, unit, site: null, note }),
-      () => showSnack({ message: t('doses.savedSkipped', { name }) }),
-    ),
-  );
+  const form = useCheckedForm({ note: '', ticked: occurrences.map(() => true) }, () => schema);
+  const [first] = occurrences;
+  const several = occurrences.length > 1;
+  const save = form.handleSubmit(({ note, ticked }) => {
+    const skips = occurrences
+      .filter((_, place) => ticked[place])
+      .map((one) => asScheduled(one, 'skipped', undefined, { note }));
+    return form.save(recordMany(skips), announceRecorded);
+  });
   return (
     <FormSheet
-      title={t('doses.skipTitle', { name })}
+      title={
+        several ? t('doses.skipSeveral') : t('doses.skipTitle', { name: first.treatment.name })
+      }
       status={form.status}
+      nothingToSave={!form.values.ticked.some(Boolean)}
       onSave={save}
       onClose={onClose}
     >
       <Typography tone="neutral">
-        {t('doses.scheduledFor', { when: showDayTime(occurrence, today) })}
+        {t('doses.scheduledFor', { when: showDayTime(first, today) })}
       </Typography>
-      <FormText
-        control={form.control}
-        name="note"
-        multiline
-        label={t('common.optional', { label: t('doses.reason') })}
-      />
+      {several && (
+        <DoseTicks
+          doses={occurrences.map((occurrence) => ({ occurrence }))}
+          ticked={form.values.ticked}
+          onChange={(ticked) => form.setValue('ticked', ticked, { shouldDirty: true })}
+        />
+      )}
+      <NoteField control={form.control} name="note" label={t('doses.reason')} />
     </FormSheet>
   );
 }

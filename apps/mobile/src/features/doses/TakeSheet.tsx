@@ -1,39 +1,33 @@
 import {
-  dateOf,
-  historyOf,
-  nextUnrecorded,
+  assignDose,
+  closeDoseTo,
   recordOccurrence,
-  needsTimeChosen,
-  suppliesOf,
-  wallClockOf,
+  type Accepted,
   type Occurrence,
 } from '@treatment-log/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Typography } from '@/components/Typography';
-import { Notice } from '@/components/Notice';
-import { choicesOf } from '@/components/fields/Segments';
-import { FormChoice } from '@/components/form/FormChoice';
-import { FormEntryTime } from '@/components/form/FormEntryTime';
 import { FormSheet } from '@/components/form/FormSheet';
-import { FormText } from '@/components/form/FormText';
+import { Notice } from '@/components/Notice';
+import { StockWarnings } from '@/features/supplies/StockWarnings';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useToday } from '@/hooks/use-now';
-import { useRecords } from '@/hooks/use-records';
-import { showDayTime } from '@/i18n/format';
+import { useNow, useToday } from '@/hooks/use-now';
+import { useSnapshot } from '@/hooks/use-records';
 
-import { CountOverride } from './CountOverride';
+import { announceRecorded } from './announce';
 import {
   doseFormSchema,
   doseValuesFrom,
-  WHEN_CHOICES,
+  typedAmount,
   type CheckedDose,
   type DoseValues,
 } from './dose-values';
-import { announceRecorded } from './announce';
-import { namesOf } from './dose-words';
-import { SiteField } from './SiteField';
+import { showCloseDose } from './dose-words';
+import { DoseDetailFields } from './DoseDetailFields';
+import { OccurrenceFacts } from './OccurrenceFacts';
+import { chosenTime, rivalsOf, targetsOf, timeChoiceFor, timeSoFar } from './time-choice';
+import { TimeChoiceField } from './TimeChoiceField';
 
 interface TakeSheetProps {
   occurrence: Occurrence;
@@ -43,87 +37,73 @@ interface TakeSheetProps {
   onClose: () => void;
 }
 
+const valuesFor = ({ treatment, amount, unit }: Occurrence) =>
+  doseValuesFrom({ treatmentId: treatment.id, amount, unit });
+
 /** The confirm sheet. */
 export function TakeSheet({ occurrence, typed, onSaved, onClose }: TakeSheetProps) {
   const { t } = useTranslation();
-  const today = useToday();
-  const records = useRecords();
-  const [opened] = useState(() => new Date());
-  const { treatment, amount, unit, dose } = occurrence;
-  const earlier = occurrence.date < dateOf(opened);
-  // For a gap in an earlier day, "now" is no safe guess.
-  const asksWhen = earlier && !typed?.at && needsTimeChosen(occurrence, opened);
+  const [now, today] = [useNow(), useToday()];
+  const { records, opened } = useSnapshot();
+  const { treatment } = occurrence;
+  const start = { ...valuesFor(occurrence), time: timeChoiceFor(occurrence, opened), ...typed };
+  const rivalsFor = ({ time }: DoseValues) =>
+    rivalsOf(records, [occurrence], time, start.time, now);
+  const form = useCheckedForm<DoseValues, CheckedDose>(start, (current) =>
+    doseFormSchema({ treatments: [treatment], asksWhich: rivalsFor(current).some(Boolean) }),
+  );
+  const { control, values, output } = form;
+  const rivals = rivalsFor(values);
+  const [target = occurrence] = targetsOf([occurrence], rivals, values.time);
 
-  const start = doseValuesFrom({
-    ...(dose ?? { amount, unit }),
-    treatmentId: treatment.id,
-    status: 'taken',
+  // The other dose may lie in another step.
+  const followTarget = useEffectEvent(() => {
+    const { amount, unit } = valuesFor(target);
+    if (typed?.amount || form.getFieldState('amount').isDirty || amount === values.amount) return;
+    form.resetField('amount', { defaultValue: amount });
+    form.setValue('unit', unit);
   });
-  const form = useCheckedForm<DoseValues, CheckedDose>(
-    { ...start, ...typed, when: asksWhen ? '' : 'other' },
-    () => doseFormSchema(treatment),
-  );
-  const { control, values, output, setValue } = form;
-  const record = (input: CheckedDose) =>
-    recordOccurrence(occurrence, {
-      ...input,
-      at: input.when === 'scheduled' ? occurrence.at : input.at,
-    });
-  const save = form.handleSubmit((input) =>
-    form.save(record(input), (saved) => {
-      announceRecorded(saved);
-      onSaved?.();
-    }),
-  );
+  useEffect(() => followTarget(), [target.key]);
 
-  const next = earlier && nextUnrecorded(historyOf(records, treatment), dateOf(opened));
-  const empty = namesOf(
-    suppliesOf(records, treatment.id).filter((supply) => supply.quantity === 0),
-  );
+  const record = (input: CheckedDose) =>
+    recordOccurrence(target, { ...input, at: chosenTime(input.time, target) });
+  function confirm(saved: Accepted) {
+    announceRecorded(saved);
+    onSaved?.();
+  }
+  const close = closeDoseTo(records, target, timeSoFar(values.time, target, now));
+  const dose = typedAmount(values);
   return (
-    <FormSheet title={treatment.name} status={form.status} onSave={save} onClose={onClose}>
-      <Typography tone="neutral">
-        {t('doses.scheduledFor', { when: showDayTime(occurrence, today) })}
-      </Typography>
-      {earlier && (
+    <FormSheet
+      title={treatment.name}
+      status={form.status}
+      saveTitle={close ? t('doses.saveAnother') : undefined}
+      onSave={form.handleSubmit((input) => form.save(record(input), confirm))}
+      onClose={onClose}
+    >
+      <OccurrenceFacts occurrence={target} records={records} />
+      {close && (
         <Notice
-          message={
-            next
-              ? t('doses.nextScheduled', { when: showDayTime(next, today) })
-              : t('doses.noneScheduled')
+          tone="warning"
+          icon="alert-circle-outline"
+          message={showCloseDose(close, today)}
+          action={
+            close.oneOff
+              ? {
+                  title: t('doses.thatWasThis'),
+                  onPress: () => form.save(assignDose(close.id, target), confirm),
+                }
+              : undefined
           }
         />
       )}
-      {empty !== '' && <Notice tone="warning" message={t('doses.noStock', { names: empty })} />}
-      {asksWhen && (
-        <FormChoice
-          control={control}
-          name="when"
-          label={t('doses.when')}
-          choices={choicesOf(WHEN_CHOICES, (when) => t(`doses.whenChoice.${when}`))}
-          onPicked={(when) => setValue('at', when === 'other' ? wallClockOf(occurrence.at) : null)}
-        />
-      )}
-      {values.when === 'other' && <FormEntryTime control={control} name="at" />}
-      <FormText
+      <StockWarnings doses={dose ? [{ treatmentId: treatment.id, ...dose }] : []} />
+      <TimeChoiceField control={control} name="time" scheduled={occurrence} rival={rivals[0]} />
+      <DoseDetailFields
         control={control}
-        name="amount"
-        inputMode="decimal"
-        label={t('common.withUnit', { label: t('common.amount'), unit: values.unit })}
-      />
-      <CountOverride
-        ticked={output && record({ ...output, despiteCount: true })}
-        value={values.despiteCount}
-        onChange={(ticked) => setValue('despiteCount', ticked)}
-      />
-      {(treatment.form === 'injection' || !!start.site || !!typed?.site) && (
-        <SiteField control={control} injection={treatment.form === 'injection'} />
-      )}
-      <FormText
-        control={control}
-        name="note"
-        multiline
-        label={t('common.optional', { label: t('common.note') })}
+        values={values}
+        treatment={treatment}
+        despiteCount={output && record({ ...output, despiteCount: true })}
       />
     </FormSheet>
   );

@@ -13,7 +13,7 @@ import { offerUndo } from '@/features/common/feedback';
 import { t } from '@/i18n';
 import { recordsStore } from '@/store/records-store';
 
-import { namesOf } from './dose-words';
+import { namesOf, showTally } from './dose-words';
 
 function offerToMove(records: Records, { id, treatmentId }: DoseEntry) {
   const treatment = findById(records.treatments, treatmentId);
@@ -31,11 +31,13 @@ export function announceRecorded(saved: Accepted) {
   const { add = [], replace = [] } = saved.change.doses ?? {};
   const doses = add.length > 0 ? add : replace.filter(({ id }) => id === saved.id);
   const [first] = doses;
-  if (!first) return;
+  if (!first || !saved.undo) return;
 
-  const words = first.status === 'taken' ? 'doses.savedTaken' : 'doses.savedSkipped';
   const name = findById(records.treatments, first.treatmentId)?.name ?? '';
-  const done = doses.length > 1 ? t(`${words}Many`, { count: doses.length }) : t(words, { name });
+  const done =
+    doses.length > 1
+      ? t('doses.savedMany', { tally: showTally(doses) })
+      : t(`doses.saved.${first.status}`, { name });
   const drawnOn = new Set(doses.flatMap(({ draws }) => draws.map(({ supplyId }) => supplyId)));
   const names = namesOf(records.supplies.filter((one) => drawnOn.has(one.id) && !one.quantity));
   offerUndo(

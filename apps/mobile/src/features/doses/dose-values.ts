@@ -2,44 +2,49 @@ import {
   amountSchema,
   DOSE_STATUSES,
   DOSE_UNITS,
-  doseTimeProblem,
   nameSchema,
   noteSchema,
   type DoseEntry,
-  type Treatment,
 } from '@treatment-log/domain';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { choiceField, entryTimeField, numberField, optionalField } from '@/hooks/field-schemas';
+import { choiceField, numberField, optionalField } from '@/hooks/field-schemas';
 import { numberText } from '@/i18n/format';
 
-export const WHEN_CHOICES = ['now', 'scheduled', 'other'] as const;
+import { timeChoiceAt, timeChoiceField, type TimeChoice } from './time-choice';
 
-/** One set of rules for the confirm sheet and the Dose form. */
-export const doseFormSchema = (treatment: Treatment | undefined) =>
-  z.object({
-    treatmentId: z.string().min(1),
-    status: choiceField(DOSE_STATUSES),
-    when: choiceField(WHEN_CHOICES),
-    at: entryTimeField((at) => doseTimeProblem(at, treatment, new Date())),
-    amount: numberField(amountSchema),
-    unit: choiceField(DOSE_UNITS),
-    site: optionalField(nameSchema),
-    note: noteSchema,
-    despiteCount: z.boolean(),
-  });
+export const amountField = numberField(amountSchema);
 
-export type DoseValues = z.input<ReturnType<typeof doseFormSchema>>;
+const detailsSchema = z.object({
+  treatmentId: z.string().min(1),
+  status: choiceField(DOSE_STATUSES),
+  amount: amountField,
+  unit: choiceField(DOSE_UNITS),
+  site: optionalField(nameSchema),
+  note: noteSchema,
+  despiteCount: z.boolean(),
+});
+
+/** One set of rules for the confirm sheet and the dose forms. */
+export const doseFormSchema = (rules: Parameters<typeof timeChoiceField>[0]) =>
+  detailsSchema.extend({ time: timeChoiceField(rules) });
+
+export type DoseValues = z.input<typeof detailsSchema> & { time: TimeChoice };
 export type CheckedDose = z.output<ReturnType<typeof doseFormSchema>>;
+export type DoseControl = Control<DoseValues, unknown, CheckedDose>;
 
 export const doseValuesFrom = (dose: Partial<DoseEntry>): DoseValues => ({
   treatmentId: dose.treatmentId ?? '',
   status: dose.status ?? 'taken',
-  when: 'other',
-  at: null,
+  time: timeChoiceAt(null),
   amount: numberText(dose.amount),
   unit: dose.unit ?? 'mg',
   site: dose.site ?? '',
   note: dose.note ?? '',
   despiteCount: false,
 });
+
+/** The amount in the form, once it can be read. */
+export const typedAmount = (values: DoseValues) =>
+  detailsSchema.pick({ amount: true, unit: true }).safeParse(values).data;

@@ -1,6 +1,17 @@
-import type { OccurrenceStatus } from '@treatment-log/domain';
+import {
+  concentrationIn,
+  DOSE_STATUSES,
+  roundResult,
+  volumeFor,
+  type DoseAmount,
+  type DoseEntry,
+  type LocalDate,
+  type OccurrenceStatus,
+  type Treatment,
+} from '@treatment-log/domain';
 
 import { t } from '@/i18n';
+import { showAgo, showAmount, showEntryTime, showNumber, spoken } from '@/i18n/format';
 import type { Tone } from '@/theme/tokens';
 
 const STATUS_TONES: Record<OccurrenceStatus, Tone> = {
@@ -18,3 +29,32 @@ export const doseBadge = (status: OccurrenceStatus) => ({
 });
 
 export const namesOf = (items: { name: string }[]) => items.map(({ name }) => name).join(', ');
+
+export const showLastTaken = (last: DoseEntry | undefined, now: Date) =>
+  last ? t('doses.lastTaken', { ago: showAgo(last.at, now) }) : t('doses.neverTaken');
+
+export const showCloseDose = (dose: DoseEntry, today: LocalDate) =>
+  t('doses.close', { amount: showAmount(dose), when: showEntryTime(dose, today) });
+
+/** An amount as a volume, at the concentration that the user gave. */
+export function showVolume(dose: DoseAmount, treatment: Treatment) {
+  const perMl = concentrationIn(treatment);
+  const volume = perMl && volumeFor(dose, perMl, 1);
+  if (!volume) return undefined;
+  const inSyringe = treatment.form === 'injection' && !volume.overSyringe;
+  return t(inSyringe ? 'doses.volumeInSyringe' : 'doses.volume', {
+    ml: showNumber(roundResult(volume.ml)),
+    units: showNumber(roundResult(volume.syringeUnits)),
+    count: roundResult(volume.syringeUnits),
+    concentration: showAmount(perMl),
+  });
+}
+
+/** "6 taken, 2 skipped". */
+export const showTally = (doses: readonly DoseEntry[]) =>
+  spoken(
+    ...DOSE_STATUSES.map((status) => {
+      const count = doses.filter((dose) => dose.status === status).length;
+      return count > 0 && t(`doses.tally.${status}`, { count });
+    }),
+  );

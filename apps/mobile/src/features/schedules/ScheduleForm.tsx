@@ -1,39 +1,43 @@
 import {
-  saveSchedule,
-  dateOf,
   dateSchema,
-  deleteSchedule,
   DOSE_UNITS,
-  endSchedule,
-  hasEnded,
-  questionBeforeSaving,
-  PATTERNS,
+  editablePart,
+  historyOf,
+  laterOf,
+  previewSchedule,
+  saveSchedule,
+  suppliesOf,
+  supplyUnitsFor,
   weekdayOf,
+  addedOn,
   type Schedule,
-  type ScheduleDraft,
   type Treatment,
 } from '@treatment-log/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Typography } from '@/components/Typography';
-import { Panel } from '@/components/Panel';
-import { choicesOf } from '@/components/fields/Segments';
 import { SwitchRow } from '@/components/fields/SwitchRow';
-import { FormChoice } from '@/components/form/FormChoice';
 import { FormDate } from '@/components/form/FormDate';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
+import { Notice } from '@/components/Notice';
+import { Panel } from '@/components/Panel';
+import { Typography } from '@/components/Typography';
+import { UnitField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useNow } from '@/hooks/use-now';
+import { useNow, useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { DeleteButton } from '@/features/common/DeleteButton';
 import { showWeekday } from '@/i18n/format';
 
-import { OverlapSheet } from './OverlapSheet';
-import { TimesField, WeekdaysField } from './RepeatFields';
-import { scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
-import { ScheduleOutlook } from './ScheduleOutlook';
+import { AmountsFields } from './AmountsFields';
+import { DeleteSchedule } from './DeleteSchedule';
+import { PatternFields } from './PatternFields';
+import { asLines, showGapToNext, showLeftToday, showMissesRemoved } from './preview-words';
+import { QuestionSheet } from './QuestionSheet';
+import { draftFrom, scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
+import { showNextDates, showRate } from './schedule-words';
+import { StepFields } from './StepFields';
+import { TimesFields } from './TimesFields';
+import { useScheduleSave } from './use-schedule-save';
 
 interface ScheduleFormProps {
   treatment: Treatment;
@@ -42,110 +46,93 @@ interface ScheduleFormProps {
 
 export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const { t } = useTranslation();
-  const today = dateOf(useNow());
+  const [now, today] = [useNow(), useToday()];
   const records = useRecords();
-  const [askingOverlap, setAskingOverlap] = useState(false);
-  const fresh = {
-    unit: treatment.unit,
-    startDate: today,
-    reminders: records.settings.remindersEnabled,
-  };
-  const form = useCheckedForm(scheduleValuesFrom(schedule ?? fresh), scheduleFormSchema);
-  const { control, values, output } = form;
-
-  const rest = {
-    treatmentId: treatment.id,
-    amountAt: {},
-    steps: [],
-    intervalMonths: null,
-    cycle: null,
-  };
-  const draft = output && { ...output, ...rest };
-  const write = (checked: ScheduleDraft) => saveSchedule(schedule?.id ?? null, checked);
-  const others =
-    draft && !schedule
-      ? (questionBeforeSaving(records, null, draft, {}, new Date())?.about ?? [])
-      : [];
-  const save = form.handleSubmit((checked) =>
-    others.length > 0 ? setAskingOverlap(true) : form.save(write({ ...checked, ...rest })),
+  const id = schedule?.id ?? null;
+  const start = schedule
+    ? editablePart(schedule, today, schedule)
+    : { unit: treatment.unit, startDate: today, reminders: records.settings.remindersEnabled };
+  // An edit applies from today, so "after 4 weeks" cannot count from a start long past.
+  const countFrom = (startDate: string) =>
+    schedule && addedOn(schedule) < today ? laterOf(startDate, today) : startDate;
+  const form = useCheckedForm(scheduleValuesFrom(start), (current) =>
+    scheduleFormSchema(current, countFrom(current.startDate)),
   );
-  const weekly = values.pattern === 'weekly' && dateSchema.safeParse(values.startDate).success;
+  const { control, values, output, setValue } = form;
+  const saving = useScheduleSave(records, id, form.save);
+
+  const draft = output && draftFrom(output, treatment.id);
+  const preview = draft && previewSchedule(records, saveSchedule(id, draft, { goOn: true }), now);
+  const isFirst =
+    historyOf(records, treatment).schedules.length + suppliesOf(records, treatment.id).length === 0;
+  const unit = DOSE_UNITS.find((one) => one === values.unit);
+  function startHint() {
+    const { pattern, startDate } = values;
+    if (!dateSchema.safeParse(startDate).success) return false;
+    if (pattern === 'monthly') return t('schedules.monthlyHint');
+    if (pattern === 'everyNDays' || pattern === 'cycle') return t('schedules.intervalHint');
+    const weekday = showWeekday(weekdayOf(startDate), 'long');
+    return pattern === 'weekly' && t('schedules.weeklyHint', { weekday });
+  }
 
   return (
     <FormPage
       title={t(schedule ? 'schedules.editTitle' : 'schedules.add')}
       status={form.status}
-      onSave={save}
-      preview={draft && <ScheduleOutlook regimen={draft} save={write(draft)} />}
+      onSave={form.handleSubmit((checked) =>
+        saving.attempt(draftFrom(checked, treatment.id), checked.quantity),
+      )}
+      preview={
+        preview && (
+          <Notice
+            icon="calendar-outline"
+            message={asLines(
+              showRate(draft),
+              showNextDates(preview.nextDates),
+              showLeftToday(preview),
+              showGapToNext(preview),
+            )}
+          />
+        )
+      }
+      warning={preview ? showMissesRemoved(preview) : false}
     >
       <Panel heading={treatment.name}>
         {schedule && <Typography variant="caption">{t('schedules.editHint')}</Typography>}
-        <FormText control={control} name="amount" inputMode="decimal" label={t('common.amount')} />
-        <FormChoice
-          control={control}
-          name="unit"
-          label={t('common.unit')}
-          choices={choicesOf(DOSE_UNITS)}
-        />
-        <FormChoice
-          control={control}
-          name="pattern"
-          columns={2}
-          label={t('schedules.pattern')}
-          choices={choicesOf(PATTERNS, (pattern) => t(`schedules.patterns.${pattern}`))}
-        />
-        {values.pattern === 'weekdays' && <WeekdaysField control={control} />}
-        {values.pattern === 'everyNDays' && (
-          <FormText
+        {values.amounts.length === 1 && (
+          <AmountsFields
             control={control}
-            name="intervalDays"
-            inputMode="numeric"
-            label={t('schedules.interval')}
-            hint={t('schedules.intervalHint')}
+            values={values}
+            autoFocus={!schedule && values.times.length === 1 && !form.status.dirty}
           />
         )}
-        <TimesField control={control} />
+        <UnitField control={control} name="unit" form={treatment.form} />
+        <PatternFields control={control} pattern={values.pattern} />
+        {isFirst && (
+          <FormText
+            control={control}
+            name="quantity"
+            inputMode="decimal"
+            label={t('schedules.quantity', { unit: supplyUnitsFor(treatment, unit)[0] })}
+          />
+        )}
+        <TimesFields control={control} values={values} setValue={setValue} />
         <FormDate
           control={control}
           name="startDate"
           label={t('schedules.startDate')}
-          hint={
-            weekly &&
-            t('schedules.weeklyHint', { weekday: showWeekday(weekdayOf(values.startDate), 'long') })
-          }
+          hint={startHint()}
         />
         <FormDate control={control} name="endDate" optional label={t('schedules.endDate')} />
         <SwitchRow
           label={t('schedules.reminders')}
           value={values.reminders}
-          onChange={(on) => form.setValue('reminders', on, { shouldDirty: true })}
+          onChange={(on) => setValue('reminders', on, { shouldDirty: true })}
         />
       </Panel>
-      {schedule && (
-        <DeleteButton
-          title={t('schedules.deleteTitle')}
-          message={t('schedules.deleteMessage')}
-          removal={{ command: deleteSchedule(schedule.id), done: t('schedules.deleted') }}
-          gentler={
-            !hasEnded(schedule, today) && {
-              title: t('schedules.endInstead'),
-              command: endSchedule(schedule.id),
-            }
-          }
-          onDeleted={form.finish}
-        />
-      )}
-      {draft && askingOverlap && (
-        <OverlapSheet
-          draft={draft}
-          others={others}
-          onClose={() => setAskingOverlap(false)}
-          onChoose={(command) => {
-            setAskingOverlap(false);
-            void form.save(command);
-          }}
-        />
-      )}
+      <StepFields control={control} values={values} countFrom={countFrom(values.startDate)} />
+      {schedule && <DeleteSchedule schedule={schedule} onDeleted={form.finish} />}
+      {saving.open && <QuestionSheet {...saving.open} records={records} />}
     </FormPage>
   );
 }

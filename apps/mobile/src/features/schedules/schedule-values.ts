@@ -1,48 +1,104 @@
+// The schedule form's values: how they start, how they are checked, and the draft that they make.
 import {
-  amountSchema,
+  amountAtTime,
+  checkWith,
+  chosenWeekdaysSchema,
   dateSchema,
+  dayCountSchema,
   DOSE_UNITS,
-  flag,
+  endDateProblem,
   intervalDaysSchema,
+  intervalMonthsSchema,
   PATTERNS,
   timesSchema,
-  type Schedule,
+  typedQuantitySchema,
+  type Amounts,
+  type LocalDate,
+  type LocalTime,
+  type Pattern,
+  type ScheduleDraft,
 } from '@treatment-log/domain';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { amountField } from '@/features/doses/dose-values';
 import { choiceField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
 import { numberText } from '@/i18n/format';
 
-export const scheduleValuesFrom = (schedule: Partial<Schedule>) => ({
-  amount: numberText(schedule.amount),
-  unit: String(schedule.unit),
-  // None is preselected: a weekly injection saved as daily is dangerous.
-  pattern: String(schedule.pattern ?? ''),
-  weekdays: schedule.weekdays ?? [],
-  intervalDays: numberText(schedule.intervalDays),
-  times: schedule.times ?? ['08:00'],
-  startDate: schedule.startDate ?? '',
-  endDate: schedule.endDate ?? '',
-  reminders: schedule.reminders ?? true,
-});
+import { stepsField, type StepValues } from './step-values';
+
+export function scheduleValuesFrom(schedule: Partial<ScheduleDraft>) {
+  const { amount, amountAt = {}, steps = [], times = ['08:00'] } = schedule;
+  const perTime = [{ amountAt }, ...steps].some((one) => Object.keys(one.amountAt).length > 0);
+  const textsOf = (amounts: Amounts) =>
+    (perTime ? times : times.slice(0, 1)).map((time) => numberText(amountAtTime(amounts, time)));
+  return {
+    /** One for all times, or one for each. The same goes for each step. */
+    amounts: amount === undefined ? [''] : textsOf({ amount, amountAt }),
+    unit: String(schedule.unit),
+    // None is preselected: a weekly injection saved as daily is dangerous.
+    pattern: String(schedule.pattern ?? ''),
+    weekdays: schedule.weekdays ?? [],
+    intervalDays: numberText(schedule.intervalDays),
+    intervalMonths: numberText(schedule.intervalMonths ?? 1),
+    onDays: numberText(schedule.cycle?.onDays),
+    offDays: numberText(schedule.cycle?.offDays),
+    times,
+    startDate: schedule.startDate ?? '',
+    endDate: schedule.endDate ?? '',
+    steps: steps.map((step): StepValues => ({
+      amounts: textsOf(step),
+      by: 'date',
+      from: step.from,
+      after: '',
+    })),
+    quantity: '',
+    reminders: schedule.reminders ?? true,
+  };
+}
 
 export type ScheduleValues = ReturnType<typeof scheduleValuesFrom>;
 
-export const scheduleFormSchema = ({ pattern, startDate }: ScheduleValues) =>
-  z.object({
-    amount: numberField(amountSchema),
+/** `countFrom` is the date from which a first step's "after N days" counts. */
+export function scheduleFormSchema(values: ScheduleValues, countFrom: LocalDate) {
+  const { pattern, startDate } = values;
+  const onlyFor = (owner: Pattern, rules: z.ZodType<number, number>) =>
+    pattern === owner ? numberField(rules) : hiddenField;
+  return z.object({
+    amounts: z.array(amountField),
     unit: choiceField(DOSE_UNITS),
     pattern: choiceField(PATTERNS),
-    weekdays: z
-      .array(z.number())
-      .refine((days) => pattern !== 'weekdays' || days.length > 0, flag({ code: 'noWeekday' })),
-    intervalDays: pattern === 'everyNDays' ? numberField(intervalDaysSchema) : hiddenField,
+    weekdays: pattern === 'weekdays' ? chosenWeekdaysSchema : z.array(z.number()),
+    intervalDays: onlyFor('everyNDays', intervalDaysSchema),
+    intervalMonths: onlyFor('monthly', intervalMonthsSchema),
+    onDays: onlyFor('cycle', dayCountSchema),
+    offDays: onlyFor('cycle', dayCountSchema),
     times: timesSchema,
     startDate: dateSchema,
     endDate: optionalField(
-      dateSchema.refine((date) => date >= startDate, flag({ code: 'endBeforeStart' })),
+      dateSchema.superRefine(checkWith((date) => endDateProblem(date, startDate))),
     ),
+    steps: stepsField(values.steps, startDate, countFrom),
+    quantity: optionalField(numberField(typedQuantitySchema)),
     reminders: z.boolean(),
   });
+}
 
 export type CheckedSchedule = z.output<ReturnType<typeof scheduleFormSchema>>;
+export type ScheduleControl = Control<ScheduleValues, unknown, CheckedSchedule>;
+
+function amountsFrom([amount = 0, ...others]: number[], times: LocalTime[]): Amounts {
+  const later = times.slice(1).map((time, place) => [time, others[place] ?? amount]);
+  return { amount, amountAt: Object.fromEntries(later) };
+}
+
+export function draftFrom(checked: CheckedSchedule, treatmentId: string): ScheduleDraft {
+  const { amounts, onDays, offDays, steps, quantity: _, ...fields } = checked;
+  return {
+    ...fields,
+    ...amountsFrom(amounts, fields.times),
+    treatmentId,
+    cycle: onDays && offDays ? { onDays, offDays } : null,
+    steps: steps.map((step) => ({ ...amountsFrom(step.amounts, fields.times), from: step.from })),
+  };
+}

@@ -1,39 +1,79 @@
 import {
+  amountAtTime,
   frequencyOf,
   hasEnded,
   weekdayOf,
+  type Amounts,
   type LocalDate,
+  type LocalTime,
   type Regimen,
   type Schedule,
 } from '@treatment-log/domain';
 
 import { t } from '@/i18n';
-import { dotted, showDate, showWeekday } from '@/i18n/format';
+import {
+  dotted,
+  showAmount,
+  showDate,
+  showTime,
+  showWeekday,
+  unbroken,
+  WEEKDAYS,
+} from '@/i18n/format';
 
-export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+function showPattern(regimen: Regimen): string {
+  const { weekdays, startDate, cycle } = regimen;
+  switch (regimen.pattern) {
+    case 'daily':
+    case 'everyNDays':
+      return t('schedules.everyDays', { count: frequencyOf(regimen).periodDays });
+    case 'weekdays':
+      return WEEKDAYS.filter((day) => weekdays.includes(day))
+        .map((day) => showWeekday(day))
+        .join(', ');
+    case 'weekly':
+      return t('schedules.weeklyOn', { weekday: showWeekday(weekdayOf(startDate), 'long') });
+    case 'monthly':
+      return t('schedules.everyMonths', {
+        count: regimen.intervalMonths ?? 1,
+        day: Number(startDate.slice(8)),
+      });
+    case 'cycle':
+      return t('schedules.onAndOff', { count: cycle?.onDays, off: cycle?.offDays });
+  }
+}
 
-export function showPattern(regimen: Regimen) {
-  const { pattern, weekdays, startDate } = regimen;
-  if (pattern === 'weekly')
-    return t('schedules.weeklyOn', { weekday: showWeekday(weekdayOf(startDate), 'long') });
-  if (pattern !== 'weekdays')
-    return t('schedules.everyDays', { count: frequencyOf(regimen).periodDays });
-  return MONDAY_FIRST.filter((day) => weekdays.includes(day))
-    .map((day) => showWeekday(day))
+export const showTimes = (times: LocalTime[]) => times.map(showTime).join(', ');
+
+export const showRegimen = (regimen: Regimen) =>
+  dotted(showPattern(regimen), showTimes(regimen.times));
+
+/** "5 mg", or "2 tablets at 08:00, 1 tablet at 21:00". */
+export function showAmounts(amounts: Amounts, { times, unit }: Regimen) {
+  const at = (time: LocalTime) => showAmount({ amount: amountAtTime(amounts, time), unit });
+  if (Object.keys(amounts.amountAt).length === 0) return showAmount({ ...amounts, unit });
+  return times
+    .map((time) => t('schedules.amountAt', { amount: at(time), time: showTime(time) }))
     .join(', ');
 }
 
-export const showRegimen = (regimen: Regimen) =>
-  dotted(showPattern(regimen), regimen.times.join(', '));
+/** A line for each step to come. */
+export const showSteps = (plan: Regimen & Pick<Schedule, 'endDate'>) =>
+  plan.steps
+    .filter(({ from }) => !hasEnded(plan, from))
+    .map((step) =>
+      t('schedules.stepFrom', { amount: showAmounts(step, plan), date: showDate(step.from) }),
+    );
 
 export function showRate(regimen: Regimen) {
-  const [count, days] = [
-    frequencyOf(regimen).doseDays * regimen.times.length,
-    frequencyOf(regimen).periodDays,
-  ];
+  const { periodDays, doseDays } = frequencyOf(regimen);
+  const count = doseDays * regimen.times.length;
+  const months = regimen.pattern === 'monthly' && regimen.intervalMonths;
+  if (months)
+    return t(months === 1 ? 'schedules.perMonth' : 'schedules.perMonths', { count, months });
   // A weekly figure makes a daily pattern, chosen by mistake, stand out.
-  if (7 % days === 0) return t('schedules.perWeek', { count: (count * 7) / days });
-  return t('schedules.perCycle', { count, days });
+  if (7 % periodDays === 0) return t('schedules.perWeek', { count: (count * 7) / periodDays });
+  return t('schedules.perCycle', { count, days: periodDays });
 }
 
 export function showSpan(schedule: Schedule, today: LocalDate) {
@@ -46,7 +86,7 @@ export function showSpan(schedule: Schedule, today: LocalDate) {
   );
 }
 
-export const showLeftToday = (times: string[]) =>
-  times.length > 0
-    ? t('schedules.leftToday', { times: times.join(', ') })
-    : t('schedules.nothingLeftToday');
+export const showNextDates = (dates: LocalDate[]) =>
+  dates.length > 0
+    ? t('schedules.nextDates', { dates: dotted(...dates.map((date) => unbroken(showDate(date)))) })
+    : t('schedules.noDates');

@@ -1,48 +1,74 @@
-import { dateOf, nextOnAgenda, type Occurrence, type Records } from '@treatment-log/domain';
-import { StyleSheet, View } from 'react-native';
+import {
+  dateOf,
+  isOpen,
+  nextOnAgenda,
+  tallyOf,
+  type DayAgenda,
+  type LocalDate,
+  type Occurrence,
+  type Records,
+} from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Typography } from '@/components/Typography';
 import { Panel } from '@/components/Panel';
+import { PillButton } from '@/components/PillButton';
 import { ProgressRing } from '@/components/ProgressRing';
-import { useToday } from '@/hooks/use-now';
+import { Typography } from '@/components/Typography';
 import { showDayTime } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
+import { pickDay } from './show-today';
+
 interface DaySummaryProps {
   records: Records;
-  /** Today's. */
-  occurrences: Occurrence[];
+  date: LocalDate;
+  agenda: DayAgenda;
+  earlier: Occurrence[];
   now: Date;
 }
 
-export function DaySummary({ records, occurrences, now }: DaySummaryProps) {
+export function DaySummary({ records, date, agenda, earlier, now }: DaySummaryProps) {
   const { t } = useTranslation();
-  const today = useToday();
-  const total = occurrences.length;
-  const open = occurrences.filter(({ dose }) => !dose);
-  const recorded = total - open.length;
-  const waiting = open.filter(({ at }) => at <= now).length;
+  const today = dateOf(now);
+  const { recorded, total, waiting } = tallyOf(agenda.occurrences, now);
 
-  function outlook() {
-    if (waiting > 0) return t('today.waiting', { count: waiting });
-    const next = open[0] ?? nextOnAgenda(records, dateOf(now));
+  function headline() {
+    const others = agenda.otherDoses.length;
+    if (total === 0 && others > 0) return t('today.othersRecorded', { count: others });
+    if (total === 0) return t(date === today ? 'today.nothingToday' : 'today.nothingOnDay');
+    if (date > today && recorded === 0) return t('today.scheduled', { count: total });
+    return t('today.recordedOf', { recorded, total });
+  }
+  function stillToDo() {
+    const count = waiting + earlier.length;
+    if (count > 0) return t('today.waiting', { count });
+    const next = agenda.occurrences.find(isOpen) ?? nextOnAgenda(records, today);
     return next
       ? t('today.next', { name: next.treatment.name, when: showDayTime(next, today) })
       : t('today.noUpcoming');
   }
   return (
-    <Panel>
+    <Panel variant="rows">
       <View style={styles.row}>
         <ProgressRing
           share={total && recorded / total}
-          icon={total > 0 && open.length === 0 ? 'checkmark' : 'time-outline'}
+          icon={total > 0 && recorded === total ? 'checkmark' : 'time-outline'}
         />
         <View style={styles.words}>
-          <Typography variant="heading">
-            {total ? t('today.recordedOf', { recorded, total }) : t('today.nothingToday')}
-          </Typography>
-          <Typography variant="caption">{outlook()}</Typography>
+          <Typography variant="strong">{headline()}</Typography>
+          {date === today ? (
+            <Typography variant="caption">{stillToDo()}</Typography>
+          ) : (
+            <View style={styles.back}>
+              <PillButton
+                compact
+                variant="text"
+                title={t('today.backToToday')}
+                onPress={() => pickDay(today)}
+              />
+            </View>
+          )}
         </View>
       </View>
     </Panel>
@@ -50,6 +76,8 @@ export function DaySummary({ records, occurrences, now }: DaySummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.lg },
-  words: { flex: 1, gap: SPACE.xs },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.lg, paddingVertical: SPACE.sm },
+  words: { flex: 1 },
+  // In the caption's place and no taller, so that the week strip stays under the finger.
+  back: { alignItems: 'flex-start', marginLeft: -SPACE.sm - 1, marginVertical: -SPACE.md },
 });

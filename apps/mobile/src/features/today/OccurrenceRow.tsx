@@ -1,50 +1,54 @@
 import {
+  amountBefore,
+  closeDoseTo,
   dateOf,
+  historyOf,
   isRecordable,
   lastTakenDose,
+  likelyTimeOf,
   statusOf,
-  timeOf,
   type Occurrence,
   type Records,
 } from '@treatment-log/domain';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { HStack, VStack } from '@/components/Stacks';
-import { Typography } from '@/components/Typography';
 import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
+import { HStack } from '@/components/Stacks';
 import { StatusBadge } from '@/components/StatusBadge';
-import { doseBadge } from '@/features/doses/dose-words';
-import { useToday } from '@/hooks/use-now';
-import { dotted, showAgo, showAmount, showDayTime, showInstant, spoken } from '@/i18n/format';
+import { Typography } from '@/components/Typography';
+import { doseBadge, showCloseDose, showLastTaken } from '@/features/doses/dose-words';
+import { dotted, showAmount, showDayTime, showEntryTime, showTime, spoken } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
+
+import { askToRecord } from './show-today';
 
 interface OccurrenceRowProps {
   occurrence: Occurrence;
   records: Records;
   now: Date;
-  onRecord: (how: 'take' | 'skip', occurrence: Occurrence) => void;
 }
 
-export function OccurrenceRow({ occurrence, records, now, onRecord }: OccurrenceRowProps) {
+function Row({ occurrence, records, now }: OccurrenceRowProps) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { treatment, dose, date } = occurrence;
+  const today = dateOf(now);
+  const { treatment, dose, date, time } = occurrence;
   const status = statusOf(occurrence, now);
-  const when = date === dateOf(now) ? occurrence.time : showDayTime(occurrence, today);
-  const summary = dotted(when, showAmount(dose ?? occurrence.version));
+  const when = date === today ? showTime(time) : showDayTime(occurrence, today);
+  const summary = dotted(when, showAmount(dose ?? occurrence));
 
   if (dose) {
-    const takenAt =
-      dose.takenAt &&
-      (dateOf(dose.takenAt) === date ? timeOf(dose.takenAt) : showInstant(dose.takenAt, today));
+    const taken = dose.status === 'taken';
+    const takenAt = t('doses.takenAt', { when: showEntryTime(dose, today, date) });
     return (
       <View testID="occurrence">
         <ListRow
           title={treatment.name}
-          captions={[summary, dotted(takenAt && t('doses.takenAt', { when: takenAt }), dose.site)]}
+          captions={[summary, taken && dotted(takenAt, dose.site)]}
+          excerpt={taken ? undefined : dose.note}
           badges={[doseBadge(status)]}
           onPress={() => router.navigate(`/doses/${dose.id}`)}
         />
@@ -52,46 +56,64 @@ export function OccurrenceRow({ occurrence, records, now, onRecord }: Occurrence
     );
   }
 
-  const last = lastTakenDose(records, treatment.id);
   const about = spoken(treatment.name, when);
+  const close = closeDoseTo(records, occurrence, likelyTimeOf(occurrence, now));
+  const before = amountBefore(historyOf(records, treatment), occurrence);
   return (
-    <HStack testID="occurrence" gap="xs" style={styles.row}>
-      <VStack gap="xs" style={styles.words}>
+    <View testID="occurrence" style={styles.row}>
+      <HStack gap="xs" style={styles.apart}>
         <Typography variant="strong">{treatment.name}</Typography>
-        <HStack gap="xs">
+        <StatusBadge {...doseBadge(status)} />
+      </HStack>
+      <HStack gap="xs" style={styles.facts}>
+        <View style={styles.words}>
           <Typography variant="caption" tone="plain">
             {summary}
           </Typography>
-          <StatusBadge {...doseBadge(status)} />
-        </HStack>
-        <Typography variant="small">
-          {last ? t('doses.lastTaken', { ago: showAgo(last.at, now) }) : t('doses.neverTaken')}
+          <Typography variant="small">
+            {showLastTaken(lastTakenDose(records, treatment.id), now)}
+          </Typography>
+        </View>
+        {isRecordable(records, occurrence, now) && (
+          <HStack gap="xs" style={styles.actions}>
+            <PillButton
+              compact
+              variant="text"
+              title={t('doses.skip')}
+              about={about}
+              onPress={() => askToRecord('skip', [occurrence])}
+            />
+            <PillButton
+              compact
+              variant={!close && (status === 'due' || status === 'overdue') ? 'filled' : 'outlined'}
+              title={t('doses.taken')}
+              about={about}
+              onPress={() => askToRecord('take', [occurrence])}
+            />
+          </HStack>
+        )}
+      </HStack>
+      {before && (
+        <Typography variant="caption" tone="accent">
+          {t('doses.amountWas', { from: showAmount(before) })}
         </Typography>
-      </VStack>
-      {isRecordable(records, occurrence, now) && (
-        <HStack gap="xs" style={styles.actions}>
-          <PillButton
-            compact
-            variant="text"
-            title={t('doses.skip')}
-            about={about}
-            onPress={() => onRecord('skip', occurrence)}
-          />
-          <PillButton
-            compact
-            variant={status === 'upcoming' ? 'outlined' : 'filled'}
-            title={t('doses.taken')}
-            about={about}
-            onPress={() => onRecord('take', occurrence)}
-          />
-        </HStack>
       )}
-    </HStack>
+      {close && (
+        <Typography variant="caption" tone="warning">
+          {showCloseDose(close, today)}
+        </Typography>
+      )}
+    </View>
   );
 }
 
+/** An occurrence is made anew whenever its own treatment's records change, and no others matter. */
+export const OccurrenceRow = memo(Row, (a, b) => a.occurrence === b.occurrence && a.now === b.now);
+
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', paddingVertical: SPACE.md },
-  words: { flexBasis: 116, flexGrow: 1, flexShrink: 1 },
+  row: { gap: SPACE.xs, paddingVertical: SPACE.md },
+  apart: { justifyContent: 'space-between' },
+  facts: { justifyContent: 'flex-end' },
+  words: { flexBasis: 104, flexGrow: 1, flexShrink: 1 },
   actions: { maxWidth: '100%' },
 });

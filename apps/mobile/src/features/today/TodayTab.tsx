@@ -1,31 +1,35 @@
 import {
-  agendaFor,
+  agendaOf,
   dateOf,
+  daysBetween,
   earlierOccurrences,
-  type LocalDate,
-  type Occurrence,
+  historiesOf,
+  LOOKAHEAD_DAYS,
+  shiftDate,
+  weekdayOf,
 } from '@treatment-log/domain';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { VStack } from '@/components/Stacks';
-import { Typography } from '@/components/Typography';
-import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
-import { useNow } from '@/hooks/use-now';
-import { useRecords } from '@/hooks/use-records';
 import { NoTreatments } from '@/features/common/NoTreatments';
 import { TabPage } from '@/features/common/TabPage';
 import { DoseRow } from '@/features/doses/DoseRow';
-import { SkipSheet } from '@/features/doses/SkipSheet';
-import { TakeSheet } from '@/features/doses/TakeSheet';
-import { showDate } from '@/i18n/format';
+import { DamageNotice } from '@/features/storage/DamageNotice';
+import { SupplyNotices } from '@/features/supplies/SupplyNotices';
+import { useNow } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
+import { showDate, showDay, showWeekday } from '@/i18n/format';
 
+import { AsNeededPanel } from './AsNeededPanel';
+import { DayDoses } from './DayDoses';
 import { DaySummary } from './DaySummary';
-import { OccurrenceRow } from './OccurrenceRow';
+import { GapNotice } from './GapNotice';
+import { RecordSheets } from './RecordSheets';
+import { pickDay, todayView } from './show-today';
 import { TodayNotices } from './TodayNotices';
 import { WeekStrip } from './WeekStrip';
 
@@ -34,33 +38,17 @@ export function TodayTab() {
   const now = useNow();
   const records = useRecords();
   const today = dateOf(now);
-  // A day picked yesterday is forgotten, so each day opens on itself.
-  const [picked, setPicked] = useState<{ on: LocalDate; date: LocalDate } | null>(null);
-  const [sheet, setSheet] = useState<{ how: 'take' | 'skip'; occurrence: Occurrence } | null>(null);
-  const shown = picked?.on === today ? picked.date : today;
+  const picked = useStore(todayView, (view) => view.picked);
+  const date = picked?.on === today ? picked.date : today;
 
-  const { occurrences, otherDoses } = agendaFor(records, shown);
-  const earlier = shown === today ? earlierOccurrences(records, now) : [];
-  const unscheduled = records.treatments.filter(
-    ({ id, status }) =>
-      status === 'active' && !records.schedules.some(({ treatmentId }) => treatmentId === id),
-  );
-  const rows = (list: Occurrence[]) =>
-    list.map((occurrence) => (
-      <OccurrenceRow
-        key={occurrence.key}
-        occurrence={occurrence}
-        records={records}
-        now={now}
-        onRecord={(how) => setSheet({ how, occurrence })}
-      />
-    ));
-  const RecordSheet = sheet?.how === 'skip' ? SkipSheet : TakeSheet;
-
+  const histories = historiesOf(records);
+  const agenda = agendaOf(histories, date);
+  const earlier = date === today ? earlierOccurrences(records, now) : [];
+  const isNearby = Math.abs(daysBetween(today, date)) <= 1;
   return (
     <TabPage
-      label={showDate(today, 'long')}
-      title={t('today.title')}
+      label={showDate(date, 'long')}
+      title={isNearby ? showDay(date, today) : showWeekday(weekdayOf(date), 'long')}
       action={
         <RoundButton
           icon="medkit-outline"
@@ -69,77 +57,44 @@ export function TodayTab() {
         />
       }
     >
-      <TodayNotices records={records} />
-      {records.treatments.length === 0 ? (
+      <DamageNotice />
+      <SupplyNotices />
+      {histories.length === 0 ? (
         <NoTreatments />
       ) : (
         <>
-          <DaySummary
+          <DaySummary records={records} date={date} agenda={agenda} earlier={earlier} now={now} />
+          <WeekStrip
+            histories={histories}
+            chosen={date}
+            last={shiftDate(today, LOOKAHEAD_DAYS)}
+            onPick={pickDay}
+          />
+          {date === today && <GapNotice records={records} now={now} />}
+          <DayDoses
+            occurrences={agenda.occurrences}
+            earlier={earlier}
             records={records}
             now={now}
-            occurrences={shown === today ? occurrences : agendaFor(records, today).occurrences}
           />
-          <WeekStrip
-            records={records}
-            today={today}
-            shown={shown}
-            onShow={(date) => setPicked({ on: today, date })}
-          />
-          {shown !== today && (
-            <PillButton
-              compact
-              variant="outlined"
-              title={t('today.backToToday')}
-              onPress={() => setPicked(null)}
-            />
-          )}
-          {earlier.length > 0 && (
-            <Panel variant="rows" heading={t('today.earlier')}>
-              {rows(earlier)}
-            </Panel>
-          )}
-          {occurrences.length > 0 && (
-            <Panel
-              variant="rows"
-              heading={shown !== today || earlier.length > 0 ? showDate(shown, 'long') : undefined}
-            >
-              {rows(occurrences)}
-            </Panel>
-          )}
-          {occurrences.length === 0 && shown !== today && (
-            <Typography tone="neutral" centered>
-              {t('today.nothingOnDay')}
-            </Typography>
-          )}
-          {otherDoses.length > 0 && (
+          {agenda.otherDoses.length > 0 && (
             <Panel variant="rows" heading={t('today.otherDoses')}>
-              {otherDoses.map((dose) => (
+              {agenda.otherDoses.map((dose) => (
                 <DoseRow key={dose.id} dose={dose} />
               ))}
             </Panel>
           )}
-          <VStack gap="lg">
-            {records.schedules.length === 0 &&
-              unscheduled.map(({ id, name }) => (
-                <Notice
-                  key={id}
-                  message={t('today.noSchedule', { name })}
-                  action={{
-                    title: t('schedules.add'),
-                    onPress: () => router.navigate(`/schedules/new?treatmentId=${id}`),
-                  }}
-                />
-              ))}
-            <PillButton
-              variant="outlined"
-              icon="add"
-              title={t('doses.logOneOff')}
-              onPress={() => router.navigate('/doses/new')}
-            />
-          </VStack>
+          <TodayNotices records={records} />
+          <AsNeededPanel records={records} date={date} now={now} />
+          <PillButton
+            variant="outlined"
+            icon="add"
+            title={t('doses.logOneOff')}
+            onPress={() => router.navigate(`/doses/new?date=${date}`)}
+          />
         </>
       )}
-      {sheet && <RecordSheet occurrence={sheet.occurrence} onClose={() => setSheet(null)} />}
+      <RecordSheets />
     </TabPage>
   );
 }

@@ -1,38 +1,32 @@
 import {
   archiveTreatment,
-  dateOf,
   deleteTreatment,
+  hasEnded,
   historyOf,
-  nextUnrecorded,
-  pauseTreatment,
   recentDoses,
-  resumeTreatment,
   type Treatment,
 } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { HStack, VStack } from '@/components/Stacks';
-import { Typography } from '@/components/Typography';
+import { goBack } from '@/components/go-back';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { StackPage } from '@/components/StackPage';
-import { StatusBadge } from '@/components/StatusBadge';
-import { useNow } from '@/hooks/use-now';
-import { useRecords } from '@/hooks/use-records';
-import { goBack } from '@/components/go-back';
 import { DeleteButton } from '@/features/common/DeleteButton';
 import { dispatchOrTell } from '@/features/common/feedback';
 import { DoseRow } from '@/features/doses/DoseRow';
-import { dotted, showDayTime, showNumber } from '@/i18n/format';
+import { ScheduleRow } from '@/features/schedules/ScheduleRow';
+import { useToday } from '@/hooks/use-now';
+import { useRecords } from '@/hooks/use-records';
 
-import { LookAhead } from './LookAhead';
-import { treatmentBadge } from './treatment-words';
-import { TreatmentSetup } from './TreatmentSetup';
+import { TreatmentCalendar } from './TreatmentCalendar';
+import { TreatmentPlan } from './TreatmentPlan';
+import { TreatmentSummary } from './TreatmentSummary';
+import { TreatmentSupplies } from './TreatmentSupplies';
 
 const RECENT_DOSES = 5;
-const STATUS_ACTIONS = { active: 'pause', paused: 'resume', archived: 'restore' } as const;
 
 interface TreatmentDetailProps {
   treatment: Treatment;
@@ -40,12 +34,17 @@ interface TreatmentDetailProps {
 
 export function TreatmentDetail({ treatment }: TreatmentDetailProps) {
   const { t } = useTranslation();
-  const today = dateOf(useNow());
+  const today = useToday();
   const records = useRecords();
-  const { id, name, status, concentration, concentrationUnit, notes } = treatment;
+  const { id, name, status } = treatment;
   const history = historyOf(records, treatment);
-  const next = nextUnrecorded(history, today);
+  const scheduled = history.schedules.length > 0;
+  const ended = history.schedules.filter((schedule) => hasEnded(schedule, today));
   const recent = recentDoses(records, id, RECENT_DOSES);
+  const archiving = status !== 'archived' && {
+    command: archiveTreatment(id),
+    done: t('treatments.archived', { name }),
+  };
 
   return (
     <StackPage
@@ -58,38 +57,17 @@ export function TreatmentDetail({ treatment }: TreatmentDetailProps) {
         />
       }
     >
-      <Panel>
-        <VStack>
-          <Typography role="heading" variant="heading">
-            {name}
-          </Typography>
-          <HStack>
-            <StatusBadge {...treatmentBadge(treatment)} />
-            <Typography variant="caption">
-              {dotted(
-                t(`treatments.forms.${treatment.form}`),
-                treatment.unit,
-                concentration !== null && `${showNumber(concentration)} ${concentrationUnit ?? ''}`,
-              )}
-            </Typography>
-          </HStack>
-          <Typography>
-            {next
-              ? t('treatments.nextDose', { when: showDayTime(next, today) })
-              : t(status === 'active' ? 'treatments.noNextDose' : 'treatments.haltedNote')}
-          </Typography>
-          {notes !== '' && <Typography variant="caption">{notes}</Typography>}
-        </VStack>
+      <TreatmentSummary history={history} />
+      <TreatmentPlan history={history} />
+      {scheduled && <TreatmentCalendar history={history} />}
+      {scheduled && status === 'active' && (
         <PillButton
-          variant={status === 'active' ? 'outlined' : 'filled'}
-          title={t(`treatments.${STATUS_ACTIONS[status]}`)}
-          onPress={() =>
-            dispatchOrTell(status === 'active' ? pauseTreatment(id) : resumeTreatment(id))
-          }
+          variant="outlined"
+          title={t('gaps.fillIn')}
+          onPress={() => router.navigate(`/treatments/${id}/fill-in`)}
         />
-      </Panel>
-      <TreatmentSetup history={history} today={today} />
-      <LookAhead history={history} today={today} />
+      )}
+      <TreatmentSupplies history={history} />
       {recent.length > 0 && (
         <Panel variant="rows" heading={t('treatments.recentDoses')}>
           {recent.map((dose) => (
@@ -97,16 +75,24 @@ export function TreatmentDetail({ treatment }: TreatmentDetailProps) {
           ))}
         </Panel>
       )}
+      {ended.length > 0 && (
+        <Panel variant="rows" heading={t('schedules.endedHeading')}>
+          {ended.map((schedule) => (
+            <ScheduleRow key={schedule.id} schedule={schedule} />
+          ))}
+        </Panel>
+      )}
+      {archiving && (
+        <PillButton
+          variant="outlined"
+          title={t('treatments.archive')}
+          onPress={() => dispatchOrTell(archiving.command, archiving.done)}
+        />
+      )}
       <DeleteButton
         title={t('treatments.deleteTitle', { name })}
         message={t('treatments.deleteMessage')}
-        gentler={
-          status !== 'archived' && {
-            title: t('treatments.archive'),
-            command: archiveTreatment(id),
-            done: t('treatments.archived', { name }),
-          }
-        }
+        gentler={archiving && { ...archiving, title: t('treatments.keepArchived') }}
         removal={{
           title: t('treatments.deleteAll'),
           command: deleteTreatment(id),

@@ -1,6 +1,8 @@
 import {
   addTreatment,
+  CONCENTRATION_UNITS,
   concentrationSchema,
+  concentrationUnitNamed,
   DOSE_UNITS,
   editTreatment,
   nameSchema,
@@ -10,16 +12,19 @@ import {
   type Treatment,
 } from '@treatment-log/domain';
 import { router } from 'expo-router';
-import { z } from 'zod';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { Panel } from '@/components/Panel';
 import { choicesOf } from '@/components/fields/Segments';
+import { TickBox } from '@/components/fields/TickBox';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
-import { useCheckedForm } from '@/hooks/use-checked-form';
+import { Panel } from '@/components/Panel';
+import { AmountField, NoteField, UnitField } from '@/features/common/EntryFields';
 import { choiceField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useRecords } from '@/hooks/use-records';
 import { numberText } from '@/i18n/format';
 
 const schemaFor = ({ concentration }: { concentration: string }) =>
@@ -39,13 +44,17 @@ interface TreatmentFormProps {
 
 export function TreatmentForm({ treatment }: TreatmentFormProps) {
   const { t } = useTranslation();
+  const latest = useRecords().treatments.at(-1);
+  const stored = treatment?.concentrationUnit ?? CONCENTRATION_UNITS[0];
+  // Text that stands for none of the choices, such as "%", stays on offer.
+  const concentrationUnit = concentrationUnitNamed(stored) ?? stored;
   const form = useCheckedForm(
     {
       name: treatment?.name ?? '',
-      form: String(treatment?.form ?? 'injection'),
+      form: String((treatment ?? latest)?.form ?? 'injection'),
       unit: String(treatment?.unit ?? 'mg'),
       concentration: numberText(treatment?.concentration),
-      concentrationUnit: treatment?.concentrationUnit ?? 'mg/mL',
+      concentrationUnit,
       notes: treatment?.notes ?? '',
       asNeeded: treatment?.asNeeded ?? false,
     },
@@ -63,7 +72,13 @@ export function TreatmentForm({ treatment }: TreatmentFormProps) {
       onFinished={treatment ? undefined : () => router.dismissTo('/treatments')}
     >
       <Panel>
-        <FormText control={control} name="name" autoCorrect={false} label={t('common.name')} />
+        <FormText
+          control={control}
+          name="name"
+          autoCorrect={false}
+          autoFocus={!treatment}
+          label={t('common.name')}
+        />
         <FormChoice
           control={control}
           name="form"
@@ -71,32 +86,31 @@ export function TreatmentForm({ treatment }: TreatmentFormProps) {
           label={t('treatments.form')}
           choices={choicesOf(TREATMENT_FORMS, (kind) => t(`treatments.forms.${kind}`))}
         />
-        <FormChoice
+        <UnitField
           control={control}
           name="unit"
-          label={t('common.unit')}
+          form={TREATMENT_FORMS.find((kind) => kind === values.form)}
           hint={treatment && t('treatments.unitHint')}
-          choices={choicesOf(DOSE_UNITS)}
         />
-        <FormText
+        <AmountField
           control={control}
           name="concentration"
-          inputMode="decimal"
           label={t('common.optional', { label: t('treatments.concentration') })}
         />
         {values.concentration.trim() !== '' && (
-          <FormText
+          <FormChoice
             control={control}
             name="concentrationUnit"
-            autoCapitalize="none"
             label={t('treatments.concentrationUnit')}
+            choices={choicesOf([...new Set([...CONCENTRATION_UNITS, concentrationUnit])])}
           />
         )}
-        <FormText
-          control={control}
-          name="notes"
-          multiline
-          label={t('common.optional', { label: t('common.notes') })}
+        <NoteField control={control} name="notes" label={t('common.notes')} />
+        <TickBox
+          label={t('treatments.asNeeded')}
+          hint={t('treatments.asNeededHint')}
+          value={values.asNeeded}
+          onChange={(on) => form.setValue('asNeeded', on, { shouldDirty: true })}
         />
       </Panel>
     </FormPage>

@@ -1,4 +1,4 @@
-import { suppliesOf, type Treatment } from '@treatment-log/domain';
+import { historyOf, suppliesOf, wantsSchedule, type Treatment } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,11 @@ import { FORM_ICONS, treatmentBadge } from './treatment-words';
 export function TreatmentList() {
   const { t } = useTranslation();
   const records = useRecords();
-  const current = records.treatments.filter(({ status }) => status !== 'archived');
+  const isWaiting = (treatment: Treatment) => wantsSchedule(historyOf(records, treatment));
+  // Those that want a schedule come first, so that a new one is in view with its next step.
+  const current = records.treatments
+    .filter(({ status }) => status !== 'archived')
+    .sort((a, b) => Number(isWaiting(b)) - Number(isWaiting(a)));
   const archived = records.treatments.filter(({ status }) => status === 'archived');
   const otherSupplies = suppliesOf(records, null);
 
@@ -29,8 +33,8 @@ export function TreatmentList() {
       captions={[
         dotted(
           t(`treatments.forms.${treatment.form}`),
-          !records.schedules.some(({ treatmentId }) => treatmentId === treatment.id) &&
-            t('treatments.noSchedule'),
+          isWaiting(treatment) && t('treatments.noSchedule'),
+          treatment.asNeeded && t('treatments.asNeeded'),
         ),
         ...suppliesOf(records, treatment.id).map(showStockLeft),
       ]}
@@ -55,6 +59,15 @@ export function TreatmentList() {
       {current.map((treatment) => (
         <Panel key={treatment.id} variant="rows">
           {row(treatment)}
+          {isWaiting(treatment) && (
+            <PillButton
+              variant="text"
+              icon="add"
+              title={t('schedules.add')}
+              about={treatment.name}
+              onPress={() => router.navigate(`/schedules/new?treatmentId=${treatment.id}`)}
+            />
+          )}
         </Panel>
       ))}
       {otherSupplies.length > 0 && (

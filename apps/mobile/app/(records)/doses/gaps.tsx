@@ -1,0 +1,1 @@
+export { GapsPage as default } from '@/features/gaps/GapsPage';

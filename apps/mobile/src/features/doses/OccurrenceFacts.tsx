@@ -1,0 +1,54 @@
+import {
+  amountBefore,
+  historyOf,
+  nextUnrecorded,
+  type Occurrence,
+  type Records,
+} from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
+import { useToday } from '@/hooks/use-now';
+import { showAmount, showDayTime } from '@/i18n/format';
+
+interface OccurrenceFactsProps {
+  occurrence: Occurrence;
+  records: Records;
+}
+
+/** What to know about a dose before recording it. */
+export function OccurrenceFacts({ occurrence, records }: OccurrenceFactsProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { treatment, date } = occurrence;
+  const history = historyOf(records, treatment);
+  const next = date < today && nextUnrecorded(history, today);
+  const before = amountBefore(history, occurrence);
+  return (
+    <VStack>
+      <Typography tone="neutral">
+        {t('doses.scheduledFor', { when: showDayTime(occurrence, today) })}
+      </Typography>
+      {treatment.notes !== '' && <Typography variant="caption">{treatment.notes}</Typography>}
+      {before && (
+        <Notice
+          message={t('doses.amountChanged', {
+            from: showAmount(before),
+            to: showAmount(occurrence),
+          })}
+        />
+      )}
+      {date < today && (
+        <Notice
+          message={
+            next
+              ? t('doses.nextScheduled', { when: showDayTime(next, today) })
+              : t('doses.noneScheduled')
+          }
+        />
+      )}
+    </VStack>
+  );
+}

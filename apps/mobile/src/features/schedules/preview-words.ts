@@ -1,0 +1,19 @@
+import type { SchedulePreview } from '@treatment-log/domain';
+
+import { t } from '@/i18n';
+import { showDuration } from '@/i18n/format';
+
+import { showTimes } from './schedule-words';
+
+export const showMissesRemoved = ({ missesRemoved: count }: SchedulePreview) =>
+  count > 0 && t('schedules.missesRemoved', { count });
+
+export function showLeftToday({ leftToday, waivesToday }: SchedulePreview) {
+  if (leftToday.length > 0) return t('schedules.leftToday', { times: showTimes(leftToday) });
+  return t(waivesToday ? 'schedules.waivedToday' : 'schedules.nothingLeftToday');
+}
+
+export const showGapToNext = ({ gapMs }: SchedulePreview) =>
+  gapMs !== null && t('schedules.gap', { span: showDuration(gapMs) });
+
+export const asLines = (...lines: (string | false | null)[]) => lines.filter(Boolean).join('\n');

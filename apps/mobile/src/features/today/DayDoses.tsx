@@ -1,0 +1,73 @@
+import { byTimeOfDay, type Occurrence, type Records } from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Typography } from '@/components/Typography';
+import { useToday } from '@/hooks/use-now';
+import { showDayTime, showTime } from '@/i18n/format';
+
+import { FoldedTimes } from './FoldedTimes';
+import { TimeGroup } from './TimeGroup';
+
+/** Roughly, in points: all that stands above and below the doses, a time's heading, and a row. */
+const HEIGHTS = { frame: 360, time: 56, row: 96 };
+
+interface Section {
+  folded: boolean;
+  times: Occurrence[][];
+}
+
+/** Each time on its own, but finished ones that follow one another together. */
+function sectionsOf(times: Occurrence[][], folding: boolean) {
+  const sections: Section[] = [];
+  for (const time of times) {
+    const folded = folding && time.every(({ dose }) => dose);
+    const last = sections.at(-1);
+    if (folded && last?.folded) last.times.push(time);
+    else sections.push({ folded, times: [time] });
+  }
+  return sections;
+}
+
+interface DayDosesProps {
+  occurrences: Occurrence[];
+  /** Unrecorded doses of earlier days, which come first. */
+  earlier: Occurrence[];
+  records: Records;
+  now: Date;
+}
+
+export function DayDoses({ occurrences, earlier, ...rows }: DayDosesProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { height, fontScale } = useWindowDimensions();
+  const times = byTimeOfDay(occurrences);
+  const needed = HEIGHTS.frame + times.length * HEIGHTS.time + occurrences.length * HEIGHTS.row;
+  return (
+    <>
+      {earlier.length > 0 && (
+        <Typography role="heading" variant="heading">
+          {t('today.earlier')}
+        </Typography>
+      )}
+      {byTimeOfDay(earlier).map((doses) => {
+        const title = doses[0] ? showDayTime(doses[0], today) : '';
+        return <TimeGroup key={title} title={title} occurrences={doses} {...rows} />;
+      })}
+      {earlier.length > 0 && times.length > 0 && (
+        <Typography role="heading" variant="heading">
+          {t('today.title')}
+        </Typography>
+      )}
+      {sectionsOf(times, needed * fontScale > height).map(({ folded, times: section }) => {
+        const doses = section.flat();
+        const { date, time = '' } = doses[0] ?? {};
+        return folded ? (
+          <FoldedTimes key={`${date} ${time}`} times={section} {...rows} />
+        ) : (
+          <TimeGroup key={`${date} ${time}`} title={showTime(time)} occurrences={doses} {...rows} />
+        );
+      })}
+    </>
+  );
+}
