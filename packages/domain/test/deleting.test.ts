@@ -66,6 +66,31 @@ describe('undoing the delete of a dose', () => {
   });
 });
 
+test('deleting one moved dose leaves the other where it is', () => {
+  const world = new World();
+  const id = world.addSchedule({ times: ['08:00', '14:00'] });
+  const [morning, afternoon] = [world.take('01-04 08:00'), world.take('01-04 14:00')];
+  world.editSchedule(id, { times: ['15:00', '21:00'] });
+  const undo = world.deleteDose(morning);
+  expect([world.unrecorded(), world.occurrence('01-04 21:00').dose.id]).toEqual([
+    ['15:00'],
+    afternoon,
+  ]);
+  world.run(undo);
+  expect(world.unrecorded()).toEqual([]);
+});
+
+test('deleting one early dose does not let the next slide into its day', () => {
+  const world = new World();
+  const id = world.addSchedule({ pattern: 'weekly' });
+  const first = world.at('01-10 19:00').take('01-11 08:00');
+  world.take('01-18 08:00');
+  world.editSchedule(id, { startDate: '2027-01-13' });
+  expect(world.next()).toBe('01-27 08:00');
+  world.deleteDose(first);
+  expect([world.unrecorded('01-13'), world.unrecorded('01-20')]).toEqual([['08:00'], []]);
+});
+
 test('deleting a schedule keeps its doses and drops its unrecorded past, until undone', () => {
   const { world, schedule, dose } = withDoseTaken();
   const { undo } = world.run(deleteSchedule(schedule));

@@ -1,64 +1,14 @@
-import { laterOf, type LocalDate } from '../calendar';
+import { laterOf } from '../calendar';
 import { clockOf } from '../entry-time';
-import { perHistory, type TreatmentHistory } from '../history/history';
+import { perHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
-import { findById } from '../model/records';
-import type { Schedule } from '../model/schedule';
-import { fallsOn } from '../patterns/pattern';
 import type { Slot } from '../patterns/slots';
-import {
-  addedOn,
-  datesFrom,
-  firstOf,
-  hasBegun,
-  hasEnded,
-  isScheduledOn,
-  versionOn,
-  versionsOf,
-} from '../patterns/versions';
+import { datesFrom, firstOf } from '../patterns/versions';
+import { asOf, displacedDoses, type Home } from './displaced-doses';
 import { coverSameDay } from './same-day-cover';
 
 /** Nobody takes more days' doses ahead than this, and it bounds the work for an edited file. */
 const MOST_DATES_TRIED = 14;
-
-/** The schedule as it stood on a date, before any later edit. */
-function asOf(schedule: Schedule, date: LocalDate): Schedule {
-  const begun = versionsOf(schedule).filter((version) => hasBegun(version, date));
-  const last = begun.pop();
-  return last === schedule ? schedule : { ...schedule, ...last, earlierVersions: begun };
-}
-
-/** The day of the edit that took a date out of a schedule. */
-function removedOn(schedule: Schedule, date: LocalDate): LocalDate | null {
-  const versions = versionsOf(asOf(schedule, date));
-  const lastWithDate = versions.findLastIndex((version) => fallsOn(version, date));
-  return versions[lastWithDate + 1]?.effectiveFrom ?? null;
-}
-
-interface Home {
-  schedule: Schedule;
-  from: LocalDate | null;
-}
-
-/** Where an early dose can go if its day has gone: its edited schedule, then the replacement. */
-function newHomes(history: TreatmentHistory, dose: ScheduledDose): Home[] {
-  const { date } = dose.occurrence;
-  const homes: Home[] = [];
-  const own = findById(history.schedules, dose.scheduleId);
-  if (own && !fallsOn(versionOn(own, date), date)) {
-    homes.push({ schedule: own, from: removedOn(own, date) });
-  }
-  if (own && !hasEnded(own, date)) return homes;
-
-  const successor = history.schedules.find(
-    (schedule) =>
-      schedule !== own && schedule.createdAt >= dose.createdAt && addedOn(schedule) <= date,
-  );
-  if (successor && !isScheduledOn(successor, date)) {
-    homes.push({ schedule: successor, from: addedOn(successor) });
-  }
-  return homes;
-}
 
 export interface EarlyCover {
   doseByKey: ReadonlyMap<string, ScheduledDose>;
@@ -84,9 +34,7 @@ export const earlyCover = perHistory<void, EarlyCover>((history) => {
     return [];
   }
 
-  for (const dose of history.doses.takenEarly) {
-    const homes = newHomes(history, dose);
-    if (homes.length === 0) continue;
+  for (const { dose, homes } of displacedDoses(history)) {
     if (!coverSameDay(history, dose.occurrence.date).otherDoses.includes(dose)) continue;
     const [slot] = homes.flatMap((home) => firstOpenSlot(dose, home));
     if (!slot) continue;

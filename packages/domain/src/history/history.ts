@@ -21,9 +21,11 @@ export function historyOf(
 ): TreatmentHistory {
   const doses = dosesOf(records.doses, treatment.id);
   const known = latest.get(treatment);
-  if (known?.from === records.schedules && known.history.doses === doses) return known.history;
+  const unchanged = known?.from === records.schedules ? known.history : undefined;
+  if (unchanged?.doses === doses) return unchanged;
 
-  const schedules = records.schedules.filter((schedule) => schedule.treatmentId === treatment.id);
+  const schedules =
+    unchanged?.schedules ?? records.schedules.filter((one) => one.treatmentId === treatment.id);
   const history = { treatment, schedules, doses };
   latest.set(treatment, { from: records.schedules, history });
   return history;
