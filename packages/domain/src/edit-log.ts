@@ -43,7 +43,7 @@ export function changedFields(before: Tracked, after: Tracked): string[] {
 }
 
 /** What a record's versions or pauses tell of its edits. A local time stands in for the instant. */
-function evidentEdits(record: Tracked): LoggedEdit[] {
+export function evidentEdits(record: Tracked): LoggedEdit[] {
   const dated = (date: string, time: string, fields: string[]) => {
     const at = `${date}T${time}:00.000Z`;
     return { at: at < record.updatedAt ? at : record.updatedAt, stampedAt: at, fields };
@@ -74,3 +74,15 @@ export function editsOf(record: Tracked): LoggedEdit[] {
 export function idsOfRecord({ id, mergedIds = [] }: Pick<Tracked, 'id' | 'mergedIds'>) {
   return [id, ...mergedIds];
 }
+
+/** What makes an edit the same one in every copy. */
+export const keyOfEdit = ({ at, stampedAt, fields = [] }: LoggedEdit) =>
+  `${stampedAt ?? at} ${fields.join()}`;
+
+/** When any of some fields was last changed. Empty if none was. */
+export const changedAt = (record: Tracked, isWanted: (field: string) => boolean) =>
+  editsOf(record).findLast(({ fields }) => fields?.some(isWanted))?.at ?? '';
+
+/** When the record last had an edit that names no fields. Empty if it had none. */
+export const vaguelyChangedAt = (record: Tracked) =>
+  editsOf(record).findLast(({ fields }) => !fields)?.at ?? '';

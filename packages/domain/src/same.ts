@@ -10,3 +10,11 @@ export function isSame(a: unknown, b: unknown): boolean {
   for (const key in b) if (a[key] === undefined && b[key] !== undefined) return false;
   return true;
 }
+
+/** One text for values that are the same, by which a tie is broken alike on every device. */
+export const canonicalText = (value: unknown) =>
+  JSON.stringify(value ?? null, (_key, inner: unknown) =>
+    hasFields(inner) && !Array.isArray(inner)
+      ? Object.fromEntries(Object.entries(inner).sort(([a], [b]) => (a < b ? -1 : 1)))
+      : inner,
+  );

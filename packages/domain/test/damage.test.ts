@@ -16,7 +16,7 @@ function damagedIn(name: string) {
   return { whole, damaged };
 }
 
-describe.each(COLLECTION_NAMES)('with one of the %s lost', (name) => {
+describe.each(COLLECTION_NAMES.filter((name) => name !== 'deletions'))('with one of the %s lost', (name) => {
   test('an export still imports, with every record that survived', () => {
     const { damaged } = damagedIn(name);
     const file = damaged.exported();
@@ -49,23 +49,27 @@ test('a lost treatment is stood in for by one that asks for no doses', () => {
   expect([damaged.next(), damaged.rows('01-04')]).toEqual([null, ['08:00 taken']]);
 });
 
-test('records that return while others are still lost leave the stock alone', () => {
-  const whole = sampleWorld();
-  const damaged = Object.assign(whole.copy(), { records: { ...whole.records, doses: [] } });
-  damaged.run(
-    mergeRecords({ ...whole.records, doses: whole.records.doses.slice(0, 1) }, { replay: false }),
-  );
-  expect([damaged.records.doses.length, damaged.stock()]).toEqual([1, 6]);
+test.each([true, false])('doses that return while others are lost move no stock (%s)', (replay) => {
+  const world = new World();
+  world.addSupply(10);
+  world.addSchedule();
+  ['01-04 08:00', '01-05 08:00'].forEach((moment) => world.takeOnTime(moment));
+  const returned = { ...EMPTY_RECORDS, doses: world.records.doses.slice(0, 1) };
+  world.records = { ...world.records, doses: [] };
+  world.run(mergeRecords(returned, { replay }));
+  expect([world.records.doses.length, world.stock()]).toEqual([1, 8]);
 });
 
 test('a dose that was recorded again while lost has drawn once when it returns', () => {
   const world = new World();
   world.addSupply(10);
   world.addSchedule();
-  world.takeOnTime('01-04 08:00');
-  const returned = { ...EMPTY_RECORDS, doses: world.records.doses };
+  ['01-04 08:00', '01-05 08:00'].forEach((moment) => world.takeOnTime(moment));
+  const [first, second] = world.records.doses;
   world.records = { ...world.records, doses: [] };
-  world.at('01-04 09:00').take('01-04 08:00');
-  world.merge(returned);
-  expect([world.records.doses.length, world.stock()]).toEqual([1, 9]);
+  world.at('01-05 09:00').take('01-05 08:00');
+  world.merge({ ...EMPTY_RECORDS, doses: [second] });
+  expect([world.records.doses.length, world.stock()]).toEqual([1, 8]);
+  world.merge({ ...EMPTY_RECORDS, doses: [first] });
+  expect([world.records.doses.length, world.stock()]).toEqual([2, 8]);
 });

@@ -1,7 +1,5 @@
-import * as fc from 'fast-check';
-
-import { replaceRecords } from '../src';
-import { actions, fuzzing, perform, startingWorld } from './support/actions';
+import { correctClock, findById, idsOfRecord, replaceRecords } from '../src';
+import { afterMerging, forThreeDevices, ORDERS } from './support/devices';
 import {
   CHANGES_TO_SUPPLIES,
   expectEachDoseDrawnOnce,
@@ -12,79 +10,88 @@ import {
 } from './support/invariants';
 import type { World } from './support/world';
 
-/** Calls `check` with two copies that share a past and have since gone their own ways. */
-function forDivergingCopies(
-  check: (ours: World, theirs: World) => void,
-  { without = [], stock = 4 } = {},
-) {
-  const run = actions(12, without);
-  const property = fc.property(run, run, run, (shared, ourRun, theirRun) => {
-    const ours = startingWorld(stock);
-    shared.forEach((action) => perform(ours, action));
-    const theirs = ours.copy();
-    theirs.now = new Date(theirs.now.getTime() + 1000);
-    ourRun.forEach((action) => perform(ours, action));
-    theirRun.forEach((action) => perform(theirs, action));
-    ours.now = theirs.now = new Date(Math.max(ours.now.getTime(), theirs.now.getTime()));
-    check(ours, theirs);
+const all = ([first, ...others]: World[]) => afterMerging(first, others);
+
+const overrulesDeletion = ({ records: { deletions, supplies, treatments } }: World) =>
+  deletions.some(({ id }) => findById([...supplies, ...treatments], id));
+
+test('three devices reach the same records in any order', () => {
+  forThreeDevices((devices) => {
+    const results = ORDERS.map((order) => {
+      const files = order.map((at) => devices[at]);
+      const once = all(files);
+      // A deletion keeps nothing, so what a later file overrules needs the earlier files again.
+      return (overrulesDeletion(once) ? afterMerging(once, files) : once).records;
+    });
+    const [first, ...others] = results;
+    for (const records of others) expect(records).toEqual(first);
   });
-  fc.assert(property, fuzzing(100));
-}
+});
 
 test('merging your own export changes nothing', () => {
-  forDivergingCopies((ours) => {
-    const before = ours.records;
-    ours.merge(ours);
-    expect(ours.records).toEqual(before);
+  forThreeDevices(([ours]) => {
+    ours.run(correctClock);
+    expect(afterMerging(ours, [ours]).records).toEqual(ours.records);
   });
 });
 
 test('merging a file twice changes nothing', () => {
-  forDivergingCopies((ours, theirs) => {
-    ours.merge(theirs);
-    const once = ours.records;
-    ours.merge(theirs);
-    expect(ours.records).toEqual(once);
+  forThreeDevices(([ours, theirs]) => {
+    const [once, twice] = [[theirs], [theirs, theirs]].map((files) => afterMerging(ours, files));
+    expect(twice.records).toEqual(once.records);
   });
 });
 
 test('the result adds up, shows each dose once, and exports', () => {
-  forDivergingCopies((ours, theirs) => {
-    ours.merge(theirs);
-    expectStockToAddUp(ours);
-    expectEachDoseOnce(ours);
-    expect(ours.exported()).toEqual(ours.records);
+  forThreeDevices((devices) => {
+    const merged = all(devices);
+    expectStockToAddUp(merged);
+    expectEachDoseOnce(merged);
+    expect(merged.exported()).toEqual(merged.records);
   });
 });
 
 test('each surviving taken dose has drawn once, and any other not at all', () => {
-  forDivergingCopies(
-    (ours, theirs) => {
-      ours.merge(theirs);
-      expectEachDoseDrawnOnce(ours);
-      ours.records.doses.forEach(({ id }) => ours.deleteDose(id));
-      expectEachDoseDrawnOnce(ours);
+  forThreeDevices(
+    (devices) => {
+      const merged = all(devices);
+      expectEachDoseDrawnOnce(merged);
+      merged.records.doses.forEach(({ id }) => merged.deleteDose(id));
+      expectEachDoseDrawnOnce(merged);
     },
     { without: CHANGES_TO_SUPPLIES, stock: 1000 },
   );
 });
 
-test('an occurrence that either side shows as recorded is not asked for again', () => {
-  forDivergingCopies(
-    (ours, theirs) => {
-      const recorded = [ours, theirs].flatMap(occurrencesInPlay).filter(({ dose }) => dose);
-      ours.merge(theirs);
-      const open = new Set(occurrencesInPlay(ours).flatMap(({ dose, key }) => (dose ? [] : [key])));
-      expect(recorded.map(({ key }) => key).filter((key) => open.has(key))).toEqual([]);
-    },
-    { without: ['addSchedule', 'editTimes', 'editPattern', 'editEndDate', 'endSchedule'] },
-  );
+test('no dose is lost but a deleted one, and none that was recorded is asked for again', () => {
+  forThreeDevices((devices) => {
+    devices.forEach((device) => device.run(correctClock));
+    const merged = all(devices);
+    const deleted = new Set(merged.records.deletions.map(({ id }) => id));
+    const isWanted = (dose) => dose && !idsOfRecord(dose).some((id) => deleted.has(id));
+    const kept = new Set(merged.records.doses.flatMap(idsOfRecord));
+    const doses = devices.flatMap(({ records }) => records.doses).filter(isWanted);
+    expect(doses.filter(({ id }) => !kept.has(id))).toEqual([]);
+
+    const recorded = devices.flatMap(occurrencesInPlay).filter(({ dose }) => isWanted(dose));
+    const open = new Set(occurrencesInPlay(merged).flatMap(({ dose, key }) => (dose ? [] : key)));
+    // Where another side moved its time, a dose follows that side's plan.
+    const covering = new Set(
+      occurrencesInPlay(merged).flatMap(({ dose }) => (dose ? idsOfRecord(dose) : [])),
+    );
+    const reopened = recorded.filter(({ key, dose }) => open.has(key) && !covering.has(dose.id));
+    expect(reopened.map(({ key }) => key)).toEqual([]);
+  });
 });
 
-test('replacing shows what the other phone shows', () => {
-  forDivergingCopies((ours, theirs) => {
-    ours.run(replaceRecords(theirs.exported()));
+test('replacing shows what the other phone shows, and its undo what ours did', () => {
+  forThreeDevices(([ours, theirs]) => {
+    theirs.run(correctClock);
+    const before = ours.records;
+    const { undo } = ours.run(replaceRecords(theirs.exported()));
     expect(ours.records).toEqual(theirs.records);
     expect(viewOf(ours)).toEqual(viewOf(theirs));
+    ours.run(undo);
+    expect(ours.records).toEqual(before);
   });
 });

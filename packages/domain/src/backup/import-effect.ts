@@ -1,6 +1,8 @@
 import type { Change } from '../change';
 import { COLLECTION_NAMES, type CollectionName, type Records } from '../model/records';
-import { byId, mergeRecords, replaceRecords } from './merge';
+import { byId } from '../merge/difference';
+import { mergeRecords } from '../merge/merge';
+import { replaceRecords } from './replace';
 
 export type ImportEffect = Record<'added' | 'changed' | 'lost', [CollectionName, number][]>;
 

@@ -1,5 +1,5 @@
 import { dateOf, type LocalDate } from '../calendar';
-import { accept, edited, type Command, type Context } from '../change';
+import { accept, edited, followedBy, type Command, type Context } from '../change';
 import { dateSchema, LIMITS, noteSchema } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import {
@@ -33,8 +33,13 @@ export const restockSupply =
     if (supply.quantity + added > LIMITS.storedQuantity / 2) return refuse('tooMuchStock');
 
     const restock: Movement = { supply, delta: exact(added), reason: 'restock', ...noted(note) };
-    const short = coversShortfall ? dosesThatFellShort(records, supply) : [];
-    return accept(coveringShortfalls([restock], short, context));
+    const short = dosesThatFellShort(records, supply);
+    // An edit settles what a merge gave them, or the next merge would draw it from this restock.
+    const replace = short.flatMap(({ dose }) =>
+      'mergedFrom' in dose ? edited(dose, {}, context) : [],
+    );
+    const change = coveringShortfalls([restock], coversShortfall ? short : [], context);
+    return accept(followedBy({ doses: { replace } }, change));
   };
 
 function count(supply: SupplyItem, quantity: number, { now }: Context): Movement {

@@ -1,0 +1,45 @@
+import { applyChange } from '../apply-change';
+import { accept, type Change, type Command } from '../change';
+import { withTrueClock } from '../clock/correct-clock';
+import { mergeRecords } from '../merge/merge';
+import { COLLECTION_NAMES, EMPTY_RECORDS, type Collections, type Records } from '../model/records';
+import { preferencesOf } from '../model/settings';
+
+function replacing(ours: Records, theirs: Records): Change {
+  const lists = COLLECTION_NAMES.map((name) => [name, { remove: ours[name], add: theirs[name] }]);
+  const settings = { ...ours.settings, ...preferencesOf(theirs.settings) };
+  return { ...Object.fromEntries(lists), settings };
+}
+
+/** What was recorded or edited since a replace, as far as it has a place among the old records. */
+function madeSince(old: Records, replaced: Records, now: Records): Collections {
+  const owners = new Set([...old.treatments, ...old.supplies].map(({ id }) => id));
+  const fresh = COLLECTION_NAMES.map((name) => {
+    const known = new Set<object>(replaced[name]);
+    const list: readonly { id: string; treatmentId?: string | null; supplyId?: string }[] =
+      now[name];
+    const fitting = list.filter(({ treatmentId, supplyId }) =>
+      [treatmentId, supplyId].every((id) => !id || owners.has(id)),
+    );
+    return [name, fitting.filter((record) => !known.has(record))];
+  });
+  return Object.fromEntries(fresh);
+}
+
+/** The file's records and preferences take the place of ours. Facts about this device stay. */
+export const replaceRecords =
+  (file: Records): Command =>
+  (ours, { now }) => {
+    const theirs = withTrueClock(file, now);
+    const undo: Command = (records, context) => {
+      const since = {
+        ...EMPTY_RECORDS,
+        ...madeSince(ours, theirs, records),
+        settings: ours.settings,
+      };
+      const isIdle = COLLECTION_NAMES.every((name) => since[name].length === 0);
+      const kept = isIdle ? accept({}) : mergeRecords(since)(ours, context);
+      return kept.ok ? accept(replacing(records, applyChange(ours, kept.change))) : kept;
+    };
+    return accept(replacing(ours, theirs), { undo });
+  };

@@ -1,0 +1,73 @@
+import { DAY_MS, MINUTE_MS } from '../calendar';
+import type { Tracked } from '../model/fields';
+import type { Collections } from '../model/records';
+import type { Settings } from '../model/settings';
+
+export type Stamped = Collections & { settings?: Settings };
+
+/** Two devices' clocks can differ by this much and both be right. */
+const TOLERANCE_MS = 5 * MINUTE_MS;
+/** No clock that is behind explains a stamp from here on. */
+const NEVER_RIGHT = '2200';
+
+export const limitOf = (now: Date) => new Date(now.getTime() + TOLERANCE_MS).toISOString();
+
+/** Looks at no history, only at what governs the present and at the end of each list. */
+export function mayBeAhead(records: Collections, now: Date): boolean {
+  const limit = limitOf(now);
+  const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
+  const latest = [doses, symptoms, metrics].flatMap((list): Tracked[] => list.slice(-1));
+  return (
+    [...treatments, ...schedules, ...supplies, ...latest].some((one) => one.updatedAt > limit) ||
+    [records.adjustments, records.deletions].some((list) => (list.at(-1)?.at ?? '') > limit)
+  );
+}
+
+function eachStamp(records: Collections, visit: (stamp: string) => void) {
+  const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
+  const visitRecord = ({ createdAt, updatedAt, edits, mergedFrom }: Tracked) => {
+    visit(createdAt);
+    visit(updatedAt);
+    edits?.forEach(({ at }) => visit(at));
+    (mergedFrom as Tracked[] | undefined)?.forEach(visitRecord);
+  };
+  for (const list of [treatments, schedules, supplies, doses, symptoms, metrics]) {
+    list.forEach(visitRecord);
+  }
+  for (const list of [records.adjustments, records.deletions]) list.forEach(({ at }) => visit(at));
+}
+
+/** Records that begin in the future tell of a clock that is behind now, not of one that was ahead. */
+function beganInThePast({ treatments, supplies, settings }: Stamped, limit: string) {
+  const first = [treatments[0], supplies[0]].some((one) => one && one.createdAt <= limit);
+  return first && (settings?.acceptedAt ?? '') <= limit;
+}
+
+/**
+ * The stamps that a clock which was ahead made, oldest first, and the instant after which they
+ * belong. They form an island: they span less time than lies between them and the present. A
+ * history that merely runs on past the present means that the clock is behind now, and stays.
+ */
+export function findIsland(records: Stamped, now: Date) {
+  const limit = limitOf(now);
+  const future = new Set<string>();
+  let lastTrue = '';
+  eachStamp(records, (stamp) => {
+    if (stamp > limit) future.add(stamp);
+    else if (stamp > lastTrue) lastTrue = stamp;
+  });
+
+  const stamps = [...future].sort();
+  const possible = stamps.filter((stamp) => stamp < NEVER_RIGHT);
+  const [first = limit, last = limit] = [possible[0], possible.at(-1)];
+  const gap = Date.parse(first) - now.getTime();
+  const span = Date.parse(last) - Date.parse(first);
+  const isIsland = beganInThePast(records, limit) && span <= Math.max(DAY_MS, gap);
+  if (possible.length > 0 && !isIsland) {
+    return { stamps: stamps.slice(possible.length), after: Date.parse(last) };
+  }
+  // What is only hours ahead was made just now. Anything else may be as old as the last true stamp.
+  const justNow = now.getTime() - stamps.length - 1;
+  const earliest = lastTrue ? Date.parse(lastTrue) : justNow;
+  return { stamps, after: gap < DAY_MS ? Math.max(earliest, justNow) : earliest };
+}

@@ -1,0 +1,56 @@
+import { laterOf } from '../calendar';
+import { changedAt, vaguelyChangedAt } from '../edit-log';
+import type { DoseEntry } from '../model/dose';
+import { byEntryTime, compareText } from '../sorted';
+import { combineFields, jointIdentity, lastToChange } from './combine';
+import { best, rank } from './copies';
+
+const DRAWS_DEPEND_ON = ['status', 'amount', 'unit', 'treatmentId'] as const;
+
+/** One dose from copies that were edited apart. Without fitting draws, the recount draws anew. */
+export function combineDoseCopies(copies: readonly DoseEntry[]): DoseEntry {
+  const dose = combineFields(copies, [
+    ['status', 'at', 'takenAt', 'utcOffset'],
+    ['amount', 'unit'],
+    ['treatmentId', 'scheduleId', 'scheduledFor', 'occurrence', 'oneOff'],
+  ]);
+  const fitting = copies.filter((copy) => DRAWS_DEPEND_ON.every((key) => copy[key] === dose[key]));
+  return {
+    ...dose,
+    site: dose.status === 'taken' ? dose.site : null,
+    draws: fitting.length > 0 ? lastToChange(fitting, ['draws']).draws : [],
+  };
+}
+
+const FACTS = ['status', 'at', 'amount', 'unit'];
+
+const correctedAt = (dose: DoseEntry) =>
+  laterOf(
+    changedAt(dose, (field) => FACTS.includes(field)),
+    vaguelyChangedAt(dose),
+  );
+
+/**
+ * One entry for a dose that both sides recorded: the corrected one, or else a taken one before a
+ * skip, or else the earlier. It gains a note or site that only the other has.
+ */
+export function combineDoseTwins(twins: readonly DoseEntry[]): DoseEntry {
+  const inTime = [...twins].sort((a, b) => byEntryTime(a, b) || compareText(a.id, b.id));
+  const kept = best(inTime, (dose) => rank(correctedAt(dose), dose.status === 'taken' ? '1' : ''));
+  // The reason for a skip is no note for a taken dose.
+  const alike = [kept, ...inTime].filter(({ status }) => status === kept.status);
+  const sourceOf = (detail: 'note' | 'site') =>
+    best(alike, (dose) =>
+      rank(
+        changedAt(dose, (field) => field === detail),
+        dose[detail] ? '1' : '',
+      ),
+    );
+  return {
+    ...kept,
+    ...jointIdentity(twins, kept),
+    createdAt: kept.createdAt,
+    note: sourceOf('note').note,
+    site: sourceOf('site').site,
+  };
+}

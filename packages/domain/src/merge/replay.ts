@@ -1,0 +1,79 @@
+// Prepares two sides' ledgers and doses for `recountStock`, which holds the rules of stock.
+import { changedAt, vaguelyChangedAt } from '../edit-log';
+import { futureProblem } from '../entry-time';
+import type { DoseEntry, StockDraw } from '../model/dose';
+import type { SupplyAdjustment, SupplyItem } from '../model/supply';
+import { firstIndexWhere } from '../sorted';
+import { recountStock, type Recount } from '../supplies/recount';
+import { drawOn, shortfallOf } from '../supplies/stock-rules';
+import { exact, sum } from '../units';
+
+export const withDraw = (dose: DoseEntry, draw: StockDraw): StockDraw[] =>
+  dose.draws.some(({ supplyId }) => supplyId === draw.supplyId)
+    ? dose.draws.map((old) => (old.supplyId === draw.supplyId ? draw : old))
+    : [...dose.draws, draw];
+
+const isAsRecorded = (dose: DoseEntry) =>
+  !changedAt(dose, (field) => !['note', 'site'].includes(field)) && !vaguelyChangedAt(dose);
+
+/** A dose that found too little on its side draws the rest, if the other side had it by then. */
+function toppedUp(
+  supply: SupplyItem,
+  ledger: readonly SupplyAdjustment[],
+  doses: readonly DoseEntry[],
+) {
+  let balance = 0;
+  const balances = ledger.map(
+    ({ counted, delta }) => (balance = counted ?? exact(balance + delta)),
+  );
+  const draws = new Map<string, StockDraw>();
+  let given = 0;
+  for (const dose of doses) {
+    const draw = drawOn(supply, dose);
+    const lacking =
+      draw && dose.at >= (supply.countedAt ?? supply.stockedFrom) && shortfallOf(dose, draw);
+    if (!draw || !lacking || !isAsRecorded(dose)) continue;
+    const then = balances[firstIndexWhere(ledger, ({ at }) => at > dose.createdAt) - 1] ?? 0;
+    const more = Math.min(lacking, exact(then - given));
+    if (more <= 0) continue;
+    given += more;
+    draws.set(dose.id, { ...draw, used: exact(draw.used + more) });
+  }
+  return draws;
+}
+
+/** What doses that damage has cost drew since the count. They were taken all the same. */
+function drawnByLostDoses(ledger: readonly SupplyAdjustment[], isKnown: (id: string) => boolean) {
+  const lines = ledger.slice(ledger.findLastIndex(({ counted }) => counted !== undefined) + 1);
+  const total = (wanted: (line: SupplyAdjustment) => unknown) =>
+    sum(lines.filter(wanted).map(({ delta }) => delta));
+  const drawn = total(({ doseId, detail }) => doseId && !detail && !isKnown(doseId));
+  // A merge that kept no trace of a dose recorded twice gave its stock back in a line of its own.
+  const givenBack = total(({ detail }) => detail === 'merge');
+  return Math.min(0, exact(drawn + Math.max(0, givenBack)));
+}
+
+/** A dose that was entered under a clock that was ahead counts from when it was entered. */
+const inTrueTime = (dose: DoseEntry) =>
+  dose.at > dose.updatedAt && futureProblem(new Date(dose.at), new Date(dose.updatedAt))
+    ? { ...dose, at: dose.createdAt }
+    : dose;
+
+export function replayStock(
+  supply: SupplyItem,
+  ledger: readonly SupplyAdjustment[],
+  doses: readonly DoseEntry[],
+  isKnownDose: (id: string) => boolean,
+): Recount | null {
+  const countedAt = ledger.findLast(({ counted }) => counted !== undefined)?.at ?? null;
+  const inTime = doses.map(inTrueTime);
+  const topUps = toppedUp({ ...supply, countedAt }, ledger, inTime);
+  const drawing = inTime.map((dose) => {
+    const draw = topUps.get(dose.id);
+    return draw ? { ...dose, draws: withDraw(dose, draw) } : dose;
+  });
+  const delta = drawnByLostDoses(ledger, isKnownDose);
+  const lost = { id: '', supplyId: supply.id, at: '', reason: 'correction', delta } as const;
+  const recount = recountStock(supply, [...ledger, lost], drawing);
+  return recount && { ...recount, draws: new Map([...topUps, ...recount.draws]) };
+}

@@ -1,0 +1,96 @@
+import { idsOfRecord } from '../edit-log';
+import type { DoseEntry } from '../model/dose';
+import { findById, type Collections } from '../model/records';
+import type { SupplyAdjustment, SupplyItem } from '../model/supply';
+import { isSame } from '../same';
+import { compareText, groupBy } from '../sorted';
+import type { Recount } from '../supplies/recount';
+import { drawOn } from '../supplies/stock-rules';
+import { exact } from '../units';
+import { mapInSteps, type Work } from '../work';
+import { copiesOf, shownAs } from './copies';
+import { replayStock, withDraw } from './replay';
+
+const balancingIdOf = (supplyId: string) => `merge-${supplyId}`.slice(0, 100);
+
+/** Each supply has at most one line that makes its ledger add up. Every merge works it out anew. */
+export const isBalancing = ({ id, supplyId, detail }: SupplyAdjustment) =>
+  detail === 'merge' && id === balancingIdOf(supplyId);
+
+export function balancingLines(
+  { id, quantity, createdAt }: SupplyItem,
+  ledger: readonly SupplyAdjustment[],
+): SupplyAdjustment[] {
+  const delta = ledger.reduce((left, line) => exact(left - line.delta), quantity);
+  const at = ledger.at(-1)?.at ?? createdAt;
+  const line = { id: balancingIdOf(id), supplyId: id, delta, at };
+  return delta === 0 ? [] : [{ ...line, reason: 'correction', detail: 'merge' }];
+}
+
+function stockView({ supplies, adjustments, doses }: Collections) {
+  const ledgers = groupBy(adjustments, ({ supplyId }) => supplyId);
+  const taken = groupBy(doses, ({ treatmentId }) => treatmentId);
+  return ({ id, treatmentId }: SupplyItem) => ({
+    supply: findById(supplies, id),
+    ledger: ledgers.get(id)?.filter((line) => !isBalancing(line)) ?? [],
+    balancing: ledgers.get(id)?.filter(isBalancing) ?? [],
+    doses: taken.get(treatmentId ?? '') ?? [],
+  });
+}
+
+type Stock = ReturnType<ReturnType<typeof stockView>>;
+
+const holdsAll = (side: Stock, merged: Stock) =>
+  side.supply &&
+  side.doses.length === merged.doses.length &&
+  isSame(side.ledger, merged.ledger) &&
+  isSame(side.doses.map(copiesOf), merged.doses.map(copiesOf));
+
+/** The stock as one side has it. */
+function asOn({ doses }: Stock, supply: SupplyItem): Recount {
+  const draws = doses.flatMap((dose) => {
+    const draw = dose.mergedFrom && drawOn(supply, dose);
+    return draw ? [[dose.id, draw] as const] : [];
+  });
+  return { quantity: supply.quantity, countedAt: supply.countedAt, draws: new Map(draws) };
+}
+
+/**
+ * Sets each supply right. A side that already has all of its doses and lines is right as it is.
+ * Without `replay` the first side's stock stands, since its ledger is not all there.
+ */
+export function* mergeStock(
+  merged: Collections,
+  sides: readonly Collections[],
+  replay: boolean,
+): Work<Collections> {
+  const [view, sideViews] = [stockView(merged), sides.map(stockView)];
+  const known = new Set([...merged.doses, ...merged.deletions].flatMap(idsOfRecord));
+  const doses = new Map(merged.doses.map((dose) => [dose.id, dose]));
+  const lines: SupplyAdjustment[] = [];
+
+  function settle(supply: SupplyItem): SupplyItem {
+    const stock = view(supply);
+    const holders = sideViews.map((side) => side(supply)).filter((side) => side.supply);
+    const whole = holders.find((side) => holdsAll(side, stock));
+    const replayed =
+      whole || !replay
+        ? null
+        : replayStock(supply, stock.ledger, stock.doses, (id) => known.has(id));
+    const side = whole ?? holders[0] ?? stock;
+    const { draws, ...level } = replayed ?? asOn(side, side.supply ?? supply);
+
+    for (const [id, draw] of draws) {
+      const dose: DoseEntry | undefined = doses.get(id);
+      if (!dose || isSame(drawOn(supply, dose), draw)) continue;
+      doses.set(id, shownAs(dose, { draws: withDraw(dose, draw) }));
+    }
+    const settled = { ...supply, ...level };
+    lines.push(...(replayed ? balancingLines(settled, stock.ledger) : side.balancing));
+    return settled;
+  }
+
+  const supplies = yield* mapInSteps(merged.supplies, settle, 1);
+  const adjustments = merged.adjustments.concat(lines).sort((a, b) => compareText(a.at, b.at));
+  return { ...merged, supplies, adjustments, doses: [...doses.values()] };
+}
