@@ -86,3 +86,5 @@ export const changedAt = (record: Tracked, isWanted: (field: string) => boolean)
 /** When the record last had an edit that names no fields. Empty if it had none. */
 export const vaguelyChangedAt = (record: Tracked) =>
   editsOf(record).findLast(({ fields }) => !fields)?.at ?? '';
+
+export const isMerged = ({ mergedFrom }: Tracked) => mergedFrom !== undefined;

@@ -1,46 +1,62 @@
-import type { Change } from '../change';
-import { COLLECTION_NAMES, type CollectionName, type Records } from '../model/records';
-import { byId } from '../merge/difference';
-import { mergeRecords } from '../merge/merge';
-import { replaceRecords } from './replace';
+import { contentOf, idsOfRecord } from '../edit-log';
+import { isBalancing } from '../merge/stock';
+import { listingOf } from '../merge/twins';
+import type { Tracked } from '../model/fields';
+import type { CollectionName, Collections, RecordOf } from '../model/records';
+import { isSame } from '../same';
+import { mapInSteps, stretch, type Work } from '../work';
 
-export type ImportEffect = Record<'added' | 'changed' | 'lost', [CollectionName, number][]>;
+export const SHOWN_KINDS = [
+  'treatments',
+  'schedules',
+  'doses',
+  'supplies',
+  'adjustments',
+  'symptoms',
+  'metrics',
+] as const satisfies CollectionName[];
+export type ShownKind = (typeof SHOWN_KINDS)[number];
 
-interface Versioned {
-  id: string;
-  updatedAt?: string;
-  quantity?: number;
+export interface KindEffect<Item> {
+  added: Item[];
+  changed: { before: Item; after: Item }[];
+  lost: Item[];
 }
 
-function effectOf(ours: Records, change: Change): ImportEffect {
-  const effect: ImportEffect = { added: [], changed: [], lost: [] };
-  for (const name of COLLECTION_NAMES) {
-    const { add = [], replace = [], remove = [] } = change[name] ?? {};
-    const known = byId<Versioned>(ours[name]);
-    const arriving = byId<Versioned>([...add, ...replace]);
-    const counts = {
-      added: 0,
-      changed: 0,
-      lost: remove.filter(({ id }) => !arriving.has(id)).length,
-    };
-    for (const item of arriving.values()) {
-      const old = known.get(item.id);
-      if (!old) counts.added++;
-      else if (old.updatedAt !== item.updatedAt || old.quantity !== item.quantity) counts.changed++;
-    }
-    for (const kind of ['added', 'changed', 'lost'] as const) {
-      if (counts[kind] > 0) effect[kind].push([name, counts[kind]]);
-    }
+export type ImportEffect = { [Kind in ShownKind]: KindEffect<RecordOf<Kind>> };
+
+/** What a user sees of a record. Its draws show in the stock, and its occurrence in the plan. */
+function seenOf(record: object) {
+  const { draws, occurrence, scheduleId, saved, inherited, ...seen } = contentOf(record as Tracked);
+  return seen;
+}
+
+export const shownOf = (records: Collections, kind: ShownKind): readonly { id: string }[] =>
+  kind === 'adjustments' ? records.adjustments.filter((line) => !isBalancing(line)) : records[kind];
+
+function* effectOn<Item extends { id: string }>(before: readonly Item[], after: readonly Item[]) {
+  const effect: KindEffect<Item> = { added: [], changed: [], lost: [] };
+  const [listing, matched] = [listingOf(after), new Set<Item>()];
+  yield* mapInSteps(before, (old) => {
+    const now = idsOfRecord(old).flatMap((id) => listing.get(id)?.record ?? [])[0];
+    if (!now) return effect.lost.push(old);
+    matched.add(now);
+    const isChanged = now !== old && !isSame(seenOf(old), seenOf(now));
+    return isChanged && effect.changed.push({ before: old, after: now });
+  });
+  return { ...effect, added: after.filter((record) => !matched.has(record)) };
+}
+
+/** What going from some records to others adds, changes and loses. */
+export function* workOutEffect(before: Collections, after: Collections): Work<ImportEffect> {
+  const effects = [];
+  for (const [index, kind] of SHOWN_KINDS.entries()) {
+    const work = effectOn(shownOf(before, kind), shownOf(after, kind));
+    const { length } = SHOWN_KINDS;
+    effects.push([kind, yield* stretch(index / length, (index + 1) / length, work)]);
   }
-  return effect;
+  return Object.fromEntries(effects);
 }
 
-/** What each kind of import would add, change and lose, found by running it. */
-export function previewImport(ours: Records, theirs: Records, now: Date) {
-  let ids = 0;
-  const preview = (command: typeof replaceRecords) => {
-    const outcome = command(theirs)(ours, { now, newId: () => `preview-${ids++}` });
-    return effectOf(ours, outcome.ok ? outcome.change : {});
-  };
-  return { merge: preview(mergeRecords), replace: preview(replaceRecords) };
-}
+export const costsAnything = (effect: ImportEffect) =>
+  SHOWN_KINDS.some((kind) => effect[kind].lost.length + effect[kind].changed.length > 0);

@@ -1,6 +1,8 @@
+import { laterOf } from '../calendar';
 import { isScheduled } from '../model/dose';
 import { COLLECTION_NAMES, type CollectionName, type Collections } from '../model/records';
 import { recordedKeyOf } from '../patterns/slots';
+import { hasEnded } from '../patterns/versions';
 import { exact } from '../units';
 
 export type RecordFault =
@@ -9,7 +11,8 @@ export type RecordFault =
   | 'missingTreatment'
   | 'missingSupply'
   | 'foreignSchedule'
-  | 'unbalancedStock';
+  | 'unbalancedStock'
+  | 'tooMany';
 
 export const idsOf = (list: readonly { id: string }[]) => new Set(list.map(({ id }) => id));
 
@@ -30,6 +33,15 @@ function firstRepeat<Item>(list: readonly Item[], keyOf: (item: Item) => string 
   });
 }
 
+/** Far more than anyone enters by hand, and few enough for Today to open. */
+const MOST = { treatments: 1000, schedules: 2000, supplies: 1000, runningSchedules: 200 };
+
+function firstTooMany({ schedules }: Collections) {
+  const latest = schedules.map(({ saved }) => saved.date).reduce(laterOf, '');
+  const running = schedules.filter((schedule) => !hasEnded(schedule, latest));
+  return schedules.findIndex((schedule) => schedule === running[MOST.runningSchedules]);
+}
+
 /** The first record at odds with the others. A dose may outlive its schedule and its supplies. */
 export function findBrokenRecord(records: Collections) {
   const treatments = idsOf(records.treatments);
@@ -41,11 +53,15 @@ export function findBrokenRecord(records: Collections) {
   for (const name of COLLECTION_NAMES) {
     findings.push(['repeatedId', name, firstRepeat<{ id: string }>(records[name], ({ id }) => id)]);
   }
+  for (const name of ['treatments', 'schedules', 'supplies'] as const) {
+    findings.push(['tooMany', name, records[name].length > MOST[name] ? MOST[name] : -1]);
+  }
   for (const name of ['schedules', 'doses', 'supplies'] as const) {
     const index = records[name].findIndex(({ treatmentId: id }) => id && !treatments.has(id));
     findings.push(['missingTreatment', name, index]);
   }
   findings.push(
+    ['tooMany', 'schedules', firstTooMany(records)],
     [
       'missingSupply',
       'adjustments',

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../calendar';
+import { DAY_MS, laterOf, MINUTE_MS } from '../calendar';
 import type { Tracked } from '../model/fields';
 import type { Collections } from '../model/records';
 import type { Settings } from '../model/settings';
@@ -10,18 +10,19 @@ const TOLERANCE_MS = 5 * MINUTE_MS;
 /** No clock that is behind explains a stamp from here on. */
 const NEVER_RIGHT = '2200';
 
-export const limitOf = (now: Date) => new Date(now.getTime() + TOLERANCE_MS).toISOString();
+const limitOf = (now: Date) => new Date(now.getTime() + TOLERANCE_MS).toISOString();
 
 /** Looks at no history, only at what governs the present and at the end of each list. */
-export function mayBeAhead(records: Collections, now: Date): boolean {
-  const limit = limitOf(now);
+export function latestStampOf(records: Collections): string {
   const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
-  const latest = [doses, symptoms, metrics].flatMap((list): Tracked[] => list.slice(-1));
-  return (
-    [...treatments, ...schedules, ...supplies, ...latest].some((one) => one.updatedAt > limit) ||
-    [records.adjustments, records.deletions].some((list) => (list.at(-1)?.at ?? '') > limit)
-  );
+  const entries = [doses, symptoms, metrics].flatMap((list): Tracked[] => list.slice(-1));
+  return [...treatments, ...schedules, ...supplies, ...entries]
+    .map(({ updatedAt }) => updatedAt)
+    .concat([records.adjustments, records.deletions].map((list) => list.at(-1)?.at ?? ''))
+    .reduce(laterOf);
 }
+
+export const mayBeAhead = (records: Collections, now: Date) => latestStampOf(records) > limitOf(now);
 
 function eachStamp(records: Collections, visit: (stamp: string) => void) {
   const { treatments, schedules, supplies, doses, symptoms, metrics } = records;

@@ -32,7 +32,7 @@ export function keptDespite<Item extends Tracked>(copy: Item, deletedAt: string)
  */
 export function withoutDeleted(all: Collections, deleted: Deletions): Collections {
   const lastUse = new Map<string | null, string>();
-  const use = (id: string | null, at: string) =>
+  const noteUse = (id: string | null, at: string) =>
     lastUse.set(id, laterOf(at, lastUse.get(id) ?? ''));
 
   const surviving = <Item extends Tracked>(copies: readonly Item[]) =>
@@ -44,12 +44,12 @@ export function withoutDeleted(all: Collections, deleted: Deletions): Collection
 
   const lines = all.adjustments.filter(({ id }) => !deleted.has(id));
   for (const { supplyId, doseId, detail, at } of lines) {
-    if (!doseId && detail !== 'merge') use(supplyId, at);
+    if (!doseId && detail !== 'merge') noteUse(supplyId, at);
   }
   const [schedules, doses] = [surviving(all.schedules), surviving(all.doses)];
   const supplies = surviving(all.supplies);
   for (const part of [...schedules, ...doses, ...supplies]) {
-    use(part.treatmentId, laterOf(lastChangeOf(part), lastUse.get(part.id) ?? ''));
+    noteUse(part.treatmentId, laterOf(lastChangeOf(part), lastUse.get(part.id) ?? ''));
   }
   const treatments = surviving(all.treatments);
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { flag } from '../problems';
 import {
   amountSchema,
+  clockDateSchema,
   dateSchema,
   doseUnitSchema,
   entryTimeShape,
@@ -35,7 +36,7 @@ const doseOccurrenceSchema = z.object({
   dayTimes: z.array(timeSchema).max(LIMITS.timesPerDay),
   /** The times of the treatment's other schedules on that date, for the same purpose. */
   alongside: z.array(z.object({ scheduleId: idSchema, time: timeSchema })),
-  recordedOn: dateSchema,
+  recordedOn: clockDateSchema,
 });
 
 /** What a dose really took from one supply, and at what rate. */

@@ -30,7 +30,9 @@ export const dateSchema = z.iso
   .date({ abort: true })
   .refine((date) => date >= EARLIEST_DATE && date < '2200', flag({ code: 'implausibleYear' }));
 export const timeSchema = z.iso.time({ precision: -1 });
-export const wallClockSchema = z.object({ date: dateSchema, time: timeSchema });
+/** A date that the clock gave. One that was reset to 1970 shows the day before, west of Greenwich. */
+export const clockDateSchema = z.union([dateSchema, z.literal('1969-12-31')]);
+export const wallClockSchema = z.object({ date: clockDateSchema, time: timeSchema });
 
 export const nameSchema = z.string().trim().min(1).max(LIMITS.nameLength);
 export const unitNameSchema = z.string().trim().min(1).max(LIMITS.unitLength);

@@ -4,6 +4,7 @@ import type { LocalDate } from '../calendar';
 import { checkWith, flag, type Problem } from '../problems';
 import {
   amountSchema,
+  clockDateSchema,
   dateSchema,
   doseUnitSchema,
   identity,
@@ -90,7 +91,7 @@ function checkRegimen(regimen: Regimen, context: z.RefinementCtx) {
 const versionShape = {
   ...regimenSchema.shape,
   /** The first day that this version governs; null for the first version. */
-  effectiveFrom: dateSchema.nullable(),
+  effectiveFrom: clockDateSchema.nullable(),
   /** On the local clock, so that travel cannot change what counts as missed. */
   saved: wallClockSchema,
   /** Occurrences before `saved` that an older version added, and so can still be missed. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import {
-  dateSchema,
+  clockDateSchema,
   doseUnitSchema,
   identity,
   instantSchema,
@@ -35,7 +35,7 @@ export const treatmentDraftSchema = z.object({
 });
 
 const pauseSchema = z.object({
-  from: dateSchema,
+  from: clockDateSchema,
   resumed: wallClockSchema.extend({ at: instantSchema }).nullable(),
 });
 

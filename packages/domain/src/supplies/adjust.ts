@@ -1,5 +1,6 @@
 import { dateOf, type LocalDate } from '../calendar';
 import { accept, edited, followedBy, type Command, type Context } from '../change';
+import { isMerged } from '../edit-log';
 import { dateSchema, LIMITS, noteSchema } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import {
@@ -35,9 +36,7 @@ export const restockSupply =
     const restock: Movement = { supply, delta: exact(added), reason: 'restock', ...noted(note) };
     const short = dosesThatFellShort(records, supply);
     // An edit settles what a merge gave them, or the next merge would draw it from this restock.
-    const replace = short.flatMap(({ dose }) =>
-      'mergedFrom' in dose ? edited(dose, {}, context) : [],
-    );
+    const replace = short.flatMap(({ dose }) => (isMerged(dose) ? edited(dose, {}, context) : []));
     const change = coveringShortfalls([restock], coversShortfall ? short : [], context);
     return accept(followedBy({ doses: { replace } }, change));
   };

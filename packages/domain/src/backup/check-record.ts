@@ -1,0 +1,68 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { z } from 'zod';
+
+import type { CollectionName, RecordOf } from '../model/records';
+import type { Schedule } from '../model/schedule';
+import type { Treatment } from '../model/treatment';
+import { versionsOf } from '../patterns/versions';
+
+const INSTANT_FIELD = /^(at|.+At|scheduledFor|stockedFrom|despiteCount)$/;
+/** Without its offset, a time could be any zone's. */
+const HAS_OFFSET = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/;
+/** No record is nested deeper. */
+const DEPTH = 6;
+
+/** A value with each ISO 8601 instant in it written as the app writes them. */
+function withPlainInstants(value: unknown, field = '', depth = DEPTH): unknown {
+  if (typeof value === 'string' && INSTANT_FIELD.test(field)) {
+    const text = value.toUpperCase();
+    return (HAS_OFFSET.test(text) && parseISO(text).toJSON()) || value;
+  }
+  if (typeof value !== 'object' || value === null || depth === 0) return value;
+  if (Array.isArray(value)) return value.map((item) => withPlainInstants(item, '', depth - 1));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, inner]) => [key, withPlainInstants(inner, key, depth - 1)]),
+  );
+}
+
+/** Checks a value from a file. Only one that fails pays for having its instants read again. */
+export function checkLeniently<Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+  upgrade = (old: unknown) => old,
+) {
+  const parsed = schema.safeParse(upgrade(value));
+  return parsed.success ? parsed : schema.safeParse(upgrade(withPlainInstants(value)));
+}
+
+export type OwnFault = 'versionsOutOfOrder' | 'pausesAtOdds' | 'tooManyChanges' | 'implausibleTime';
+
+/** More than one change a day for ten years. */
+const MOST_CHANGES = 4000;
+/** Each is one device's own course. */
+const MOST_COPIES = 100;
+
+function scheduleFault(schedule: Schedule): OwnFault | null {
+  const dates = versionsOf(schedule).map(({ effectiveFrom }) => effectiveFrom ?? '');
+  if (dates.length > MOST_CHANGES) return 'tooManyChanges';
+  const inOrder = dates.every((date, at) => (at === 0 ? date === '' : date > (dates[at - 1] ?? '')));
+  return inOrder ? null : 'versionsOutOfOrder';
+}
+
+function treatmentFault({ status, pauses }: Treatment): OwnFault | null {
+  if (pauses.length > MOST_CHANGES) return 'tooManyChanges';
+  const open = pauses.filter(({ resumed }) => !resumed);
+  return open.length === (status === 'active' ? 0 : 1) ? null : 'pausesAtOdds';
+}
+
+const isPlausible = (at: string) => at >= '1970' && at < '2199-12-31';
+
+/** What is wrong with a record whose fields are each valid. The app itself makes none of these. */
+export function ownFault(record: RecordOf<CollectionName>): OwnFault | null {
+  const copies: readonly RecordOf<CollectionName>[] = ('mergedFrom' in record && record.mergedFrom) || [];
+  if (copies.length > MOST_COPIES) return 'tooManyChanges';
+  const [inCopy = null] = copies.flatMap((copy) => ownFault(copy) ?? []);
+  if ('pauses' in record) return treatmentFault(record) ?? inCopy;
+  if ('earlierVersions' in record) return scheduleFault(record) ?? inCopy;
+  return 'takenAt' in record && !isPlausible(record.at) ? 'implausibleTime' : inCopy;
+}

@@ -1,0 +1,100 @@
+import { applyChange } from '../apply-change';
+import { dateOf } from '../calendar';
+import { accept, type Change, type Command } from '../change';
+import { withTrueClock } from '../clock/correct-clock';
+import { idsOfRecord } from '../edit-log';
+import { deletionTimes, keptDespite } from '../merge/deletions';
+import { workOutMerge, type MergeOptions } from '../merge/merge';
+import type { Tracked } from '../model/fields';
+import { COLLECTION_NAMES, type Collections, type Records } from '../model/records';
+import type { SupplyAdjustment } from '../model/supply';
+import { groupBy, withoutIds } from '../sorted';
+import { finish, stretch, type Work } from '../work';
+import { SHOWN_KINDS, workOutEffect, type ImportEffect, type ShownKind } from './import-effect';
+
+export interface MergeChoices extends MergeOptions {
+  /** The file's records that we have deleted come back. */
+  bringBack?: boolean;
+  /** Restocks that look like the same one count once. */
+  restocksOnce?: boolean;
+}
+
+export interface MergePreview {
+  /** Saves what the preview shows. If the records have changed meanwhile, it merges anew. */
+  command: Command;
+  merged: Records;
+  effect: ImportEffect;
+  /** How many of the file's records we have deleted, and so leave out. */
+  stayDeleted: Partial<Record<ShownKind, number>>;
+  /** The later of each two restocks that look like the same one. */
+  repeatedRestocks: SupplyAdjustment[];
+}
+
+const DELETABLE = SHOWN_KINDS.filter((kind) => kind !== 'adjustments');
+
+function leftOut(theirs: Collections, merged: Collections, kind: (typeof DELETABLE)[number]) {
+  const kept = new Set(merged[kind].flatMap(idsOfRecord));
+  return theirs[kind].filter(({ id }) => !kept.has(id)).length;
+}
+
+function broughtBack(theirs: Records, ours: Collections): Records {
+  const deleted = deletionTimes(ours.deletions);
+  const keep = ({ mergedFrom, ...record }: Tracked) => {
+    const times = idsOfRecord(record).flatMap((id) => deleted.get(id) ?? []);
+    return times.length > 0 && keptDespite(record, times.sort().at(-1) ?? '');
+  };
+  const lists = DELETABLE.map((kind) => [kind, theirs[kind].map((one) => keep(one) || one)]);
+  return { ...theirs, ...Object.fromEntries(lists) };
+}
+
+/** Restocks of one supply, day and quantity, each known to one side only. */
+function findRepeatedRestocks(ours: Collections, theirs: Collections) {
+  const deleted = [...ours.deletions, ...theirs.deletions];
+  const restocksOf = ({ adjustments }: Collections) =>
+    withoutIds(
+      adjustments.filter(({ reason }) => reason === 'restock'),
+      deleted,
+    );
+  const [own, arriving] = [restocksOf(ours), restocksOf(theirs)];
+  const keyOf = ({ supplyId, at, delta }: SupplyAdjustment) => `${supplyId} ${dateOf(at)} ${delta}`;
+  const unmatched = groupBy(withoutIds(own, arriving), keyOf);
+  return withoutIds(arriving, own).flatMap((line) => {
+    const twin = unmatched.get(keyOf(line))?.shift();
+    return twin ? [twin.at + twin.id > line.at + line.id ? twin : line] : [];
+  });
+}
+
+function* mergeAsChosen(ours: Records, file: Records, now: Date, choices: MergeChoices): Work<Change> {
+  const theirs = choices.bringBack ? broughtBack(withTrueClock(file, now), ours) : file;
+  const repeats = choices.restocksOnce ? findRepeatedRestocks(ours, theirs) : [];
+  const deletions = [...theirs.deletions, ...repeats.map(({ id, at }) => ({ id, at }))];
+  return yield* workOutMerge(ours, { ...theirs, deletions }, now, choices);
+}
+
+/** What merging a file would do, found by doing it. */
+export function* previewMerge(
+  ours: Records,
+  file: Records,
+  now: Date,
+  choices: MergeChoices = {},
+): Work<MergePreview> {
+  const change = yield* stretch(0, 0.8, mergeAsChosen(ours, file, now, choices));
+  const merged = applyChange(ours, change);
+  yield 0.85;
+  const effect = yield* stretch(0.85, 1, workOutEffect(ours, merged));
+  const counts = DELETABLE.map((kind) => [kind, leftOut(file, merged, kind)]);
+
+  const command: Command = (records, context) => {
+    const isAsPreviewed =
+      COLLECTION_NAMES.every((name) => records[name] === ours[name]) &&
+      (!change.settings || records.settings === ours.settings);
+    return accept(isAsPreviewed ? change : finish(mergeAsChosen(records, file, context.now, choices)));
+  };
+  return {
+    command,
+    merged,
+    effect,
+    stayDeleted: Object.fromEntries(counts.filter(([, count]) => count)),
+    repeatedRestocks: findRepeatedRestocks(ours, file),
+  };
+}
