@@ -6,7 +6,7 @@ import {
   deleteTreatment,
   endSchedule,
   restockSupply,
-} from '../src';
+replaceRecords } from '../src';
 import { World } from './support/world';
 
 function withDoseTaken(stock = 10) {
@@ -134,7 +134,7 @@ describe('deleting a treatment', () => {
     const file = world.exported();
     world.takeOnTime('01-07 08:00');
     const { undo } = world.run(deleteTreatment(world.treatmentId));
-    world.merge(file);
+    world.run(replaceRecords(file));
     expect(world.refusal(undo)).toBe('alreadyLogged');
     expect(world.exported().supplies).toMatchObject([{ quantity: 9 }]);
   });

@@ -19,11 +19,11 @@ test('shares nothing if the file cannot be written', async () => {
   expect(files.shared).toEqual([]);
 });
 
-test('gives the size of a picked file before reading it, and drops a byte order mark', async () => {
+test('gives the size of a picked file before reading it, and then its bytes', async () => {
   files.willPick('\uFEFF"é"');
   const picked = await fileService.pick();
   expect([picked?.size, files.reads]).toEqual([7, 0]);
-  expect(await picked?.text()).toBe('"é"');
+  expect([...(await picked.bytes())]).toEqual([0xef, 0xbb, 0xbf, 0x22, 0xc3, 0xa9, 0x22]);
 });
 
 test('gives null when the user cancels', async () => {

@@ -1,11 +1,12 @@
-import { dateOf, laterOf, type LocalDate } from '../calendar';
+import { laterOf, type LocalDate } from '../calendar';
 import { accept, type Command } from '../change';
 import { withDeletions } from '../deletion';
 import { idsOfRecord } from '../edit-log';
 import { listingOf } from '../merge/twins';
 import { findById, type Collections } from '../model/records';
 import type { Schedule } from '../model/schedule';
-import { beginningOf, cutBefore, overlap } from '../schedules/span';
+import { hasEnded } from '../patterns/versions';
+import { beginningOf, cutBefore } from '../schedules/span';
 import { compareText, groupBy } from '../sorted';
 
 export interface NewOverlap {
@@ -13,8 +14,11 @@ export interface NewOverlap {
   later: Schedule;
   /** The first day on which both run. */
   changeover: LocalDate;
-  /** Both start on that day, so the earlier could not end before it, and would go. */
-  sameStart: boolean;
+}
+
+function overlap(a: Schedule, b: Schedule, today: LocalDate) {
+  const first = laterOf(beginningOf(a, today), beginningOf(b, today));
+  return !hasEnded(a, first) && !hasEnded(b, first);
 }
 
 /** The pairs of schedules that overlap after a merge, and did on neither side. */
@@ -35,19 +39,18 @@ export function newOverlaps(merged: Collections, sides: readonly Collections[], 
           return a && b && (asTheyWere || overlap(a, b, today));
         });
         if (isNoNews || !overlap(earlier.schedule, later.schedule, today)) return [];
-        const [changeover, sameStart] = [laterOf(earlier.start, later.start), earlier.start === later.start];
-        return [{ earlier: earlier.schedule, later: later.schedule, changeover, sameStart }];
+        return [{ earlier: earlier.schedule, later: later.schedule, changeover: later.start }];
       }),
     );
   });
 }
 
-/** Ends the earlier of two on the day before the later starts. Its doses stay. */
+/** Ends the earlier on the day before the later starts. If it never ran, it goes; its doses stay. */
 export const endEarlierOf =
-  ({ earlier, later, changeover, sameStart }: NewOverlap): Command =>
+  ({ earlier, changeover }: NewOverlap): Command =>
   ({ schedules }, context) => {
-    const [a, b] = [findById(schedules, earlier.id), findById(schedules, later.id)];
-    if (!a || !b || !overlap(a, b, dateOf(context.now))) return accept({});
-    if (sameStart) return accept(withDeletions({ schedules: { remove: [a] } }, context));
-    return accept({ schedules: { replace: [cutBefore(a, changeover, context)] } });
+    const schedule = findById(schedules, earlier.id);
+    if (!schedule) return accept({});
+    const cut = cutBefore(schedule, changeover, context);
+    return accept(withDeletions({ schedules: cut ? { replace: [cut] } : { remove: [schedule] } }, context));
   };

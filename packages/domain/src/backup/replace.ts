@@ -41,5 +41,5 @@ export const replaceRecords =
       const kept = isIdle ? accept({}) : mergeRecords(since)(ours, context);
       return kept.ok ? accept(replacing(records, applyChange(ours, kept.change))) : kept;
     };
-    return accept(replacing(ours, theirs), { undo });
+    return accept(replacing(ours, theirs), { undo, startsOver: true });
   };

@@ -1,8 +1,8 @@
 export interface PickedFile {
   /** In bytes, known before anything is read. */
   size: number;
-  /** The content as UTF-8 text, without a byte order mark. */
-  text(): Promise<string>;
+  /** Not text, since each platform's reader turns what is not UTF-8 into other characters. */
+  bytes(): Promise<Uint8Array>;
 }
 
 export interface FileService {

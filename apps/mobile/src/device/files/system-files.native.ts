@@ -8,9 +8,6 @@ const EXPORT_FOLDER = 'exports';
 /** Where expo-document-picker puts its copies, on both platforms. */
 const PICKER_FOLDER = 'DocumentPicker';
 
-/** Android's reader leaves the mark in. */
-const withoutByteOrderMark = (text: string) => (text.startsWith('\uFEFF') ? text.slice(1) : text);
-
 export const fileService: FileService = {
   async share(name, text) {
     const file = new File(Paths.cache, EXPORT_FOLDER, name);
@@ -26,7 +23,7 @@ export const fileService: FileService = {
     if (!assets?.[0]) return null;
     // The size is the copy's, since Android's providers need not report one.
     const file = new File(assets[0].uri);
-    return { size: file.size, text: async () => withoutByteOrderMark(await file.text()) };
+    return { size: file.size, bytes: () => file.bytes() };
   },
 
   async clearCache() {

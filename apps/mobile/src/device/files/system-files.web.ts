@@ -17,8 +17,8 @@ export const fileService: FileService = {
     const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
     const { file, uri } = assets?.[0] ?? {};
     if (uri) URL.revokeObjectURL(uri);
-    // `text()` drops a byte order mark by itself.
-    return file ? { size: file.size, text: () => file.text() } : null;
+    if (!file) return null;
+    return { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
   },
 
   // A browser keeps no copies on the app's behalf.

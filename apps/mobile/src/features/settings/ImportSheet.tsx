@@ -1,78 +1,99 @@
-import {
-  dateOf,
-  mergeRecords,
-  previewImport,
-  replaceRecords,
-  timeOf,
-  type Backup,
-  type ImportEffect,
-} from '@treatment-log/domain';
-import { useState } from 'react';
+import { costsAnything, replaceRecords } from '@treatment-log/domain';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VStack } from '@/components/Stacks';
-import { Typography } from '@/components/Typography';
 import { ErrorLine } from '@/components/ErrorLine';
 import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
-import { useRecords } from '@/hooks/use-records';
 import { showSnack } from '@/components/snackbar-queue';
+import { Typography } from '@/components/Typography';
+import type { PickedFile } from '@/device/files';
+import { offerUndo } from '@/features/common/feedback';
 import { useSaving } from '@/hooks/use-saving';
-import { showFullDate, showTime } from '@/i18n/format';
 
-const IMPORTS = { merge: mergeRecords, replace: replaceRecords };
+import { EffectList } from './EffectList';
+import { examining, type Examined } from './examine-file';
+import { describeFault } from './fault-words';
+import { ImportChoices } from './ImportChoices';
+import { useJob } from './long-work';
+import { nextQuestion, type Merging } from './merge-answers';
+import { MergeOverlap } from './MergeOverlap';
+import { WorkMeter } from './WorkMeter';
 
 interface ImportSheetProps {
-  backup: Backup;
+  picked: PickedFile;
   onClose: () => void;
 }
 
-export function ImportSheet({ backup: { records, exportedAt }, onClose }: ImportSheetProps) {
+/** One sheet from checking the file to the last question, as a sheet cannot open another. */
+export function ImportSheet({ picked, onClose }: ImportSheetProps) {
   const { t } = useTranslation();
-  const ours = useRecords();
-  const [effects] = useState(() => previewImport(ours, records, new Date()));
+  const { share, result } = useJob(useMemo(() => examining(picked), [picked]));
+  const [question, setQuestion] = useState<ReturnType<typeof nextQuestion> | 'replace'>(null);
   const { busy, failure, save } = useSaving();
-  const describe = (effect: ImportEffect) =>
-    (['added', 'changed', 'lost'] as const)
-      .filter((kind) => effect[kind].length > 0)
-      .map((kind) =>
-        t(`backup.effect.${kind}`, {
-          list: effect[kind]
-            .map(([name, count]) => `${count} ${t(`backup.kinds.${name}`, { count })}`)
-            .join(', '),
-        }),
-      )
-      .join('\n');
-  function finish() {
-    showSnack({ message: t('backup.imported') });
-    onClose();
+
+  function merge(file: Examined, merging: Merging) {
+    const next = nextQuestion(file, merging);
+    if (next) return setQuestion(next);
+    void save(merging.command, () => {
+      showSnack({ message: t('backup.imported') });
+      onClose();
+    });
+  }
+  const replace = ({ backup }: Examined) =>
+    save(replaceRecords(backup.records), (saved) => {
+      offerUndo(t('backup.imported'), saved);
+      onClose();
+    });
+
+  function content() {
+    if (!result) return <WorkMeter label={t('backup.checking')} share={share} />;
+    if ('code' in result) return <ErrorLine message={describeFault(result)} />;
+    if (question === 'replace') {
+      return (
+        <>
+          <Typography>{t('backup.replaceWarning')}</Typography>
+          <EffectList effect={result.replace} ours={result.ours} />
+          <PillButton title={t('backup.replace')} tone="danger" busy={busy} onPress={() => replace(result)} />
+        </>
+      );
+    }
+    if (question) {
+      const { overlap, endEarlier, keepBoth } = question;
+      return (
+        <MergeOverlap
+          overlap={overlap}
+          outcomes={{ endEarlier: endEarlier.merged, keepBoth: keepBoth.merged }}
+          busy={busy}
+          onAnswer={(answer) => merge(result, question[answer])}
+        />
+      );
+    }
+    return (
+      <ImportChoices
+        file={result}
+        busy={busy}
+        onMerge={(preview) => merge(result, preview)}
+        onReplace={() => (costsAnything(result.replace) ? setQuestion('replace') : replace(result))}
+      />
+    );
   }
 
+  const title = question === 'replace' ? 'replaceTitle' : question ? 'overlap.title' : 'import';
   return (
     <Sheet
-      title={t('backup.import')}
+      title={t(`backup.${title}`)}
       onClose={() => busy || onClose()}
-      footer={failure && <ErrorLine message={failure} />}
+      footer={
+        <>
+          {failure && <ErrorLine message={failure} />}
+          {question && (
+            <PillButton variant="text" title={t('backup.back')} disabled={busy} onPress={() => setQuestion(null)} />
+          )}
+        </>
+      }
     >
-      <Typography>
-        {t('backup.fileDate', {
-          date: showFullDate(dateOf(exportedAt)),
-          time: showTime(timeOf(exportedAt)),
-        })}
-      </Typography>
-      {(['merge', 'replace'] as const).map((how) => (
-        <VStack key={how}>
-          <Typography variant="caption">{t(`backup.${how}Hint`)}</Typography>
-          <Typography variant="label">{describe(effects[how]) || t('backup.noEffect')}</Typography>
-          <PillButton
-            title={t(`backup.${how}`)}
-            variant={how === 'merge' ? 'filled' : 'outlined'}
-            tone={how === 'merge' ? 'accent' : 'danger'}
-            disabled={busy}
-            onPress={() => save(IMPORTS[how](records), finish)}
-          />
-        </VStack>
-      ))}
+      {content()}
     </Sheet>
   );
 }

@@ -29,7 +29,7 @@ export const files = lasting('files', () => ({
   ...blank(),
   reset: () => void Object.assign(files, blank()),
   /** The file that the user picks next; otherwise they cancel. `size` stands in for a huge one. */
-  willPick(text: string, size?: number) {
+  willPick(text: string | Buffer, size?: number) {
     files.nextPick = { text, size };
   },
 }));
@@ -90,6 +90,9 @@ class File extends Item {
   }
   delete() {
     if (!this.store.delete(this.uri)) throw new Error('The file does not exist.');
+  }
+  async bytes() {
+    return Uint8Array.from(Buffer.from(await this.text()));
   }
   /** Like Android's, it leaves a byte order mark in. */
   async text() {

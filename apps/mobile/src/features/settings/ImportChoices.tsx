@@ -1,0 +1,38 @@
+import { dateOf, timeOf, type MergePreview } from '@treatment-log/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import { PillButton } from '@/components/PillButton';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
+import { showFullDate, showTime } from '@/i18n/format';
+
+import { EffectList } from './EffectList';
+import type { Examined } from './examine-file';
+import { MergeOffer } from './MergeOffer';
+
+interface ImportChoicesProps {
+  file: Examined;
+  busy: boolean;
+  onMerge: (preview: MergePreview) => void;
+  onReplace: () => void;
+}
+
+export function ImportChoices({ file, busy, onMerge, onReplace }: ImportChoicesProps) {
+  const { t } = useTranslation();
+  const { exportedAt, lacks } = file.backup;
+  const kinds = lacks?.map((name) => t(`backup.kinds.${name}`, { count: 2 })).join(', ');
+  const [date, time] = [showFullDate(dateOf(exportedAt)), showTime(timeOf(exportedAt))];
+  return (
+    <>
+      <Typography>{t('backup.fileDate', { date, time })}</Typography>
+      {kinds && <Notice tone="warning" message={t('backup.fileLacks', { kinds })} />}
+      <MergeOffer file={file} busy={busy} onMerge={onMerge} />
+      <VStack gap="md">
+        <Typography variant="caption">{t('backup.replaceHint')}</Typography>
+        <EffectList effect={file.replace} />
+        <PillButton title={t('backup.replace')} variant="outlined" tone="danger" disabled={busy} onPress={onReplace} />
+      </VStack>
+    </>
+  );
+}

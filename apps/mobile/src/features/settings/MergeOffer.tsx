@@ -1,0 +1,75 @@
+import { dateOf, findById, hasNoRecords, type MergeChoices, type MergePreview } from '@treatment-log/domain';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TickBox } from '@/components/fields/TickBox';
+import { PillButton } from '@/components/PillButton';
+import { VStack } from '@/components/Stacks';
+import { Typography } from '@/components/Typography';
+import { showDate } from '@/i18n/format';
+
+import { showCounts, showStock } from './effect-words';
+import { EffectList } from './EffectList';
+import { mergeWork, type Examined } from './examine-file';
+import { inSlices, useJob, type Job } from './long-work';
+import { WorkMeter } from './WorkMeter';
+
+interface MergeOfferProps {
+  file: Examined;
+  busy: boolean;
+  onMerge: (preview: MergePreview) => void;
+}
+
+export function MergeOffer({ file: { ours, backup, merge }, busy, onMerge }: MergeOfferProps) {
+  const { t } = useTranslation();
+  const [choices, setChoices] = useState<MergeChoices>({});
+  const isPlain = !choices.bringBack && !choices.restocksOnce;
+  const { share, result } = useJob(
+    useCallback<Job<MergePreview>>(
+      async (onShare) => (isPlain ? merge : inSlices(mergeWork(ours, backup, choices), onShare)),
+      [isPlain, merge, ours, backup, choices],
+    ),
+  );
+  const preview = isPlain ? merge : result;
+
+  const deleted = showCounts(merge.stayDeleted);
+  const restocks = merge.repeatedRestocks.flatMap(({ supplyId, delta, at }) => {
+    const supply = findById(ours.supplies, supplyId);
+    if (!supply) return [];
+    const [quantity, date] = [showStock(delta, supply), showDate(dateOf(at))];
+    return t('backup.restock', { name: supply.name, quantity, date });
+  });
+  return (
+    <VStack gap="md">
+      <Typography variant="caption">
+        {t(hasNoRecords(ours) ? 'backup.mergeHintWhenEmpty' : 'backup.mergeHint')}
+      </Typography>
+      {preview ? (
+        <EffectList effect={preview.effect} ours={ours} />
+      ) : (
+        <WorkMeter label={t('backup.comparing')} share={share} />
+      )}
+      {deleted !== '' && (
+        <TickBox
+          label={t('backup.bringBack')}
+          hint={t('backup.stayDeleted', { list: deleted })}
+          value={choices.bringBack ?? false}
+          onChange={(bringBack) => setChoices({ ...choices, bringBack })}
+        />
+      )}
+      {restocks.length > 0 && (
+        <TickBox
+          label={t('backup.restocksOnce')}
+          hint={t('backup.repeatedRestocks', { list: restocks.join('; ') })}
+          value={choices.restocksOnce ?? false}
+          onChange={(restocksOnce) => setChoices({ ...choices, restocksOnce })}
+        />
+      )}
+      <PillButton
+        title={t('backup.merge')}
+        disabled={busy || !preview}
+        onPress={() => preview && onMerge(preview)}
+      />
+    </VStack>
+  );
+}
