@@ -11,6 +11,7 @@ export * from './calendar';
 export * from './change';
 export * from './clock/correct-clock';
 export * from './clock/on-true-clock';
+export * from './clock/stamps';
 export * from './concentration';
 export * from './cover/cover';
 export * from './doses/assign-dose';

@@ -6,7 +6,8 @@ import {
   deleteTreatment,
   endSchedule,
   restockSupply,
-replaceRecords } from '../src';
+  replaceRecords,
+} from '../src';
 import { World } from './support/world';
 
 function withDoseTaken(stock = 10) {

@@ -7,6 +7,7 @@ import { isZoneStale, reloadIfZoneIsStale } from '@/device/zone';
 import { answerReminder } from '@/features/reminders/answer-reminder';
 import { ExactAlarmsSheet } from '@/features/reminders/ExactAlarmsSheet';
 import { useNow } from '@/hooks/use-now';
+import { mendClock } from '@/store/mend-clock';
 import { inTurn } from '@/store/records-store';
 import { syncReminders } from '@/store/reminders-store';
 import { syncAfterChanges } from '@/store/sync-after-changes';
@@ -27,6 +28,7 @@ function onReturn() {
 export function ReminderKeeper() {
   const now = useNow();
   const localDay = `${dateOf(now)} ${now.getTimezoneOffset()}`;
+  useEffect(() => void mendClock(), [localDay]);
   useEffect(() => void syncReminders(), [localDay]);
   useEffect(() => syncAfterChanges(), []);
   useEffect(() => reminderService.onAnswer(answerReminder), []);

@@ -20,8 +20,8 @@ async function readAll() {
   if (lacking.includes('settings')) stored.settings = { ...stored.settings, acceptedWelcome: true };
   if (!parts.some((part) => part.returned)) return stored;
 
-  const returned = { ...EMPTY_RECORDS, ...gather('returned') };
-  const merge = mergeRecords(returned, { replay: lacking.length === 0 });
+  const returned = { ...EMPTY_RECORDS, settings: stored.settings, ...gather('returned') };
+  const merge = mergeRecords(returned, { replay: !lacking.includes('adjustments') });
   const outcome = merge(stored, { now: new Date(), newId });
   if (!outcome.ok) return stored;
   const records = applyChange(stored, outcome.change);

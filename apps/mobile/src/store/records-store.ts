@@ -2,6 +2,7 @@ import {
   applyChange,
   COLLECTION_NAMES,
   EMPTY_RECORDS,
+  onTrueClock,
   type Change,
   type Command,
   type Outcome,
@@ -87,7 +88,7 @@ const mayUseReserve = (change: Change) =>
 export function dispatch(command: Command): Promise<Saved> {
   const now = new Date();
   return saveInTurn(async (before) => {
-    const outcome = command(before, { now, newId });
+    const outcome = onTrueClock(command)(before, { now, newId });
     if (!outcome.ok) return outcome;
     const records = applyChange(before, outcome.change);
     try {

@@ -22,7 +22,11 @@ const escaped = (character: string) =>
 /** Pure ASCII, so that no editor's choice of code page can alter a name or a note. */
 const inner = (value: object) => JSON.stringify(value).slice(1, -1).replace(NOT_ASCII, escaped);
 
-export function* workOutBackup(records: Records, now: Date, lacks: Backup['lacks'] = []): Work<string> {
+export function* workOutBackup(
+  records: Records,
+  now: Date,
+  lacks: Backup['lacks'] = [],
+): Work<string> {
   const header = { format: BACKUP_FORMAT, version: FORMAT_VERSION, exportedAt: now.toISOString() };
   const parts = ['{', inner({ ...header, ...(lacks.length > 0 && { lacks }) })];
   const whole = withStandIns(records);

@@ -45,7 +45,9 @@ const MOST_COPIES = 100;
 function scheduleFault(schedule: Schedule): OwnFault | null {
   const dates = versionsOf(schedule).map(({ effectiveFrom }) => effectiveFrom ?? '');
   if (dates.length > MOST_CHANGES) return 'tooManyChanges';
-  const inOrder = dates.every((date, at) => (at === 0 ? date === '' : date > (dates[at - 1] ?? '')));
+  const inOrder = dates.every((date, at) =>
+    at === 0 ? date === '' : date > (dates[at - 1] ?? ''),
+  );
   return inOrder ? null : 'versionsOutOfOrder';
 }
 
@@ -59,7 +61,8 @@ const isPlausible = (at: string) => at >= '1970' && at < '2199-12-31';
 
 /** What is wrong with a record whose fields are each valid. The app itself makes none of these. */
 export function ownFault(record: RecordOf<CollectionName>): OwnFault | null {
-  const copies: readonly RecordOf<CollectionName>[] = ('mergedFrom' in record && record.mergedFrom) || [];
+  const copies: readonly RecordOf<CollectionName>[] =
+    ('mergedFrom' in record && record.mergedFrom) || [];
   if (copies.length > MOST_COPIES) return 'tooManyChanges';
   const [inCopy = null] = copies.flatMap((copy) => ownFault(copy) ?? []);
   if ('pauses' in record) return treatmentFault(record) ?? inCopy;

@@ -64,7 +64,12 @@ function findRepeatedRestocks(ours: Collections, theirs: Collections) {
   });
 }
 
-function* mergeAsChosen(ours: Records, file: Records, now: Date, choices: MergeChoices): Work<Change> {
+function* mergeAsChosen(
+  ours: Records,
+  file: Records,
+  now: Date,
+  choices: MergeChoices,
+): Work<Change> {
   const theirs = choices.bringBack ? broughtBack(withTrueClock(file, now), ours) : file;
   const repeats = choices.restocksOnce ? findRepeatedRestocks(ours, theirs) : [];
   const deletions = [...theirs.deletions, ...repeats.map(({ id, at }) => ({ id, at }))];
@@ -88,7 +93,9 @@ export function* previewMerge(
     const isAsPreviewed =
       COLLECTION_NAMES.every((name) => records[name] === ours[name]) &&
       (!change.settings || records.settings === ours.settings);
-    return accept(isAsPreviewed ? change : finish(mergeAsChosen(records, file, context.now, choices)));
+    return accept(
+      isAsPreviewed ? change : finish(mergeAsChosen(records, file, context.now, choices)),
+    );
   };
   return {
     command,

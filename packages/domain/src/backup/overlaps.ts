@@ -27,22 +27,28 @@ export function newOverlaps(merged: Collections, sides: readonly Collections[], 
   const onSides = (schedule: Schedule) =>
     listings.map((side) => idsOfRecord(schedule).flatMap((id) => side.get(id)?.record ?? [])[0]);
 
-  return [...groupBy(merged.schedules, ({ treatmentId }) => treatmentId).values()].flatMap((own) => {
-    const inOrder = own
-      .map((schedule) => ({ schedule, start: beginningOf(schedule, today), was: onSides(schedule) }))
-      .sort((a, b) => compareText(a.start, b.start));
-    return inOrder.flatMap((later, index) =>
-      inOrder.slice(0, index).flatMap((earlier): NewOverlap[] => {
-        const isNoNews = earlier.was.some((a, side) => {
-          const b = later.was[side];
-          const asTheyWere = a === earlier.schedule && b === later.schedule;
-          return a && b && (asTheyWere || overlap(a, b, today));
-        });
-        if (isNoNews || !overlap(earlier.schedule, later.schedule, today)) return [];
-        return [{ earlier: earlier.schedule, later: later.schedule, changeover: later.start }];
-      }),
-    );
-  });
+  return [...groupBy(merged.schedules, ({ treatmentId }) => treatmentId).values()].flatMap(
+    (own) => {
+      const inOrder = own
+        .map((schedule) => ({
+          schedule,
+          start: beginningOf(schedule, today),
+          was: onSides(schedule),
+        }))
+        .sort((a, b) => compareText(a.start, b.start));
+      return inOrder.flatMap((later, index) =>
+        inOrder.slice(0, index).flatMap((earlier): NewOverlap[] => {
+          const isNoNews = earlier.was.some((a, side) => {
+            const b = later.was[side];
+            const asTheyWere = a === earlier.schedule && b === later.schedule;
+            return a && b && (asTheyWere || overlap(a, b, today));
+          });
+          if (isNoNews || !overlap(earlier.schedule, later.schedule, today)) return [];
+          return [{ earlier: earlier.schedule, later: later.schedule, changeover: later.start }];
+        }),
+      );
+    },
+  );
 }
 
 /** Ends the earlier on the day before the later starts. If it never ran, it goes; its doses stay. */
@@ -52,5 +58,7 @@ export const endEarlierOf =
     const schedule = findById(schedules, earlier.id);
     if (!schedule) return accept({});
     const cut = cutBefore(schedule, changeover, context);
-    return accept(withDeletions({ schedules: cut ? { replace: [cut] } : { remove: [schedule] } }, context));
+    return accept(
+      withDeletions({ schedules: cut ? { replace: [cut] } : { remove: [schedule] } }, context),
+    );
   };

@@ -21,7 +21,10 @@ export const onTrueClock =
     }
 
     const correction = correctClock(records, context);
-    if (!correction.ok || Object.keys(correction.change).length === 0) return command(records, context);
+    if (!correction.ok || Object.keys(correction.change).length === 0)
+      return command(records, context);
     const outcome = command(applyChange(records, correction.change), context);
-    return outcome.ok ? { ...outcome, change: followedBy(correction.change, outcome.change) } : outcome;
+    return outcome.ok
+      ? { ...outcome, change: followedBy(correction.change, outcome.change) }
+      : outcome;
   };

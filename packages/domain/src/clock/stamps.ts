@@ -22,7 +22,8 @@ export function latestStampOf(records: Collections): string {
     .reduce(laterOf);
 }
 
-export const mayBeAhead = (records: Collections, now: Date) => latestStampOf(records) > limitOf(now);
+export const mayBeAhead = (records: Collections, now: Date) =>
+  latestStampOf(records) > limitOf(now);
 
 function eachStamp(records: Collections, visit: (stamp: string) => void) {
   const { treatments, schedules, supplies, doses, symptoms, metrics } = records;

@@ -1,36 +1,47 @@
-import type { Backup } from '@treatment-log/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorLine } from '@/components/ErrorLine';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
+import { Sheet } from '@/components/Sheet';
+import { fileService, type PickedFile } from '@/device/files';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { showInstant } from '@/i18n/format';
 
-import { exportRecords, pickBackup } from './backup-files';
 import { EraseSheet } from './EraseSheet';
+import { exportRecords } from './export-records';
+import { describeFault } from './fault-words';
 import { ImportSheet } from './ImportSheet';
+import { WorkMeter } from './WorkMeter';
 
 export function DataSettings() {
   const { t } = useTranslation();
   const today = useToday();
   const { lastExportAt } = useRecords().settings;
-  const [working, setWorking] = useState<'export' | 'import' | null>(null);
-  // A checked file to import, or why the last attempt failed.
-  const [result, setResult] = useState<Backup | string | null>(null);
+  const isExporting = useRef(false);
+  const [exported, setExported] = useState<number | null>(null);
+  const [picked, setPicked] = useState<PickedFile | null>(null);
+  const [trouble, setTrouble] = useState<{ job: 'export' | 'import'; message: string } | null>(
+    null,
+  );
   const [erasing, setErasing] = useState(false);
 
-  async function run(job: 'export' | 'import') {
-    if (working === job) return;
-    setWorking(job);
-    setResult(null);
-    setResult(await (job === 'export' ? exportRecords() : pickBackup()));
-    setWorking(null);
+  async function exportAll() {
+    if (isExporting.current) return;
+    isExporting.current = true;
+    const message = await exportRecords(setExported);
+    isExporting.current = false;
+    setExported(null);
+    if (message) setTrouble({ job: 'export', message });
   }
-  const caption = (job: 'export' | 'import') =>
-    t(working === job ? 'backup.working' : `backup.${job}Caption`);
+  const pick = () =>
+    fileService
+      .pick()
+      .then(setPicked, () =>
+        setTrouble({ job: 'import', message: describeFault({ code: 'unreadable' }) }),
+      );
   return (
     <>
       <Panel variant="rows" heading={t('settings.data')}>
@@ -38,20 +49,20 @@ export function DataSettings() {
           icon="share-outline"
           title={t('backup.export')}
           captions={[
-            caption('export'),
+            t('backup.exportCaption'),
             lastExportAt
               ? t('backup.lastExport', { when: showInstant(lastExportAt, today) })
               : t('backup.neverExported'),
           ]}
-          onPress={() => run('export')}
+          onPress={exportAll}
         />
+        {exported !== null && <WorkMeter label={t('backup.exporting')} share={exported} />}
         <ListRow
           icon="download-outline"
           title={t('backup.import')}
-          captions={[caption('import')]}
-          onPress={() => run('import')}
+          captions={[t('backup.importCaption')]}
+          onPress={pick}
         />
-        {typeof result === 'string' && <ErrorLine message={result} />}
         <ListRow
           icon="trash-outline"
           tone="danger"
@@ -60,8 +71,11 @@ export function DataSettings() {
           onPress={() => setErasing(true)}
         />
       </Panel>
-      {result && typeof result !== 'string' && (
-        <ImportSheet backup={result} onClose={() => setResult(null)} />
+      {picked && <ImportSheet picked={picked} onClose={() => setPicked(null)} />}
+      {trouble && (
+        <Sheet title={t(`backup.${trouble.job}`)} onClose={() => setTrouble(null)}>
+          <ErrorLine message={trouble.message} />
+        </Sheet>
       )}
       {erasing && <EraseSheet onClose={() => setErasing(false)} />}
     </>

@@ -26,7 +26,9 @@ export function EffectList({ effect, ours }: EffectListProps) {
   const more = Math.min(AT_A_TIME, details.length - shown);
   return (
     <VStack>
-      <Typography variant="label">{summarise(effect).join('\n') || t('backup.noEffect')}</Typography>
+      <Typography variant="label">
+        {summarise(effect).join('\n') || t('backup.noEffect')}
+      </Typography>
       {details.slice(0, shown).map((detail, index) => (
         <Typography key={index} variant="caption" tone="plain">
           {detail()}

@@ -31,7 +31,13 @@ export function ImportChoices({ file, busy, onMerge, onReplace }: ImportChoicesP
       <VStack gap="md">
         <Typography variant="caption">{t('backup.replaceHint')}</Typography>
         <EffectList effect={file.replace} />
-        <PillButton title={t('backup.replace')} variant="outlined" tone="danger" disabled={busy} onPress={onReplace} />
+        <PillButton
+          title={t('backup.replace')}
+          variant="outlined"
+          tone="danger"
+          disabled={busy}
+          onPress={onReplace}
+        />
       </VStack>
     </>
   );

@@ -54,7 +54,12 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
         <>
           <Typography>{t('backup.replaceWarning')}</Typography>
           <EffectList effect={result.replace} ours={result.ours} />
-          <PillButton title={t('backup.replace')} tone="danger" busy={busy} onPress={() => replace(result)} />
+          <PillButton
+            title={t('backup.replace')}
+            tone="danger"
+            busy={busy}
+            onPress={() => replace(result)}
+          />
         </>
       );
     }
@@ -88,7 +93,12 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
         <>
           {failure && <ErrorLine message={failure} />}
           {question && (
-            <PillButton variant="text" title={t('backup.back')} disabled={busy} onPress={() => setQuestion(null)} />
+            <PillButton
+              variant="text"
+              title={t('backup.back')}
+              disabled={busy}
+              onPress={() => setQuestion(null)}
+            />
           )}
         </>
       }

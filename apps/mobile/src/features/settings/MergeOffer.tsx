@@ -1,4 +1,10 @@
-import { dateOf, findById, hasNoRecords, type MergeChoices, type MergePreview } from '@treatment-log/domain';
+import {
+  dateOf,
+  findById,
+  hasNoRecords,
+  type MergeChoices,
+  type MergePreview,
+} from '@treatment-log/domain';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -42,12 +42,15 @@ export function MergeOverlap({ overlap, outcomes, busy, onAnswer }: MergeOverlap
     if (!treatment) return '';
     const { doses, shortestGapMs } = changeoverAt(historyOf(records, treatment), changeover);
     const rows = doses.map((dose) => dotted(showDayTime(dose, today), showAmount(dose)));
-    if (shortestGapMs !== null) rows.push(t('backup.overlap.shortestGap', { span: showDuration(shortestGapMs) }));
+    if (shortestGapMs !== null)
+      rows.push(t('backup.overlap.shortestGap', { span: showDuration(shortestGapMs) }));
     return rows.join('\n');
   }
   return (
     <>
-      <Typography>{t('backup.overlap.message', { name: treatment?.name, date: showDate(changeover) })}</Typography>
+      <Typography>
+        {t('backup.overlap.message', { name: treatment?.name, date: showDate(changeover) })}
+      </Typography>
       {[earlier, later].map((schedule, index) => (
         <Typography key={schedule.id} variant="label">
           {`${index + 1}. ${showPlan(schedule, today)}`}
@@ -55,7 +58,12 @@ export function MergeOverlap({ overlap, outcomes, busy, onAnswer }: MergeOverlap
       ))}
       {(['endEarlier', 'keepBoth'] as const).map((answer) => (
         <VStack key={answer}>
-          <PillButton variant="outlined" title={titles[answer]} disabled={busy} onPress={() => onAnswer(answer)} />
+          <PillButton
+            variant="outlined"
+            title={titles[answer]}
+            disabled={busy}
+            onPress={() => onAnswer(answer)}
+          />
           <Typography variant="caption">{dosesAround(outcomes[answer])}</Typography>
         </VStack>
       ))}

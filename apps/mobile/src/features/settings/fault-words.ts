@@ -16,8 +16,10 @@ function describePlace(place?: RecordPlace) {
 
 function describeCause(fault: FileFault): string {
   const place = describePlace('place' in fault ? fault.place : undefined);
-  if (fault.code === 'newerVersion') return t('backup.faults.newerVersion', { version: fault.version });
-  if (fault.code !== 'badField') return t(`backup.faults.${fault.code}`, { place, limit: BACKUP_LIMIT_MB });
+  if (fault.code === 'newerVersion')
+    return t('backup.faults.newerVersion', { version: fault.version });
+  if (fault.code !== 'badField')
+    return t(`backup.faults.${fault.code}`, { place, limit: BACKUP_LIMIT_MB });
 
   const field = fault.issue.path.join('.');
   if (!field) return t('backup.faults.badRecord', { place });
@@ -26,4 +28,5 @@ function describeCause(fault: FileFault): string {
   return t('backup.faults.badField', { place, field, issue });
 }
 
-export const describeFault = (fault: FileFault) => t('backup.refused', { cause: describeCause(fault) });
+export const describeFault = (fault: FileFault) =>
+  t('backup.refused', { cause: describeCause(fault) });

@@ -5,7 +5,7 @@ const SLICE_MS = 60;
 
 /** Does work in slices, and lets the screen draw between them. */
 export async function inSlices<Result>(work: Work<Result>, onShare: (share: number) => void) {
-  for (let since = Date.now(); ; ) {
+  for (let since = Date.now(); ;) {
     const step = work.next();
     if (step.done) return step.value;
     if (Math.abs(Date.now() - since) < SLICE_MS) continue;
@@ -21,7 +21,9 @@ class Abandoned extends Error {}
 
 /** Runs a job for as long as it is wanted. Its result is undefined until then. */
 export function useJob<Result>(job: Job<Result>) {
-  const [state, setState] = useState<{ job?: Job<Result>; share: number; result?: Result }>({ share: 0 });
+  const [state, setState] = useState<{ job?: Job<Result>; share: number; result?: Result }>({
+    share: 0,
+  });
   useEffect(() => {
     let isWanted = true;
     const report = (share: number, result?: Result) => {
@@ -32,7 +34,10 @@ export function useJob<Result>(job: Job<Result>) {
       .then((result) => report(1, result))
       .catch((error: unknown) => {
         // Thrown while rendering, so that the error screen shows and no bar stands still for ever.
-        if (isWanted) setState(() => { throw error; });
+        if (isWanted)
+          setState(() => {
+            throw error;
+          });
       });
     return () => void (isWanted = false);
   }, [job]);

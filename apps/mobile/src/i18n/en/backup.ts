@@ -4,7 +4,7 @@ export const backup = {
   lastExport: 'Last shared: {{when}}',
   neverExported: 'No export shared yet',
   exporting: 'Making the export',
-  exportFailed: 'The export could not be made. Check the free space and try again.',
+  exportFailed: 'The export could not be made, as storage is full. Free some space and try again.',
   shareFailed: 'The export could not be shared. Try again.',
   import: 'Import',
   importCaption: 'From an exported file',
@@ -93,7 +93,8 @@ export const backup = {
     unbalancedStock: 'In the file, the adjustments of {{place}} do not add up to its quantity.',
     tooMany: 'In the file, {{place}} is one more of its kind than the app can show.',
     tooManyChanges: 'In the file, {{place}} has more changes than the app can show.',
-    versionsOutOfOrder: 'In the file, the versions of {{place}} are not in the order of their dates.',
+    versionsOutOfOrder:
+      'In the file, the versions of {{place}} are not in the order of their dates.',
     pausesAtOdds: 'In the file, the pauses of {{place}} do not agree with its status.',
     implausibleTime: 'In the file, the time of {{place}} is not between 1970 and 2199.',
   },
