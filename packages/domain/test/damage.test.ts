@@ -16,32 +16,35 @@ function damagedIn(name: string) {
   return { whole, damaged };
 }
 
-describe.each(COLLECTION_NAMES.filter((name) => name !== 'deletions'))('with one of the %s lost', (name) => {
-  test('an export still imports, with every record that survived', () => {
-    const { damaged } = damagedIn(name);
-    const file = damaged.exported();
-    expect(findBrokenRecord(file)).toBeNull();
-    for (const collection of COLLECTION_NAMES) {
-      expect(file[collection]).toEqual(expect.arrayContaining([...damaged.records[collection]]));
-    }
-  });
-
-  test('merging an older whole export mends it', () => {
-    const { whole, damaged } = damagedIn(name);
-    damaged.merge(whole);
-    expect(damaged.records).toEqual(whole.records);
-  });
-
-  test('the real record takes the place of any stand-in', () => {
-    const { whole, damaged } = damagedIn(name);
-    damaged.run(replaceRecords(damaged.exported()));
-    damaged.merge(whole);
-    expect({ ...damaged.exported(), adjustments: [] }).toEqual({
-      ...whole.records,
-      adjustments: [],
+describe.each(COLLECTION_NAMES.filter((name) => name !== 'deletions'))(
+  'with one of the %s lost',
+  (name) => {
+    test('an export still imports, with every record that survived', () => {
+      const { damaged } = damagedIn(name);
+      const file = damaged.exported();
+      expect(findBrokenRecord(file)).toBeNull();
+      for (const collection of COLLECTION_NAMES) {
+        expect(file[collection]).toEqual(expect.arrayContaining([...damaged.records[collection]]));
+      }
     });
-  });
-});
+
+    test('merging an older whole export mends it', () => {
+      const { whole, damaged } = damagedIn(name);
+      damaged.merge(whole);
+      expect(damaged.records).toEqual(whole.records);
+    });
+
+    test('the real record takes the place of any stand-in', () => {
+      const { whole, damaged } = damagedIn(name);
+      damaged.run(replaceRecords(damaged.exported()));
+      damaged.merge(whole);
+      expect({ ...damaged.exported(), adjustments: [] }).toEqual({
+        ...whole.records,
+        adjustments: [],
+      });
+    });
+  },
+);
 
 test('a lost treatment is stood in for by one that asks for no doses', () => {
   const { damaged } = damagedIn('treatments');

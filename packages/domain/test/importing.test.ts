@@ -47,7 +47,6 @@ test("replacing drops what is ours and takes the file's preferences, not its wel
   expect(ours.records).toEqual({ ...file, settings: { ...file.settings, acceptedWelcome: true } });
 });
 
-
 test('undoing a replace keeps a dose that was recorded meanwhile', () => {
   const { a, b } = twoPhones({ times: ['08:00', '20:00'] });
   a.takeOnTime('01-04 08:00');
@@ -91,7 +90,8 @@ describe('the preview', () => {
   test('tells a replace that loses something from one that only adds', () => {
     const { a, b } = twoPhones();
     b.run(saveSymptom(null, { name: 'Headache', severity: 2, notes: '' }));
-    const costs = (from: World, to: World) => costsAnything(finish(workOutEffect(from.records, to.records)));
+    const costs = (from: World, to: World) =>
+      costsAnything(finish(workOutEffect(from.records, to.records)));
     expect([costs(a, b), costs(b, a)]).toEqual([false, true]);
   });
 
@@ -108,7 +108,12 @@ describe('the preview', () => {
     const file = a.copy();
     a.run(deleteTreatment(a.treatmentId));
     const stillDeleted = a.copy('c');
-    expect(preview(a, file).stayDeleted).toEqual({ treatments: 1, schedules: 1, doses: 1, supplies: 1 });
+    expect(preview(a, file).stayDeleted).toEqual({
+      treatments: 1,
+      schedules: 1,
+      doses: 1,
+      supplies: 1,
+    });
     a.run(preview(a, file, { bringBack: true }).command);
     const phone = merged(a, stillDeleted, '01-04 09:00');
     expect([phone.rows(), phone.stock()]).toEqual([['08:00 taken'], 9]);
@@ -139,7 +144,11 @@ describe('the preview', () => {
 
 describe('schedules that a merge makes overlap', () => {
   const overlapsOf = (phone: World, ...sides: World[]) =>
-    newOverlaps(phone.records, sides.map(({ records }) => records), phone.today);
+    newOverlaps(
+      phone.records,
+      sides.map(({ records }) => records),
+      phone.today,
+    );
 
   test.each([
     ['01-06', ['01-06 2', '01-07 2', '01-08 2']],

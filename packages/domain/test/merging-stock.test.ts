@@ -127,7 +127,6 @@ describe('merging two copies', () => {
     expect(ours.supply()).toMatchObject({ name: 'New pens', quantity: 9 });
   });
 
-
   test('draws a dose that found nothing on its side from what the other had counted by then', () => {
     const { a: ours, b: theirs, supply } = twoCopies(0);
     ours.run(countSupply(supply, 30));

@@ -24,7 +24,11 @@ describe.each([
     a.takeOnTime('01-11 08:00');
     b.at('01-18 07:00').editSchedule(schedule, { reminders: false });
     const phone = merged(first(a), second(b), '01-18 07:30');
-    expect(phone.schedule(schedule)).toMatchObject({ amount: 5, pattern: 'weekly', reminders: false });
+    expect(phone.schedule(schedule)).toMatchObject({
+      amount: 5,
+      pattern: 'weekly',
+      reminders: false,
+    });
     expect(phone.adherence()).toEqual(a.at('01-18 07:30').adherence());
   });
 
@@ -52,7 +56,11 @@ describe('a plan that both sides changed', () => {
     const { a, b, schedule } = twoPhones({ pattern: 'weekly', steps: [step('01-18', 9)] });
     a.at('01-05 07:00').editSchedule(schedule, { steps: [step('01-25', 2)] });
     b.at('01-06 07:00').editSchedule(schedule, { steps: [step('01-18', 9), step('02-01', 3)] });
-    expect(merged(a, b, '01-07 07:00').plan('01-18', '02-01')).toEqual(['01-18 1', '01-25 2', '02-01 3']);
+    expect(merged(a, b, '01-07 07:00').plan('01-18', '02-01')).toEqual([
+      '01-18 1',
+      '01-25 2',
+      '02-01 3',
+    ]);
   });
 
   test('keeps a changed step that had passed when the other side moved the time', () => {
@@ -71,7 +79,11 @@ describe('a plan that both sides changed', () => {
 
   test("never gives one side's weekly amount at the other's frequency", () => {
     const { a, b, schedule } = twoPhones({ amount: 10 });
-    a.at('01-05 07:00').editSchedule(schedule, { amount: 70, pattern: 'weekly', steps: [step('02-01', 80)] });
+    a.at('01-05 07:00').editSchedule(schedule, {
+      amount: 70,
+      pattern: 'weekly',
+      steps: [step('02-01', 80)],
+    });
     b.at('01-06 07:00').editSchedule(schedule, { pattern: 'everyNDays', intervalDays: 2 });
     const plan = merged(a, b, '01-06 07:30').schedule(schedule);
     expect(plan).toMatchObject({ amount: 10, pattern: 'everyNDays', steps: [] });
@@ -144,13 +156,16 @@ describe('a deletion', () => {
   test.each([
     ['08:00', 0, 0],
     ['20:00', 1, 1],
-  ])("of a treatment at noon, against the other side's dose at %s, leaves %i", (time, ...counts) => {
-    const { a, b } = twoPhones({ times: ['08:00', '20:00'] });
-    a.at('01-04 12:00').run(deleteTreatment(a.treatmentId));
-    b.takeOnTime(`01-04 ${time}`);
-    const { treatments, doses, schedules } = merged(a, b, '01-04 21:00').records;
-    expect([treatments.length, doses.length, schedules.length]).toEqual([...counts, counts[0]]);
-  });
+  ])(
+    "of a treatment at noon, against the other side's dose at %s, leaves %i",
+    (time, ...counts) => {
+      const { a, b } = twoPhones({ times: ['08:00', '20:00'] });
+      a.at('01-04 12:00').run(deleteTreatment(a.treatmentId));
+      b.takeOnTime(`01-04 ${time}`);
+      const { treatments, doses, schedules } = merged(a, b, '01-04 21:00').records;
+      expect([treatments.length, doses.length, schedules.length]).toEqual([...counts, counts[0]]);
+    },
+  );
 });
 
 describe('a dose that both sides recorded', () => {
@@ -169,11 +184,18 @@ describe('a dose that both sides recorded', () => {
     const { a, b } = twoPhones();
     a.editDose(a.at(`01-04 ${time}`).take('01-04 08:00'), { amount: 0.5, note: 'Half' });
     b.at('01-04 09:00').take('01-04 08:00');
-    expect(merged(a, b, '01-04 10:00').records.doses).toMatchObject([{ amount: 0.5, note: 'Half' }]);
+    expect(merged(a, b, '01-04 10:00').records.doses).toMatchObject([
+      { amount: 0.5, note: 'Half' },
+    ]);
   });
 
   test.each([
-    ['edited', (phone: World, id) => phone.editDose(id, { note: '', at: local('01-04 07:30') }), [''], 9],
+    [
+      'edited',
+      (phone: World, id) => phone.editDose(id, { note: '', at: local('01-04 07:30') }),
+      [''],
+      9,
+    ],
     ['deleted', (phone: World, id) => phone.deleteDose(id), [], 10],
   ])('does not come back from the other file once it is %s', (_how, change, notes, stock) => {
     const { a, b } = twoPhones();
@@ -216,7 +238,11 @@ describe('a schedule that both sides added', () => {
   test('gives one row a day, and one dose drawn once', () => {
     const { phone } = bothStepUp();
     expect(phone.plan('01-05', '01-07')).toEqual(['01-05 0.25', '01-06 0.5', '01-07 0.5']);
-    expect([phone.rows(), phone.records.doses.length, phone.stock()]).toEqual([['08:00 taken'], 1, 9]);
+    expect([phone.rows(), phone.records.doses.length, phone.stock()]).toEqual([
+      ['08:00 taken'],
+      1,
+      9,
+    ]);
   });
 
   test.each([0, 1])('stays one when side %i then edits it', (side) => {

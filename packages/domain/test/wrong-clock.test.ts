@@ -124,13 +124,16 @@ describe('a clock that is behind', () => {
     return { a, schedule };
   }
 
-  test.each(['1970-01-01 00:00', '2026-06-01 12:00', '01-15 12:00'])('at %s rewrites nothing', (moment) => {
-    const { a } = tenDays();
-    const before = a.records;
-    putRight(a, moment);
-    a.merge(a);
-    expect(a.records).toEqual(before);
-  });
+  test.each(['1970-01-01 00:00', '2026-06-01 12:00', '01-15 12:00'])(
+    'at %s rewrites nothing',
+    (moment) => {
+      const { a } = tenDays();
+      const before = a.records;
+      putRight(a, moment);
+      a.merge(a);
+      expect(a.records).toEqual(before);
+    },
+  );
 
   describe('at 1970', () => {
     const reset = (world: World) => Object.assign(world, { now: new Date(0) });
@@ -147,7 +150,9 @@ describe('a clock that is behind', () => {
 
     test('gives no dose a time that it did not have', () => {
       const { a } = tenDays();
-      expect(reset(a).refusal(onTrueClock(recordOneOff(a.treatmentId, doseInput())))).toBe('tooLongAgo');
+      expect(reset(a).refusal(onTrueClock(recordOneOff(a.treatmentId, doseInput())))).toBe(
+        'tooLongAgo',
+      );
     });
 
     test('leaves a pause that still exports', () => {
