@@ -1,18 +1,10 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { Startup } from '@/providers/Startup';
-import { StartupProblem } from '@/providers/StartupProblem';
-import { ThemeRoot } from '@/providers/ThemeRoot';
 import { recordsStore } from '@/store/records-store';
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  return (
-    <ThemeRoot>
-      <StartupProblem kind="crashed" onRetry={retry} />
-    </ThemeRoot>
-  );
-}
+export { StartupCrash as ErrorBoundary } from '@/providers/StartupCrash';
 
 export default function AppFrame() {
   const accepted = useStore(recordsStore, ({ records }) => records.settings.acceptedWelcome);

@@ -10,6 +10,7 @@ import { recordsStore } from '@/store/records-store';
 
 import { ReminderKeeper } from './ReminderKeeper';
 import { StartupProblem } from './StartupProblem';
+import { StartupUnreachable } from './StartupUnreachable';
 import { ThemeRoot } from './ThemeRoot';
 import { useAppFonts } from './use-app-fonts';
 
@@ -34,7 +35,7 @@ export function Startup({ children }: PropsWithChildren) {
   if (phase !== 'ready')
     return (
       <ThemeRoot>
-        <StartupProblem kind={phase} onRetry={loadRecords} />
+{phase === 'unreachable' ? <StartupUnreachable /> : <StartupProblem kind={phase} onRetry={loadRecords} />}
       </ThemeRoot>
     );
   return (

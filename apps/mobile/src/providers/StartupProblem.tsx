@@ -1,15 +1,17 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BlankState } from '@/components/BlankState';
 import { Page } from '@/components/Page';
 import { PillButton } from '@/components/PillButton';
 
-interface StartupProblemProps {
+interface StartupProblemProps extends PropsWithChildren {
   kind: 'newerVersion' | 'heldElsewhere' | 'unreachable' | 'crashed';
   onRetry: () => void;
 }
 
-export function StartupProblem({ kind, onRetry }: StartupProblemProps) {
+/** Its children are the other ways out. */
+export function StartupProblem({ kind, onRetry, children }: StartupProblemProps) {
   const { t } = useTranslation();
   return (
     <Page>
@@ -20,6 +22,7 @@ export function StartupProblem({ kind, onRetry }: StartupProblemProps) {
       >
         <PillButton title={t('common.retry')} onPress={onRetry} />
       </BlankState>
+      {children}
     </Page>
   );
 }

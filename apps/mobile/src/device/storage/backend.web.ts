@@ -1,8 +1,7 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { createStore, get, getMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import { newId } from '../ids';
+import { sha256 } from './browser-sha256';
 import type { KeyValueBackend } from './key-value-backend';
 import { TakenOver } from './record-storage';
 import { takeTabLock } from './tab-lock';
@@ -46,10 +45,5 @@ export const backend: KeyValueBackend = {
   setMany: (entries) =>
     write((records) => entries.forEach(([key, text]) => records.put(text, key))),
   removeMany: (names) => write((records) => names.forEach((name) => records.delete(name))),
-  async sha256(text) {
-    const bytes = new TextEncoder().encode(text);
-    // Plain http has no `crypto.subtle` either.
-    const hash = await crypto.subtle?.digest('SHA-256', bytes);
-    return bytesToHex(hash ? new Uint8Array(hash) : sha256(bytes));
-  },
+  sha256,
 };

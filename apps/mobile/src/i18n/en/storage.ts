@@ -10,10 +10,12 @@ export const startup = {
   unreachable: {
     title: 'Storage is not available',
     message: 'Your records could not be reached, and nothing was changed.',
+    still:
+      'Storage still cannot be read. Restarting the device may help. As a last resort, delete all data and then import an export.',
   },
   crashed: {
     title: 'Something went wrong',
-    message: 'This screen could not be shown. Your saved records are untouched.',
+    message: 'This screen could not be shown. Your saved records are untouched. If it keeps happening, export them before you import or delete anything.',
   },
 };
 
