@@ -32,7 +32,7 @@ export interface Accepted {
   id?: string;
   /** Takes back this change alone, whatever has happened since. */
   undo?: Command;
-  /** The records start afresh, so none that storage has set aside as damaged may return. */
+  /** The records start afresh, so none that storage set aside may return. False takes that back. */
   startsOver?: boolean;
 }
 

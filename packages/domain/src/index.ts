@@ -7,6 +7,7 @@ export * from './backup/overlaps';
 export * from './backup/read-backup';
 export * from './backup/record-place';
 export * from './backup/replace';
+export * from './backup/take-back';
 export * from './calendar';
 export * from './change';
 export * from './clock/correct-clock';

@@ -35,7 +35,11 @@ export function Startup({ children }: PropsWithChildren) {
   if (phase !== 'ready')
     return (
       <ThemeRoot>
-{phase === 'unreachable' ? <StartupUnreachable /> : <StartupProblem kind={phase} onRetry={loadRecords} />}
+        {phase === 'unreachable' ? (
+          <StartupUnreachable />
+        ) : (
+          <StartupProblem kind={phase} onRetry={loadRecords} />
+        )}
       </ThemeRoot>
     );
   return (

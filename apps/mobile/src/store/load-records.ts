@@ -1,4 +1,10 @@
-import { applyChange, EMPTY_RECORDS, mergeRecords, type Records } from '@treatment-log/domain';
+import {
+  applyChange,
+  EMPTY_RECORDS,
+  takeBack,
+  type Command,
+  type Records,
+} from '@treatment-log/domain';
 
 import { newId } from '@/device/ids';
 import { storage, type StorageKey } from '@/device/storage';
@@ -10,6 +16,19 @@ const KEYS = Object.keys(EMPTY_RECORDS) as StorageKey[];
 /** Past this, a launch says that storage is unavailable. It still opens if storage then answers. */
 const SLOW_LOAD_MS = 20_000;
 
+/** If it fails, the pages stay aside and count as damage, and the app opens with the rest. */
+function withReturned(stored: Records, takingBack: Command) {
+  try {
+    const outcome = takingBack(stored, { now: new Date(), newId });
+    if (!outcome.ok) return stored;
+    const records = applyChange(stored, outcome.change);
+    storage.absorb(changedParts(stored, records));
+    return records;
+  } catch {
+    return stored;
+  }
+}
+
 async function readAll() {
   const parts = await Promise.all(KEYS.map(async (key) => ({ key, ...(await storage.load(key)) })));
   const gather = (which: 'value' | 'returned'): Partial<Records> =>
@@ -20,13 +39,8 @@ async function readAll() {
   if (lacking.includes('settings')) stored.settings = { ...stored.settings, acceptedWelcome: true };
   if (!parts.some((part) => part.returned)) return stored;
 
-  const returned = { ...EMPTY_RECORDS, settings: stored.settings, ...gather('returned') };
-  const merge = mergeRecords(returned, { replay: !lacking.includes('adjustments') });
-  const outcome = merge(stored, { now: new Date(), newId });
-  if (!outcome.ok) return stored;
-  const records = applyChange(stored, outcome.change);
-  storage.absorb(changedParts(stored, records));
-  return records;
+  const returned = { ...EMPTY_RECORDS, settings: undefined, ...gather('returned') };
+  return withReturned(stored, takeBack(returned, !lacking.includes('adjustments')));
 }
 
 async function open(insist: boolean) {

@@ -3,7 +3,7 @@ import {
   COLLECTION_NAMES,
   EMPTY_RECORDS,
   onTrueClock,
-  type Change,
+  type Accepted,
   type Command,
   type Outcome,
   type Records,
@@ -12,7 +12,7 @@ import { createStore } from 'zustand';
 
 import { newId } from '@/device/ids';
 import { isOutOfRoom, storage, TakenOver } from '@/device/storage';
-import type { OpenResult, StorageKey } from '@/device/storage';
+import type { OpenResult, SaveOptions, StorageKey } from '@/device/storage';
 import type { SaveProblem } from '@/i18n/problems';
 
 import { changedParts } from './changed-parts';
@@ -76,10 +76,14 @@ export async function saveInTurn(save: (records: Records) => Promise<Saved>): Pr
   return saved;
 }
 
-/** Deleting, and noting an export or a dismissal, must work when storage is full. */
-const mayUseReserve = (change: Change) =>
-  COLLECTION_NAMES.some((name) => change[name]?.remove?.length) ||
-  COLLECTION_NAMES.every((name) => !change[name]);
+function optionsFor({ change, startsOver }: Accepted): SaveOptions {
+  // Deleting, and noting an export or a dismissal, must work when storage is full.
+  const mayUseReserve =
+    COLLECTION_NAMES.some((name) => change[name]?.remove?.length) ||
+    COLLECTION_NAMES.every((name) => !change[name]);
+  if (startsOver === undefined) return { mayUseReserve };
+  return { mayUseReserve, aside: startsOver ? 'retire' : 'revive' };
+}
 
 /**
  * The one path by which records change. Memory follows only once the save has landed, so a failed
@@ -92,10 +96,7 @@ export function dispatch(command: Command): Promise<Saved> {
     if (!outcome.ok) return outcome;
     const records = applyChange(before, outcome.change);
     try {
-      await storage.saveAll(changedParts(before, records), {
-        mayUseReserve: mayUseReserve(outcome.change),
-        aside: outcome.startsOver ? 'drop' : undefined,
-      });
+      await storage.saveAll(changedParts(before, records), optionsFor(outcome));
     } catch (error) {
       return storageFailed(error);
     }

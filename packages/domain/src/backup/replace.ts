@@ -39,7 +39,8 @@ export const replaceRecords =
       };
       const isIdle = COLLECTION_NAMES.every((name) => since[name].length === 0);
       const kept = isIdle ? accept({}) : mergeRecords(since)(ours, context);
-      return kept.ok ? accept(replacing(records, applyChange(ours, kept.change))) : kept;
+      if (!kept.ok) return kept;
+      return accept(replacing(records, applyChange(ours, kept.change)), { startsOver: false });
     };
     return accept(replacing(ours, theirs), { undo, startsOver: true });
   };

@@ -39,7 +39,7 @@ export async function loadCollection(
   key: StorageKey,
 ) {
   const listed = root.pages[key] ?? [];
-  const earlier = root.aside.filter((entry) => entry.key === key);
+  const earlier = root.aside.filter((entry) => entry.key === key && !entry.retired);
   const read = await readPages(backend, copy, key, [...listed, ...earlier.map(({ seal }) => seal)]);
 
   const pages: Page[] = [];

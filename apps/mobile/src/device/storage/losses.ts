@@ -1,8 +1,6 @@
 import type { CollectionStates } from './draft-commit';
 import type { Loss, SaveOptions } from './record-storage';
-import { STORAGE_KEYS, type AsidePage } from './root';
-
-export const isLost = ({ settled }: AsidePage) => settled !== 'restored';
+import { isLost, STORAGE_KEYS, type AsidePage } from './root';
 
 export const lossesIn = (states: CollectionStates) =>
   STORAGE_KEYS.flatMap((key): Loss[] => {
@@ -13,11 +11,17 @@ export const lossesIn = (states: CollectionStates) =>
     return [{ key, count, dismissed: lost.every(({ settled }) => settled) }];
   });
 
+const SETTLE: Record<NonNullable<SaveOptions['aside']>, (entry: AsidePage) => AsidePage> = {
+  dismiss: (entry) => ({ settled: 'dismissed', ...entry }),
+  retire: (entry) => ({ ...entry, retired: true }),
+  revive: (entry) => ({ ...entry, retired: false }),
+};
+
 export function settleAside(states: CollectionStates, how: SaveOptions['aside']): CollectionStates {
   if (!how) return states;
-  const settle = (aside: readonly AsidePage[]) =>
-    how === 'drop' ? [] : aside.map((entry): AsidePage => ({ settled: 'dismissed', ...entry }));
-  return Object.fromEntries(
-    Object.entries(states).map(([key, state]) => [key, { ...state, aside: settle(state.aside) }]),
-  );
+  const settled = Object.entries(states).map(([key, state]) => [
+    key,
+    { ...state, aside: state.aside.map(SETTLE[how]) },
+  ]);
+  return Object.fromEntries(settled);
 }

@@ -1,5 +1,5 @@
 import type { StoredRecord } from './read-pages';
-import type { AsidePage } from './root';
+import { isLost, type AsidePage } from './root';
 
 const changedAt = ({ updatedAt, at }: StoredRecord) => updatedAt ?? at ?? '';
 
@@ -13,9 +13,9 @@ export const markOfPage = (records: readonly StoredRecord[]) =>
 
 /** Notes which set-aside pages these records make up for. */
 export function noteRestored(aside: readonly AsidePage[], written: (readonly StoredRecord[])[]) {
-  if (aside.every(({ settled }) => settled === 'restored')) return aside;
+  if (!aside.some(isLost)) return aside;
   const marks = new Set(written.flat().map(markOf));
   return aside.map((entry): AsidePage =>
-    marks.has(entry.seal[2]) ? { ...entry, settled: 'restored' } : entry,
+    isLost(entry) && marks.has(entry.seal[2]) ? { ...entry, settled: 'restored' } : entry,
   );
 }

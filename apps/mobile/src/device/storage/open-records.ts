@@ -32,7 +32,8 @@ export async function openRecords(
     throw new Error('The stored records could not be read.');
   }
   const keeper = keepRoot(backend, copy, found, new Set(names));
-  return { keeper, collections, needsWriting: found.needsWriting };
+  const needsWriting = found.needsWriting || found.root.aside.some(({ retired }) => retired);
+  return { keeper, collections, needsWriting };
 }
 
 /** Needs no room and no readable root. The roots go last, so a stop part-way shows as damage. */

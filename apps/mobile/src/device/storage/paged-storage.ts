@@ -3,12 +3,12 @@ import type { Records } from '@treatment-log/domain';
 import { withChecksum } from './checksum';
 import { draftCommit, type CollectionStates } from './draft-commit';
 import type { Entry, KeyValueBackend } from './key-value-backend';
-import { isLost, lossesIn, settleAside } from './losses';
+import { lossesIn, settleAside } from './losses';
 import { openRecords, ourKeys, removeEverything } from './open-records';
 import type { StoredRecord } from './read-pages';
 import type { RecordStorage, StorageKey } from './record-storage';
 import { isOutOfRoom } from './room';
-import { STORAGE_KEYS } from './root';
+import { isLost, STORAGE_KEYS } from './root';
 import { openSecondCopy, type CopyFolder } from './second-copy';
 
 /** Few enough that an upgrade needs little spare room, and that a save never waits long behind it. */

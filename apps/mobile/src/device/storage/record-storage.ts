@@ -33,7 +33,7 @@ export interface SaveOptions {
   /** If storage is full, the room held back for deletions may be used. */
   mayUseReserve?: boolean;
   /** What becomes of the set-aside pages. By default they stay as they are. */
-  aside?: 'dismiss' | 'drop';
+  aside?: 'dismiss' | 'retire' | 'revive';
 }
 
 /** One key per collection. Calls are made one at a time. */

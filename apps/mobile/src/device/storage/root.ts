@@ -24,7 +24,11 @@ export interface AsidePage {
   salvaged: string[];
   /** The user dismissed the notice, or an import brought the records back. */
   settled?: 'dismissed' | 'restored';
+  /** A Replace has made it void. It is kept until the next launch, in case that is undone. */
+  retired?: boolean;
 }
+
+export const isLost = ({ settled, retired }: AsidePage) => settled !== 'restored' && !retired;
 
 export interface Root {
   /** It rises with every commit, so it also tells which of two roots is the later. */

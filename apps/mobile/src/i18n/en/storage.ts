@@ -15,7 +15,8 @@ export const startup = {
   },
   crashed: {
     title: 'Something went wrong',
-    message: 'This screen could not be shown. Your saved records are untouched. If it keeps happening, export them before you import or delete anything.',
+    message:
+      'This screen could not be shown. Your saved records are untouched. If it keeps happening, export them before you import or delete anything.',
   },
 };
 
