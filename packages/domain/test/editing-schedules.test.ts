@@ -103,6 +103,14 @@ describe('splitting a schedule in two, to give the parts different amounts', () 
   });
 });
 
+test('a dose of a replaced schedule and one of its replacement both follow an edit', () => {
+  const { world } = withDay('08* 20');
+  const id = world.addSchedule({ times: timesIn('08 20') }, { endEarlier: true });
+  world.take('01-05 20:00');
+  world.editSchedule(id, { times: timesIn('06 08') });
+  expect(world.unrecorded()).toEqual([]);
+});
+
 test('when two schedules swap times, a dose stays with its own', () => {
   const world = new World();
   const [morning, evening] = [world.addSchedule(), world.addSchedule({ times: ['20:00'] })];

@@ -118,6 +118,12 @@ test('complete, partly recorded, missed, future and empty days have different ma
   expect(marks).toEqual(['complete', 'partial', 'missed', 'ahead', 'none']);
 });
 
+test('a day from before the schedule was saved is not marked as missed', () => {
+  const world = new World();
+  world.addSchedule({ startDate: day('01-01') });
+  expect(markOf(world.agenda('01-02').occurrences, world.today)).toBe('ahead');
+});
+
 test("at 00:30 the summary can count last night's dose as waiting", () => {
   const world = new World();
   world.addSchedule({ times: ['22:00'] });

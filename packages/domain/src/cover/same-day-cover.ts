@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import { minutesOf, type LocalDate } from '../calendar';
 import { dosesRecordedFor, type TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
 import { slotsOf, type Slot } from '../patterns/slots';
@@ -50,6 +50,22 @@ function coverMovedTimes(slots: Slot[], doses: ScheduledDose[]) {
   }
 }
 
+/**
+ * Doses that saw different days are paired apart, and can leave one over. A day never asks for more
+ * than its fullest plan less what is recorded, so such a dose takes the nearest open time.
+ */
+function coverExcess(slots: Slot[], doses: readonly ScheduledDose[], leftOver: ScheduledDose[]) {
+  const seen = doses.map(
+    ({ occurrence }) => occurrence.dayTimes.length + occurrence.alongside.length,
+  );
+  const owed = Math.max(slots.length, ...seen) - doses.length;
+  for (const dose of leftOver) {
+    const shiftTo = ({ time }: Slot) => Math.abs(minutesOf(time) - minutesOf(dose.occurrence.time));
+    const open = slots.filter((slot) => !slot.dose).sort((a, b) => shiftTo(a) - shiftTo(b));
+    if (open[0] && open.length > owed) open[0].dose = dose;
+  }
+}
+
 const dayAsSeenBy = ({ scheduleId, occurrence }: ScheduledDose) =>
   JSON.stringify([scheduleId, occurrence.dayTimes, occurrence.alongside]);
 
@@ -61,7 +77,8 @@ export function coverSameDay(history: TreatmentHistory, date: LocalDate): DayCov
   if (schedules.length > 1) slots.sort((a, b) => compareText(a.time, b.time));
 
   const moved: ScheduledDose[] = [];
-  for (const dose of dosesRecordedFor(history, date)) {
+  const doses = dosesRecordedFor(history, date);
+  for (const dose of doses) {
     const own = { scheduleId: dose.scheduleId, time: dose.occurrence.time };
     const slot = slots.find((one) => isSameTime(one, own));
     if (slot && !slot.dose) slot.dose = dose;
@@ -69,5 +86,7 @@ export function coverSameDay(history: TreatmentHistory, date: LocalDate): DayCov
   }
   if (moved.length === 0) return { slots, otherDoses: moved };
   for (const group of groupBy(moved, dayAsSeenBy).values()) coverMovedTimes(slots, group);
-  return { slots, otherDoses: moved.filter((dose) => !slots.some((slot) => slot.dose === dose)) };
+  const leftOver = () => moved.filter((dose) => !slots.some((slot) => slot.dose === dose));
+  coverExcess(slots, doses, leftOver());
+  return { slots, otherDoses: leftOver() };
 }

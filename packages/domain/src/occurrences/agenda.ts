@@ -5,6 +5,7 @@ import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
 import { byEntryTime, groupBy } from '../sorted';
 import {
+  canBeMissed,
   inTimeOrder,
   isOpen,
   occurrencesOn,
@@ -49,6 +50,7 @@ export const byTimeOfDay = (occurrences: readonly Occurrence[]) => [
   ...groupBy(occurrences, ({ date, time }) => `${date} ${time}`).values(),
 ];
 
+/** `ahead` also marks a past day that only a backdated start has given doses. */
 export type DayMark = 'none' | 'ahead' | 'missed' | 'partial' | 'complete';
 
 /** How far some occurrences have been recorded. */
@@ -61,8 +63,8 @@ export function tallyOf(occurrences: readonly Occurrence[], now: Date) {
 
 export function markOf(occurrences: readonly Occurrence[], today: LocalDate): DayMark {
   const recorded = occurrences.some(({ dose }) => dose);
-  const open = occurrences.find(isOpen);
-  if (!open) return recorded ? 'complete' : 'none';
+  const open = occurrences.filter(isOpen);
+  if (open.length === 0) return recorded ? 'complete' : 'none';
   if (recorded) return 'partial';
-  return open.date < today ? 'missed' : 'ahead';
+  return open.some((one) => one.date < today && canBeMissed(one)) ? 'missed' : 'ahead';
 }

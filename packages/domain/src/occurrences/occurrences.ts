@@ -102,8 +102,12 @@ export function statusOf(occurrence: Occurrence, now: Date): OccurrenceStatus {
   return now < occurrence.at ? 'upcoming' : 'due';
 }
 
+/** Not from before its schedule was saved, nor from a pause. */
+export const canBeMissed = (occurrence: Occurrence) =>
+  wasForeseen(occurrence) && !wasPaused(occurrence);
+
 export const isMissed = (occurrence: Occurrence, now: Date) =>
-  statusOf(occurrence, now) === 'overdue' && wasForeseen(occurrence) && !wasPaused(occurrence);
+  statusOf(occurrence, now) === 'overdue' && canBeMissed(occurrence);
 
 export const inTimeOrder = (a: Occurrence, b: Occurrence) =>
   compareText(a.date, b.date) || compareText(a.time, b.time);

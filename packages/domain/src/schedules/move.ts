@@ -52,6 +52,9 @@ function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate)
   const movedNext = firstDateFrom(regimen, shiftDate(takenOn, 1));
   if (movedNext < today || movedNext <= ownDate) return null;
 
+  // An early dose is to cover the day taken, which a dose of a schedule that has gone would claim.
+  if (days < 0 && resolveDay(history, takenOn).otherDoses.length > 0) return null;
+
   const isDayDone = resolveDay(history, ownDate)
     .occurrences.filter(({ scheduleId }) => scheduleId === schedule.id)
     .every((one) => one.dose && (!one.dose.takenAt || clockOf(one.dose).date === takenOn));
