@@ -260,6 +260,18 @@ it('opens a new vial from the spares, which doses leave alone', async () => {
 });
 
 describe('Today', () => {
+  it('shows the banner once a dose takes 3 down to a threshold of 2', async () => {
+    await treating({}, {});
+    await openForm();
+    await fill('Quantity on hand', '3');
+    await fill('Low threshold', '2');
+    await press('Save');
+    await backToToday();
+    lacks(/^Low supply/);
+    await takeTodays();
+    sees(/^Low supply: Medicine, 2 doses left/);
+  });
+
   it('says that none is left of a pen of three doses', async () => {
     await treating();
     await stocked(1, { perAmount: { amount: 0.9, unit: 'mg' } });

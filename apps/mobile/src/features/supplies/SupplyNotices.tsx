@@ -13,8 +13,6 @@ import { describeReach, describeUseBy } from './forecast-words';
 import { fullNameOf, showStock } from './supply-words';
 import { SupplyRow } from './SupplyRow';
 
-const MOST_NAMED = 2;
-
 /** Today's one notice of supplies that are low or near their use-by date. */
 export function SupplyNotices() {
   const { t } = useTranslation();
@@ -44,7 +42,9 @@ export function SupplyNotices() {
   }
 
   function namesOf(supplies: SupplyItem[]) {
-    if (supplies.length > MOST_NAMED) return t('supplies.several', { count: supplies.length });
+    // Two names fit the line, or one for each of its two parts.
+    const mostNamed = low.length > 0 && nearUseBy.length > 0 ? 1 : 2;
+    if (supplies.length > mostNamed) return t('supplies.several', { count: supplies.length });
     return supplies.map((supply) => fullNameOf(records, supply)).join(', ');
   }
 
