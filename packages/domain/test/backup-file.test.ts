@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import * as domain from '../src';
 import { fuzzing } from './support/actions';
+import { editedFile, EXTREME_FILES, mangledFiles } from './support/odd-files';
 import { sampleWorld } from './support/sample';
 import type { World } from './support/world';
 
@@ -9,11 +10,12 @@ const { readBackup, writeBackup } = domain;
 const world = sampleWorld();
 const text = writeBackup(world.records, world.now);
 
-function readEdited(edit: (file) => unknown) {
-  const file = JSON.parse(text);
-  edit(file);
-  return readBackup(JSON.stringify(file));
-}
+const readEdited = (edit: (file) => unknown) => readBackup(editedFile(edit, text));
+
+const INSTANTS = /"(\d{4}-\d\d-\d\dT[\d:.]+Z)"/g;
+/** The file with each instant written on a clock an hour ahead, and then respelled. */
+const withInstants = (spell: (local: string) => string) =>
+  text.replace(INSTANTS, (_all, at) => `"${spell(new Date(Date.parse(at) + domain.HOUR_MS).toISOString().slice(0, -1))}"`);
 
 describe('a file reads back as it was written', () => {
   const pretty = JSON.stringify(JSON.parse(text), null, 2);
@@ -22,6 +24,11 @@ describe('a file reads back as it was written', () => {
     ['pretty-printed', pretty],
     ['with Windows line ends', `${pretty}\n`.replaceAll('\n', '\r\n')],
     ['with a byte order mark', `\uFEFF${text}`],
+    ['with its keys sorted', JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).sort()))],
+    ['with offsets', withInstants((at) => `${at}+01:00`)],
+    ['with a space for the T', withInstants((at) => `${at.replace('T', ' ')}+0100`)],
+    ['with no zero milliseconds', text.replaceAll('.000Z', 'Z')],
+    ['with microseconds', text.replace(/(\.\d{3})Z/g, '$1000Z')],
     ['read in the wrong code page', Buffer.from(text).toString('latin1')],
   ])('%s', (_how, version) => {
     expect(readBackup(version)).toEqual({
@@ -29,6 +36,27 @@ describe('a file reads back as it was written', () => {
       records: world.records,
     });
   });
+});
+
+test('a long list reads whole, whatever brackets and quotes its notes hold', () => {
+  const [symptom] = world.records.symptoms;
+  const notes = '"}],{"id":\\\\" ] \\';
+  const symptoms = Array.from({ length: 2000 }, (_, index) => ({ ...symptom, id: `s${index}`, notes }));
+  const long = writeBackup({ ...world.records, symptoms }, world.now);
+  for (const version of [long, JSON.stringify(JSON.parse(long), null, 2)]) {
+    expect(readBackup(version).records.symptoms).toEqual(symptoms);
+  }
+});
+
+test('an export says what it lacks', () => {
+  const file = domain.finish(domain.workOutBackup(world.records, world.now, ['doses']));
+  expect(readBackup(file).lacks).toEqual(['doses']);
+});
+
+test('checking pauses as it goes, and its progress never runs backwards', () => {
+  const shares = [...domain.checkBackup(text)];
+  expect(shares.length).toBeGreaterThan(5);
+  expect(shares).toEqual([...shares].sort((a, b) => a - b));
 });
 
 test('no rule depends on the clock', () => {
@@ -43,14 +71,16 @@ describe('a refusal names its cause', () => {
   test.each([
     ['', 'notJson'],
     [text.slice(0, -1), 'notJson'],
+    [`${text}]`, 'notJson'],
+    [text.replace('}],"schedules"', '},],"schedules"'), 'notJson'],
     ['null', 'notABackup'],
     ['{"version":1}', 'notABackup'],
     [`${'['.repeat(50_000)}${']'.repeat(50_000)}`, 'notABackup'],
   ])('for text %#', (content, code) => expect(readBackup(content)).toEqual({ code }));
 
   test('for a newer version, whatever its shape', () => {
-    const newer = readEdited((file) => Object.assign(file, { version: 2, doses: null }));
-    expect(newer).toEqual({ code: 'newerVersion', version: 2 });
+    const newer = readEdited((file) => Object.assign(file, { version: 3, doses: null }));
+    expect(newer).toEqual({ code: 'newerVersion', version: 3 });
   });
 
   test('for a missing collection', () => {
@@ -68,15 +98,32 @@ describe('a refusal names its cause', () => {
     ['metrics', 1, 'value', 401],
     ['metrics', 2, 'systolic', 70],
   ])('and the record, for %s %i with %s set to %j', (collection, position, field, value) => {
-    const record = world.records[collection][position - 1];
     expect(readEdited((file) => (file[collection][position - 1][field] = value))).toMatchObject({
       code: 'badField',
       issue: { path: [field] },
-      place: { collection, position, label: record.name ?? record.id },
+      place: { collection, position },
     });
   });
 
+  test("and the record by its kind, its treatment's name and its date", () => {
+    const { place } = readEdited(({ doses }) => (doses[1].amount = 0));
+    expect(place).toEqual({ collection: 'doses', position: 2, name: 'Medicine', date: '2027-01-05' });
+  });
+
+  test('for an instant that names no zone', () => {
+    const fault = readEdited(({ symptoms }) => (symptoms[0].at = '2027-01-09 13:00:00'));
+    expect(fault).toMatchObject({ code: 'badField', issue: { path: ['at'] } });
+  });
+
+  test('at the first of millions of empty records', () => {
+    const endless = text.replace('"doses":[', `"doses":[${'{},'.repeat(3_000_000)}`);
+    const work = domain.checkBackup(endless);
+    expect(domain.finish(work)).toMatchObject({ code: 'badField', place: { collection: 'doses', position: 1 } });
+  });
+
   test.each([
+    ['versionsOutOfOrder', 'schedules', 1, (file) => (file.schedules[0].effectiveFrom = null)],
+    ['pausesAtOdds', 'treatments', 1, (file) => (file.treatments[0].status = 'paused')],
     ['repeatedId', 'symptoms', 2, (file) => file.symptoms.push(file.symptoms[0])],
     ['repeatedOccurrence', 'doses', 5, (file) => file.doses.push({ ...file.doses[0], id: 'twin' })],
     ['missingTreatment', 'doses', 3, (file) => (file.doses[2].treatmentId = 'gone')],
@@ -96,68 +143,44 @@ describe('a refusal names its cause', () => {
   });
 });
 
-describe('a mangled file is refused, or else can be imported and shown', () => {
-  const NESTED = 'NESTED';
-  const STRANGE_VALUES = [
-    ...[undefined, null, true, 0, -1, 1.5, 1e308, 5e-324, '', 'x', [], {}, [null], NESTED],
-    ...['1970-01-01', '2199-12-31', '00:00', '23:59', 'archived', 'weekly', 'skipped'],
-    ...['0001-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999Z'],
-  ];
+describe('a file is refused, or else can be imported, used and exported again', () => {
+  function work(phone: World) {
+    const { now, today } = phone;
+    phone.run(domain.correctClock);
+    const { records } = phone;
+    for (const history of domain.historiesOf(records).slice(0, 2)) domain.adherenceOf(history, 30, now);
+    for (const supply of records.supplies.slice(0, 2)) domain.forecastOf(records, supply, today);
+    domain.trendOf(records, { metric: 'weight' }, 365, today);
+    domain.gapsOf(records, now);
+    void [phone.earlier(), phone.next(), phone.reminders(60)];
 
-  const pathsIn = (value: unknown): string[][] =>
-    value && typeof value === 'object'
-      ? Object.entries(value).flatMap(([key, inner]) => [
-          [key],
-          ...pathsIn(inner).map((path) => [key, ...path]),
-        ])
-      : [];
-
-  function show(phone: World) {
-    const { records, now, today } = phone;
-    for (const history of domain.historiesOf(records)) domain.adherenceOf(history, 30, now);
-    for (const supply of records.supplies) domain.supplyOutlook(records, supply, today);
-    for (const schedule of records.schedules) {
-      domain.previewSchedule(records, domain.editSchedule(schedule.id, schedule), now);
-    }
-    domain.trendOf(records, { metric: 'weight' }, 365, domain.dateOf(now));
-    return [phone.rows(), phone.earlier(), phone.next(), phone.reminders(60)];
+    const [schedule, dose] = [records.schedules[0], records.doses.at(-1)];
+    const open = phone.agenda().occurrences.slice(0, 2);
+    const commands = [
+      domain.recordMany(open.map((one) => domain.asScheduled(one, 'taken'))),
+      dose && domain.deleteDose(dose.id),
+      schedule && domain.saveSchedule(schedule.id, phone.draftOf(schedule.id, { amount: 3 })),
+      domain.pauseTreatment(phone.treatmentId),
+    ];
+    commands.forEach((command) => command && phone.attempt(command));
   }
 
-  function expectToBeHandled(content: string) {
+  function expectToBeHandled(content: string, commands = [domain.mergeRecords, domain.replaceRecords]) {
     const backup = readBackup(content);
-    if ('code' in backup) return expect(backup.code).toEqual(expect.any(String));
-    for (const command of [domain.mergeRecords, domain.replaceRecords]) {
+    if ('code' in backup) return backup.code;
+    for (const command of commands) {
       const phone = world.copy();
       phone.run(command(backup.records));
-      show(phone);
+      work(phone);
       expect(phone.exported()).toEqual(phone.records);
     }
   }
 
-  function withValues(mutations: [string[], unknown][]) {
-    const file = JSON.parse(text);
-    for (const [path, value] of mutations) {
-      const parent = path.slice(0, -1).reduce((outer, key) => outer?.[key], file);
-      if (parent && typeof parent === 'object') parent[path.at(-1)] = structuredClone(value);
-    }
-    return JSON.stringify(file).replaceAll(
-      `"${NESTED}"`,
-      `${'['.repeat(20_000)}${']'.repeat(20_000)}`,
-    );
-  }
-
-  test('with wrong types, missing fields and deep nesting', () => {
-    const mutation = fc.tuple(
-      fc.constantFrom(...pathsIn(JSON.parse(text))),
-      fc.constantFrom(...STRANGE_VALUES),
-    );
-    const property = fc.property(
-      fc.array(mutation, { minLength: 1, maxLength: 2 }),
-      (mutations) => {
-        expectToBeHandled(withValues(mutations));
-      },
-    );
+  test('with wrong types, missing fields, far dates and deep nesting', () => {
+    const refusals = [];
+    const property = fc.property(mangledFiles(text), (file) => void refusals.push(expectToBeHandled(file.text())));
     fc.assert(property, fuzzing(400));
+    expect(refusals.filter((code) => !code).length).toBeGreaterThan(refusals.length / 10);
   });
 
   test('with a stretch cut out or the end cut off', () => {
@@ -168,20 +191,7 @@ describe('a mangled file is refused, or else can be imported and shown', () => {
     fc.assert(property, fuzzing(200));
   });
 
-  test.each([
-    [['treatments.0.pauses.0.resumed', null]],
-    [
-      ['schedules.0.createdAt', '0001-01-01T00:00:00.000Z'],
-      ['schedules.0.startDate', '2199-12-31'],
-      ['schedules.0.earlierVersions', []],
-    ],
-    [
-      ['doses.3.at', '9999-12-31T23:59:59.999Z'],
-      ['doses.3.takenAt', '9999-12-31T23:59:59.999Z'],
-    ],
-  ])('with times that would make a search endless %#', (...mutations) => {
-    const content = withValues(mutations.map(([path, value]) => [path.split('.'), value]));
-    expect(readBackup(content)).toHaveProperty('records');
-    expectToBeHandled(content);
+  test.each(EXTREME_FILES.map(([name, edit, refusal]) => ({ name, edit, refusal })))('with $name', ({ edit, refusal }) => {
+    expect(expectToBeHandled(editedFile(edit, text), [domain.replaceRecords])).toBe(refusal);
   });
 });

@@ -34,12 +34,22 @@ function firstRepeat<Item>(list: readonly Item[], keyOf: (item: Item) => string 
 }
 
 /** Far more than anyone enters by hand, and few enough for Today to open. */
-const MOST = { treatments: 1000, schedules: 2000, supplies: 1000, runningSchedules: 200 };
+const MOST = { treatments: 1000, schedules: 1000, supplies: 1000, runningSchedules: 200, dosesADay: 2000 };
 
 function firstTooMany({ schedules }: Collections) {
   const latest = schedules.map(({ saved }) => saved.date).reduce(laterOf, '');
   const running = schedules.filter((schedule) => !hasEnded(schedule, latest));
   return schedules.findIndex((schedule) => schedule === running[MOST.runningSchedules]);
+}
+
+function firstOnCrowdedDay({ doses }: Collections) {
+  const counts = new Map<string, number>();
+  return doses.findIndex(({ occurrence, at }) => {
+    const date = occurrence?.date ?? at.slice(0, 10);
+    const count = (counts.get(date) ?? 0) + 1;
+    counts.set(date, count);
+    return count > MOST.dosesADay;
+  });
 }
 
 /** The first record at odds with the others. A dose may outlive its schedule and its supplies. */
@@ -62,6 +72,7 @@ export function findBrokenRecord(records: Collections) {
   }
   findings.push(
     ['tooMany', 'schedules', firstTooMany(records)],
+    ['tooMany', 'doses', firstOnCrowdedDay(records)],
     [
       'missingSupply',
       'adjustments',
