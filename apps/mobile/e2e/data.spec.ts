@@ -31,6 +31,7 @@ test('records survive export, delete all and import through a Windows editor', a
   await user.press('Settings');
   await user.pickImport(exported.slice(0, -20));
   await user.sees('Nothing was imported. The file is not valid JSON');
+  await user.press('Close');
   await user.pickImport(
     `\uFEFF${JSON.stringify(JSON.parse(exported), null, 4).replaceAll('\n', '\r\n')}`,
   );

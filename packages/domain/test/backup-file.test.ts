@@ -15,7 +15,11 @@ const readEdited = (edit: (file) => unknown) => readBackup(editedFile(edit, text
 const INSTANTS = /"(\d{4}-\d\d-\d\dT[\d:.]+Z)"/g;
 /** The file with each instant written on a clock an hour ahead, and then respelled. */
 const withInstants = (spell: (local: string) => string) =>
-  text.replace(INSTANTS, (_all, at) => `"${spell(new Date(Date.parse(at) + domain.HOUR_MS).toISOString().slice(0, -1))}"`);
+  text.replace(
+    INSTANTS,
+    (_all, at) =>
+      `"${spell(new Date(Date.parse(at) + domain.HOUR_MS).toISOString().slice(0, -1))}"`,
+  );
 
 describe('a file reads back as it was written', () => {
   const pretty = JSON.stringify(JSON.parse(text), null, 2);
@@ -24,7 +28,10 @@ describe('a file reads back as it was written', () => {
     ['pretty-printed', pretty],
     ['with Windows line ends', `${pretty}\n`.replaceAll('\n', '\r\n')],
     ['with a byte order mark', `\uFEFF${text}`],
-    ['with its keys sorted', JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).sort()))],
+    [
+      'with its keys sorted',
+      JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).sort())),
+    ],
     ['with offsets', withInstants((at) => `${at}+01:00`)],
     ['with a space for the T', withInstants((at) => `${at.replace('T', ' ')}+0100`)],
     ['with no zero milliseconds', text.replaceAll('.000Z', 'Z')],
@@ -41,7 +48,11 @@ describe('a file reads back as it was written', () => {
 test('a long list reads whole, whatever brackets and quotes its notes hold', () => {
   const [symptom] = world.records.symptoms;
   const notes = '"}],{"id":\\\\" ] \\';
-  const symptoms = Array.from({ length: 2000 }, (_, index) => ({ ...symptom, id: `s${index}`, notes }));
+  const symptoms = Array.from({ length: 2000 }, (_, index) => ({
+    ...symptom,
+    id: `s${index}`,
+    notes,
+  }));
   const long = writeBackup({ ...world.records, symptoms }, world.now);
   for (const version of [long, JSON.stringify(JSON.parse(long), null, 2)]) {
     expect(readBackup(version).records.symptoms).toEqual(symptoms);
@@ -107,7 +118,12 @@ describe('a refusal names its cause', () => {
 
   test("and the record by its kind, its treatment's name and its date", () => {
     const { place } = readEdited(({ doses }) => (doses[1].amount = 0));
-    expect(place).toEqual({ collection: 'doses', position: 2, name: 'Medicine', date: '2027-01-05' });
+    expect(place).toEqual({
+      collection: 'doses',
+      position: 2,
+      name: 'Medicine',
+      date: '2027-01-05',
+    });
   });
 
   test('for an instant that names no zone', () => {
@@ -118,7 +134,10 @@ describe('a refusal names its cause', () => {
   test('at the first of millions of empty records', () => {
     const endless = text.replace('"doses":[', `"doses":[${'{},'.repeat(3_000_000)}`);
     const work = domain.checkBackup(endless);
-    expect(domain.finish(work)).toMatchObject({ code: 'badField', place: { collection: 'doses', position: 1 } });
+    expect(domain.finish(work)).toMatchObject({
+      code: 'badField',
+      place: { collection: 'doses', position: 1 },
+    });
   });
 
   test.each([
@@ -148,7 +167,8 @@ describe('a file is refused, or else can be imported, used and exported again', 
     const { now, today } = phone;
     phone.run(domain.correctClock);
     const { records } = phone;
-    for (const history of domain.historiesOf(records).slice(0, 2)) domain.adherenceOf(history, 30, now);
+    for (const history of domain.historiesOf(records).slice(0, 2))
+      domain.adherenceOf(history, 30, now);
     for (const supply of records.supplies.slice(0, 2)) domain.forecastOf(records, supply, today);
     domain.trendOf(records, { metric: 'weight' }, 365, today);
     domain.gapsOf(records, now);
@@ -165,7 +185,10 @@ describe('a file is refused, or else can be imported, used and exported again', 
     commands.forEach((command) => command && phone.attempt(command));
   }
 
-  function expectToBeHandled(content: string, commands = [domain.mergeRecords, domain.replaceRecords]) {
+  function expectToBeHandled(
+    content: string,
+    commands = [domain.mergeRecords, domain.replaceRecords],
+  ) {
     const backup = readBackup(content);
     if ('code' in backup) return backup.code;
     for (const command of commands) {
@@ -178,7 +201,10 @@ describe('a file is refused, or else can be imported, used and exported again', 
 
   test('with wrong types, missing fields, far dates and deep nesting', () => {
     const refusals = [];
-    const property = fc.property(mangledFiles(text), (file) => void refusals.push(expectToBeHandled(file.text())));
+    const property = fc.property(
+      mangledFiles(text),
+      (file) => void refusals.push(expectToBeHandled(file.text())),
+    );
     fc.assert(property, fuzzing(400));
     expect(refusals.filter((code) => !code).length).toBeGreaterThan(refusals.length / 10);
   });
@@ -191,7 +217,10 @@ describe('a file is refused, or else can be imported, used and exported again', 
     fc.assert(property, fuzzing(200));
   });
 
-  test.each(EXTREME_FILES.map(([name, edit, refusal]) => ({ name, edit, refusal })))('with $name', ({ edit, refusal }) => {
-    expect(expectToBeHandled(editedFile(edit, text), [domain.replaceRecords])).toBe(refusal);
-  });
+  test.each(EXTREME_FILES.map(([name, edit, refusal]) => ({ name, edit, refusal })))(
+    'with $name',
+    ({ edit, refusal }) => {
+      expect(expectToBeHandled(editedFile(edit, text), [domain.replaceRecords])).toBe(refusal);
+    },
+  );
 });

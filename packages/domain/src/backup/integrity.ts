@@ -34,7 +34,13 @@ function firstRepeat<Item>(list: readonly Item[], keyOf: (item: Item) => string 
 }
 
 /** Far more than anyone enters by hand, and few enough for Today to open. */
-const MOST = { treatments: 1000, schedules: 1000, supplies: 1000, runningSchedules: 200, dosesADay: 2000 };
+const MOST = {
+  treatments: 1000,
+  schedules: 1000,
+  supplies: 1000,
+  runningSchedules: 200,
+  dosesADay: 2000,
+};
 
 function firstTooMany({ schedules }: Collections) {
   const latest = schedules.map(({ saved }) => saved.date).reduce(laterOf, '');

@@ -18,20 +18,24 @@ export function editedFile(edit: (file) => unknown, text = sampleFile()) {
 const many = (count: number, make: (index: number) => object) =>
   Array.from({ length: count }, (_, index) => make(index));
 
-const withVersions = (count: number, firstDay: string, fields = {}) => (file) => {
-  const [schedule] = file.schedules;
-  const version = (index: number) => ({
-    ...schedule.earlierVersions[0],
-    ...fields,
-    effectiveFrom: index === 0 ? null : shiftDate(firstDay, index),
-  });
-  Object.assign(schedule, version(count), { earlierVersions: many(count, version) });
-};
+const withVersions =
+  (count: number, firstDay: string, fields = {}) =>
+  (file) => {
+    const [schedule] = file.schedules;
+    const version = (index: number) => ({
+      ...schedule.earlierVersions[0],
+      ...fields,
+      effectiveFrom: index === 0 ? null : shiftDate(firstDay, index),
+    });
+    Object.assign(schedule, version(count), { earlierVersions: many(count, version) });
+  };
 
-const withSchedules = (count: number, fields = {}) => (file) => {
-  const [schedule] = file.schedules;
-  file.schedules.push(...many(count, (index) => ({ ...schedule, id: `s${index}`, ...fields })));
-};
+const withSchedules =
+  (count: number, fields = {}) =>
+  (file) => {
+    const [schedule] = file.schedules;
+    file.schedules.push(...many(count, (index) => ({ ...schedule, id: `s${index}`, ...fields })));
+  };
 
 const withEarlyDoses = (count: number) => (file) => {
   const [dose] = file.doses;
@@ -51,7 +55,10 @@ const SIX_TIMES = ['01:00', '05:00', '09:00', '13:00', '17:00', '21:00'];
 export const EXTREME_FILES: [name: string, edit: (file) => unknown, refusal?: string][] = [
   ['8,000 future versions', withVersions(8000, '2027-02-01'), 'tooManyChanges'],
   ['3,999 future versions', withVersions(3999, '2027-02-01')],
-  ['3,999 versions that never start', withVersions(3999, '2027-01-04', { startDate: '2199-01-01' })],
+  [
+    '3,999 versions that never start',
+    withVersions(3999, '2027-01-04', { startDate: '2199-01-01' }),
+  ],
   [
     'an open pause while active, and 100 schedules',
     (file) => {
@@ -64,7 +71,11 @@ export const EXTREME_FILES: [name: string, edit: (file) => unknown, refusal?: st
     'a resume in the far future, and 100 schedules',
     (file) => {
       withSchedules(100)(file);
-      file.treatments[0].pauses[0].resumed = { date: '2199-01-01', time: '00:00', at: '2199-01-01T00:00:00.000Z' };
+      file.treatments[0].pauses[0].resumed = {
+        date: '2199-01-01',
+        time: '00:00',
+        at: '2199-01-01T00:00:00.000Z',
+      };
     },
   ],
   ['199 schedules of six doses a day', withSchedules(199, { times: SIX_TIMES })],
@@ -80,10 +91,7 @@ export const EXTREME_FILES: [name: string, edit: (file) => unknown, refusal?: st
     },
   ],
   ['a pause from 1970', (file) => (file.treatments[0].pauses[0].from = '1969-12-31')],
-  [
-    '3,999 pauses',
-    ({ treatments: [one] }) => (one.pauses = many(3999, () => one.pauses[0])),
-  ],
+  ['3,999 pauses', ({ treatments: [one] }) => (one.pauses = many(3999, () => one.pauses[0]))],
   [
     'a start in 1970 and stock for ever',
     (file) => {
@@ -94,15 +102,25 @@ export const EXTREME_FILES: [name: string, edit: (file) => unknown, refusal?: st
   ],
   [
     '999 supplies',
-    ({ supplies }) => supplies.push(...many(999, (index) => ({ ...supplies[0], id: `s${index}`, quantity: 0 }))),
+    ({ supplies }) =>
+      supplies.push(...many(999, (index) => ({ ...supplies[0], id: `s${index}`, quantity: 0 }))),
   ],
   [
     '999 treatments',
-    ({ treatments }) => treatments.push(...many(999, (index) => ({ ...treatments[0], id: `t${index}` }))),
+    ({ treatments }) =>
+      treatments.push(...many(999, (index) => ({ ...treatments[0], id: `t${index}` }))),
   ],
   [
     '5,000 doses for one day',
-    ({ doses }) => doses.push(...many(5000, (index) => ({ ...doses[0], id: `d${index}`, scheduleId: `gone${index}`, draws: [] }))),
+    ({ doses }) =>
+      doses.push(
+        ...many(5000, (index) => ({
+          ...doses[0],
+          id: `d${index}`,
+          scheduleId: `gone${index}`,
+          draws: [],
+        })),
+      ),
     'tooMany',
   ],
   [
@@ -130,7 +148,8 @@ const pathsIn = (value: unknown): string[][] =>
       ])
     : [];
 
-const shapeOf = (value: unknown) => (typeof value === 'string' ? value.replace(/\d/g, '0').replace(/^[a-z]+$/i, 'word') : typeof value);
+const shapeOf = (value: unknown) =>
+  typeof value === 'string' ? value.replace(/\d/g, '0').replace(/^[a-z]+$/i, 'word') : typeof value;
 
 /** Files with a few values changed. Most keep their shape, so that import accepts many. */
 export function mangledFiles(text: string) {

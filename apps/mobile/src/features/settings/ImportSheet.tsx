@@ -15,9 +15,9 @@ import { EffectList } from './EffectList';
 import { examining, type Examined } from './examine-file';
 import { describeFault } from './fault-words';
 import { ImportChoices } from './ImportChoices';
-import { useJob } from './long-work';
 import { nextQuestion, type Merging } from './merge-answers';
 import { MergeOverlap } from './MergeOverlap';
+import { useJob } from './use-job';
 import { WorkMeter } from './WorkMeter';
 
 interface ImportSheetProps {

@@ -12,12 +12,13 @@ import { TickBox } from '@/components/fields/TickBox';
 import { PillButton } from '@/components/PillButton';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
+import { inSlices } from '@/device/slices';
 import { showDate } from '@/i18n/format';
 
 import { showCounts, showStock } from './effect-words';
 import { EffectList } from './EffectList';
 import { mergeWork, type Examined } from './examine-file';
-import { inSlices, useJob, type Job } from './long-work';
+import { useJob, type Job } from './use-job';
 import { WorkMeter } from './WorkMeter';
 
 interface MergeOfferProps {

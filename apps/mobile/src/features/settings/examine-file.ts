@@ -13,11 +13,12 @@ import {
 } from '@treatment-log/domain';
 
 import type { PickedFile } from '@/device/files';
+import { inSlices } from '@/device/slices';
 import { storage } from '@/device/storage';
 import { recordsStore } from '@/store/records-store';
 
 import type { FileFault } from './fault-words';
-import { inSlices, type Job } from './long-work';
+import type { Job } from './use-job';
 
 /** A checked file, and what each kind of import would do to the records as they stood. */
 export interface Examined {

@@ -1,12 +1,11 @@
 import { changeSettings, dateOf, workOutBackup } from '@treatment-log/domain';
 
 import { fileService } from '@/device/files';
+import { inSlices } from '@/device/slices';
 import { isOutOfRoom, storage } from '@/device/storage';
 import { dispatchOrTell } from '@/features/common/feedback';
 import { t } from '@/i18n';
 import { inTurn, recordsStore } from '@/store/records-store';
-
-import { inSlices } from './long-work';
 
 async function share(name: string, text: string) {
   try {

@@ -1,19 +1,4 @@
-import type { Work } from '@treatment-log/domain';
 import { useEffect, useState } from 'react';
-
-const SLICE_MS = 60;
-
-/** Does work in slices, and lets the screen draw between them. */
-export async function inSlices<Result>(work: Work<Result>, onShare: (share: number) => void) {
-  for (let since = Date.now(); ;) {
-    const step = work.next();
-    if (step.done) return step.value;
-    if (Math.abs(Date.now() - since) < SLICE_MS) continue;
-    onShare(step.value);
-    await new Promise((resume) => setTimeout(resume));
-    since = Date.now();
-  }
-}
 
 export type Job<Result> = (onShare: (share: number) => void) => Promise<Result>;
 
