@@ -39,6 +39,8 @@ export const showAmount = ({ amount, unit }: DoseAmount) =>
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
+export const asLines = (...lines: (string | false | null)[]) => lines.filter(Boolean).join('\n');
+
 /** Joins the parts of an accessible name. */
 export const spoken = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(', ');

@@ -88,7 +88,7 @@ describe('recording', () => {
     await launchWithRoutine({ quantity: 3, lowThreshold: 2 });
     lacks(/^Low supply/);
     await take();
-    sees('Low supply: Pens (Semaglutide), 2 pens left');
+    sees(/^Low supply: Pens \(Semaglutide\), 2 pens left/);
   });
 
   it('draws no stock for a skip until it is edited to taken', async () => {

@@ -25,7 +25,7 @@ interface EntryTimeFieldProps {
   onChange: (value: WallClock | null) => void;
 }
 
-const NARROWEST = { date: 164, time: 132 };
+const NARROWEST = { date: 160, time: 144 };
 
 /** The date and time of an entry, side by side. */
 export function EntryTimeField({ value, stored, error, onChange }: EntryTimeFieldProps) {

@@ -38,6 +38,7 @@ import { TimeChoiceField } from './TimeChoiceField';
 import { TreatmentField } from './TreatmentField';
 
 interface OneOffFormProps {
+  /** The treatment, if the user has already chosen it. */
   treatmentId?: string;
   /** The day that Today was showing. */
   date?: LocalDate;
@@ -49,7 +50,9 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
   const records = useRecords();
   const [offered, setOffered] = useState<Occurrence | null>(null);
   const [unitPicked, setUnitPicked] = useState(false);
-  const treatments = records.treatments.filter(({ status }) => status !== 'archived');
+  const treatments = records.treatments.filter(({ id, status }) =>
+    treatmentId ? id === treatmentId : status !== 'archived',
+  );
 
   function usualFor(id: string | undefined) {
     const treatment = findById(treatments, id);
@@ -58,7 +61,7 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
   }
   const form = useCheckedForm<DoseValues, CheckedDose>(
     {
-      ...usualFor(treatments.length === 1 ? treatments[0]?.id : treatmentId),
+      ...usualFor(treatments.length === 1 ? treatments[0]?.id : undefined),
       time: timeChoiceAt(oneOffTime(date, now)),
     },
     (current) => doseFormSchema({ treatments: [findById(treatments, current.treatmentId)] }),

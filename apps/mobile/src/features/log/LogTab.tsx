@@ -1,4 +1,10 @@
-import type { DoseEntry, MetricEntry, SymptomEntry } from '@treatment-log/domain';
+import {
+  dosesOfTreatment,
+  findById,
+  type DoseEntry,
+  type MetricEntry,
+  type SymptomEntry,
+} from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View, VirtualizedList, type ScrollViewProps } from 'react-native';
@@ -15,6 +21,8 @@ import { DoseRow } from '@/features/doses/DoseRow';
 import { MetricRow } from '@/features/metrics/MetricRow';
 import { SymptomRow } from '@/features/symptoms/SymptomRow';
 import { COLUMN, SPACE } from '@/theme/tokens';
+
+import { TreatmentFilter } from './TreatmentFilter';
 
 const SEGMENTS = ['symptoms', 'metrics', 'doses'] as const;
 const ROWS_ON_A_SCREEN = 8;
@@ -50,7 +58,11 @@ const Gap = () => <View style={styles.gap} />;
 export function LogTab() {
   const { t } = useTranslation();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('symptoms');
-  const entries: readonly Entry[] = useRecords()[segment];
+  const [treatmentId, setTreatmentId] = useState('');
+  const records = useRecords();
+  const filterable = segment === 'doses' && records.treatments.length > 1;
+  const only = filterable ? findById(records.treatments, treatmentId) : undefined;
+  const entries: readonly Entry[] = only ? dosesOfTreatment(records, only.id) : records[segment];
   const paddingBottom = useDockClearance();
   return (
     <TabPage
@@ -73,10 +85,17 @@ export function LogTab() {
           value={segment}
           onChange={setSegment}
         />
+        {filterable && (
+          <TreatmentFilter
+            treatments={records.treatments}
+            chosen={only}
+            onChange={setTreatmentId}
+          />
+        )}
       </View>
       {/* Read from the end, so that years of entries are never copied or reversed. */}
       <VirtualizedList<Entry>
-        key={segment}
+        key={only?.id ?? segment}
         testID="log"
         data={entries}
         getItemCount={() => entries.length}

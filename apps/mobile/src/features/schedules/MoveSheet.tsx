@@ -8,9 +8,8 @@ import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import { useSnapshot } from '@/hooks/use-records';
 import { useSaving } from '@/hooks/use-saving';
-import { showDate } from '@/i18n/format';
+import { asLines, showDate } from '@/i18n/format';
 
-import { asLines } from './preview-words';
 import { showNextDates, showRegimen, showSteps } from './schedule-words';
 
 interface MoveSheetProps {

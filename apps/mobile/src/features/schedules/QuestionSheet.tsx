@@ -19,9 +19,9 @@ import { Sheet } from '@/components/Sheet';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 import { useNow, useToday } from '@/hooks/use-now';
-import { dotted, showAmount, showDayTime, showDate, showDuration } from '@/i18n/format';
+import { asLines, dotted, showAmount, showDayTime, showDate, showDuration } from '@/i18n/format';
 
-import { asLines, showLeftToday, showMissesRemoved } from './preview-words';
+import { showLeftToday, showMissesRemoved } from './preview-words';
 import { showAmounts, showRegimen, showSpan } from './schedule-words';
 
 interface QuestionSheetProps {

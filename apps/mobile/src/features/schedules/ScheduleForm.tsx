@@ -26,12 +26,12 @@ import { UnitField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useNow, useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { showWeekday } from '@/i18n/format';
+import { asLines, showWeekday } from '@/i18n/format';
 
 import { AmountsFields } from './AmountsFields';
 import { DeleteSchedule } from './DeleteSchedule';
 import { PatternFields } from './PatternFields';
-import { asLines, showGapToNext, showLeftToday, showMissesRemoved } from './preview-words';
+import { showGapToNext, showLeftToday, showMissesRemoved } from './preview-words';
 import { QuestionSheet } from './QuestionSheet';
 import { draftFrom, scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
 import { showNextDates, showRate } from './schedule-words';
@@ -108,14 +108,6 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
         )}
         <UnitField control={control} name="unit" form={treatment.form} />
         <PatternFields control={control} pattern={values.pattern} />
-        {isFirst && (
-          <FormText
-            control={control}
-            name="quantity"
-            inputMode="decimal"
-            label={t('schedules.quantity', { unit: supplyUnitsFor(treatment, unit)[0] })}
-          />
-        )}
         <TimesFields control={control} values={values} setValue={setValue} />
         <FormDate
           control={control}
@@ -124,6 +116,14 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
           hint={startHint()}
         />
         <FormDate control={control} name="endDate" optional label={t('schedules.endDate')} />
+        {isFirst && (
+          <FormText
+            control={control}
+            name="quantity"
+            inputMode="decimal"
+            label={t('schedules.quantity', { unit: supplyUnitsFor(treatment, unit)[0] })}
+          />
+        )}
         <SwitchRow
           label={t('schedules.reminders')}
           value={values.reminders}

@@ -15,5 +15,3 @@ export function showLeftToday({ leftToday, waivesToday }: SchedulePreview) {
 
 export const showGapToNext = ({ gapMs }: SchedulePreview) =>
   gapMs !== null && t('schedules.gap', { span: showDuration(gapMs) });
-
-export const asLines = (...lines: (string | false | null)[]) => lines.filter(Boolean).join('\n');

@@ -33,11 +33,12 @@ interface DayDosesProps {
   occurrences: Occurrence[];
   /** Unrecorded doses of earlier days, which come first. */
   earlier: Occurrence[];
+  crowded: boolean;
   records: Records;
   now: Date;
 }
 
-export function DayDoses({ occurrences, earlier, ...rows }: DayDosesProps) {
+export function DayDoses({ occurrences, earlier, crowded, ...rows }: DayDosesProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
@@ -63,7 +64,7 @@ export function DayDoses({ occurrences, earlier, ...rows }: DayDosesProps) {
         const doses = section.flat();
         const { date, time = '' } = doses[0] ?? {};
         return folded ? (
-          <FoldedTimes key={`${date} ${time}`} times={section} {...rows} />
+          <FoldedTimes key={`${date} ${time}`} times={section} crowded={crowded} {...rows} />
         ) : (
           <TimeGroup key={`${date} ${time}`} title={showTime(time)} occurrences={doses} {...rows} />
         );

@@ -15,7 +15,7 @@ import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Typography } from '@/components/Typography';
-import { showDayTime } from '@/i18n/format';
+import { asLines, showDayTime } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
 import { pickDay } from './show-today';
@@ -42,11 +42,15 @@ export function DaySummary({ records, date, agenda, earlier, now }: DaySummaryPr
   }
   function stillToDo() {
     const count = waiting + earlier.length;
-    if (count > 0) return t('today.waiting', { count });
+    const due = count > 0 && t('today.waiting', { count });
+    if (due && total > 0) return due;
     const next = agenda.occurrences.find(isOpen) ?? nextOnAgenda(records, today);
-    return next
-      ? t('today.next', { name: next.treatment.name, when: showDayTime(next, today) })
-      : t('today.noUpcoming');
+    return asLines(
+      due,
+      next
+        ? t('today.next', { name: next.treatment.name, when: showDayTime(next, today) })
+        : t('today.noUpcoming'),
+    );
   }
   return (
     <Panel variant="rows">

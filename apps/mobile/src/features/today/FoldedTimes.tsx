@@ -8,7 +8,7 @@ import { Panel } from '@/components/Panel';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
 import { showTally } from '@/features/doses/dose-words';
-import { showTime, spoken } from '@/i18n/format';
+import { dotted, showTime, spoken } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
 import { OccurrenceRow } from './OccurrenceRow';
@@ -29,7 +29,10 @@ function Fold({ occurrences, records, now }: FoldProps) {
   const title = times.length > 1 ? t('today.span', { from: times[0], to: times.at(-1) }) : times[0];
   const doses = occurrences.flatMap(({ dose }) => dose ?? []);
   const allTaken = doses.every(({ status }) => status === 'taken');
-  const tally = showTally(doses);
+  const [only] = occurrences.length === 1 ? occurrences : [];
+  const tally = only?.dose
+    ? dotted(only.treatment.name, t(`doses.status.${only.dose.status}`))
+    : showTally(doses);
   return (
     <View>
       <Tappable
@@ -59,12 +62,14 @@ function Fold({ occurrences, records, now }: FoldProps) {
 interface FoldedTimesProps extends Omit<FoldProps, 'occurrences'> {
   /** Finished times that follow one another. */
   times: Occurrence[][];
+  /** Notices have taken the room for more than one line. */
+  crowded: boolean;
 }
 
-export function FoldedTimes({ times, ...rows }: FoldedTimesProps) {
+export function FoldedTimes({ times, crowded, ...rows }: FoldedTimesProps) {
   return (
     <Panel variant="rows">
-      {(times.length > MOST_LINES ? [times.flat()] : times).map((occurrences) => (
+      {(crowded || times.length > MOST_LINES ? [times.flat()] : times).map((occurrences) => (
         <Fold key={occurrences[0]?.time} occurrences={occurrences} {...rows} />
       ))}
     </Panel>

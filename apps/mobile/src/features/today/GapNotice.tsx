@@ -1,4 +1,4 @@
-import { gapsOf, shiftDate, type Records } from '@treatment-log/domain';
+import { shiftDate, type Occurrence } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -7,14 +7,12 @@ import { useToday } from '@/hooks/use-now';
 import { showDate } from '@/i18n/format';
 
 interface GapNoticeProps {
-  records: Records;
-  now: Date;
+  gaps: Occurrence[];
 }
 
-export function GapNotice({ records, now }: GapNoticeProps) {
+export function GapNotice({ gaps }: GapNoticeProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const gaps = gapsOf(records, now);
   const since = gaps[0]?.date;
   if (!since) return null;
   const words = since === shiftDate(today, -1) ? 'gaps.sinceYesterday' : 'gaps.since';

@@ -30,9 +30,11 @@ interface OccurrenceRowProps {
   occurrence: Occurrence;
   records: Records;
   now: Date;
+  /** Its time has "Record all" as the main action. */
+  quiet?: boolean;
 }
 
-function Row({ occurrence, records, now }: OccurrenceRowProps) {
+function Row({ occurrence, records, now, quiet }: OccurrenceRowProps) {
   const { t } = useTranslation();
   const today = dateOf(now);
   const { treatment, dose, date, time } = occurrence;
@@ -63,13 +65,13 @@ function Row({ occurrence, records, now }: OccurrenceRowProps) {
     <View testID="occurrence" style={styles.row}>
       <HStack gap="xs" style={styles.apart}>
         <Typography variant="strong">{treatment.name}</Typography>
-        <StatusBadge {...doseBadge(status)} />
+        <Typography variant="caption" tone="plain">
+          {summary}
+        </Typography>
       </HStack>
       <HStack gap="xs" style={styles.facts}>
         <View style={styles.words}>
-          <Typography variant="caption" tone="plain">
-            {summary}
-          </Typography>
+          <StatusBadge {...doseBadge(status)} />
           <Typography variant="small">
             {showLastTaken(lastTakenDose(records, treatment.id), now)}
           </Typography>
@@ -85,7 +87,11 @@ function Row({ occurrence, records, now }: OccurrenceRowProps) {
             />
             <PillButton
               compact
-              variant={!close && (status === 'due' || status === 'overdue') ? 'filled' : 'outlined'}
+              variant={
+                !quiet && !close && (status === 'due' || status === 'overdue')
+                  ? 'filled'
+                  : 'outlined'
+              }
               title={t('doses.taken')}
               about={about}
               onPress={() => askToRecord('take', [occurrence])}
@@ -108,12 +114,15 @@ function Row({ occurrence, records, now }: OccurrenceRowProps) {
 }
 
 /** An occurrence is made anew whenever its own treatment's records change, and no others matter. */
-export const OccurrenceRow = memo(Row, (a, b) => a.occurrence === b.occurrence && a.now === b.now);
+export const OccurrenceRow = memo(
+  Row,
+  (a, b) => a.occurrence === b.occurrence && a.now === b.now && a.quiet === b.quiet,
+);
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs, paddingVertical: SPACE.md },
   apart: { justifyContent: 'space-between' },
   facts: { justifyContent: 'flex-end' },
-  words: { flexBasis: 104, flexGrow: 1, flexShrink: 1 },
+  words: { alignItems: 'flex-start', gap: SPACE.xs, flexBasis: 104, flexGrow: 1, flexShrink: 1 },
   actions: { maxWidth: '100%' },
 });

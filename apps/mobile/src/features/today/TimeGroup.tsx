@@ -41,7 +41,13 @@ export function TimeGroup({ title, occurrences, records, now }: TimeGroupProps) 
       </HStack>
       <Panel variant="rows">
         {occurrences.map((occurrence) => (
-          <OccurrenceRow key={occurrence.key} occurrence={occurrence} records={records} now={now} />
+          <OccurrenceRow
+            key={occurrence.key}
+            occurrence={occurrence}
+            records={records}
+            now={now}
+            quiet={open.length > 1}
+          />
         ))}
       </Panel>
     </VStack>

@@ -3,6 +3,7 @@ import {
   dateOf,
   daysBetween,
   earlierOccurrences,
+  gapsOf,
   historiesOf,
   LOOKAHEAD_DAYS,
   shiftDate,
@@ -23,6 +24,7 @@ import { SupplyNotices } from '@/features/supplies/SupplyNotices';
 import { useNow } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { showDate, showDay, showWeekday } from '@/i18n/format';
+import { recordsStore } from '@/store/records-store';
 
 import { AsNeededPanel } from './AsNeededPanel';
 import { DayDoses } from './DayDoses';
@@ -44,6 +46,9 @@ export function TodayTab() {
   const histories = historiesOf(records);
   const agenda = agendaOf(histories, date);
   const earlier = date === today ? earlierOccurrences(records, now) : [];
+  const gaps = date === today ? gapsOf(records, now) : [];
+  // Only one notice stands above the summary, so that the first due dose stays in view.
+  const damaged = useStore(recordsStore, (state) => state.damaged.length > 0);
   const isNearby = Math.abs(daysBetween(today, date)) <= 1;
   return (
     <TabPage
@@ -58,7 +63,7 @@ export function TodayTab() {
       }
     >
       <DamageNotice />
-      <SupplyNotices />
+      {!damaged && <SupplyNotices />}
       {histories.length === 0 ? (
         <NoTreatments />
       ) : (
@@ -70,8 +75,9 @@ export function TodayTab() {
             last={shiftDate(today, LOOKAHEAD_DAYS)}
             onPick={pickDay}
           />
-          {date === today && <GapNotice records={records} now={now} />}
+          <GapNotice gaps={gaps} />
           <DayDoses
+            crowded={damaged || gaps.length > 0}
             occurrences={agenda.occurrences}
             earlier={earlier}
             records={records}
@@ -84,6 +90,7 @@ export function TodayTab() {
               ))}
             </Panel>
           )}
+          {damaged && <SupplyNotices />}
           <TodayNotices records={records} />
           <AsNeededPanel records={records} date={date} now={now} />
           <PillButton

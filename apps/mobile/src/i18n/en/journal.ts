@@ -4,6 +4,8 @@ export const log = {
   segment: 'Kind of record',
   segments: { symptoms: 'Symptoms', metrics: 'Metrics', doses: 'Doses' },
   add: { symptoms: 'Add symptom', metrics: 'Add metric', doses: 'Add dose' },
+  filter: 'Filter by treatment',
+  allTreatments: 'All treatments',
   emptyTitle: 'Nothing logged yet',
   emptyMessage: 'Use + to add an entry.',
   deleteTitle: 'Delete this entry?',
