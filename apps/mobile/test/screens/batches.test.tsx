@@ -90,7 +90,7 @@ describe('a gap', () => {
   it('starts with nothing ticked, and is filled at the scheduled times', async () => {
     expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
     expect(control('Taken at the scheduled times')).toBeDisabled();
-    await press(/^Select all$/);
+    await press('Select all, all days');
     await press('Taken at the scheduled times');
     expect(records().doses.map(({ takenAt, scheduledFor }) => takenAt === scheduledFor)).toEqual(
       Array(9).fill(true),
@@ -112,7 +112,7 @@ describe('a gap', () => {
 
   it('leaves a later count alone unless the box is ticked', async () => {
     await given(countSupply(records().supplies[0].id, 20));
-    await press(/^Select all$/);
+    await press('Select all, all days');
     await press('Change the stock too', 'checkbox');
     await press('Taken at the scheduled times');
     expect(stock()).toBe(17);
@@ -126,7 +126,7 @@ it('fills in paper history from before the schedule was saved, drawing no stock'
   await pick('To', '2026-05-01T12:00');
   sees('The end date cannot be before the start date');
   await pick('To', '2027-01-03T12:00');
-  await press(/^Select all$/);
+  await press('Select all, all days');
   await press('Taken at the scheduled times');
   expect([records().doses.length, stock()]).toEqual([245, 30]);
 });
@@ -165,4 +165,14 @@ it('titles and sums up the day that is picked', async () => {
   await press('Back to today');
   await choose('Thursday 11 March');
   sees('1 dose scheduled');
+});
+
+it('opens a day of a treatment’s calendar on Today, from over another tab too', async () => {
+  await launchWithRoutine();
+  await press('Log', 'tab');
+  await openTreatment();
+  await choose('Wednesday 6 January');
+  await press('0.25 mg, Wed 6 Jan');
+  expect(control('Today', 'tab')).toBeSelected();
+  expectRows(/Wed 6 Jan 08:00/);
 });

@@ -1,6 +1,6 @@
 import { EMPTY_RECORDS } from '@treatment-log/domain';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { Modal, Platform } from 'react-native';
 
 import { snacks } from '@/components/snackbar-queue';
 import { todayView } from '@/features/today/show-today';
@@ -45,9 +45,17 @@ export async function launch({
 
 const startingWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
 
+/** An open sheet covers everything else. */
+function inReach() {
+  const sheet = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
+  return sheet ? within(sheet) : screen;
+}
+
 /** The topmost control whose name starts with these words, or matches this pattern. */
 export const control = (name, role = 'button') =>
-  screen.getAllByRole(role, { name: name instanceof RegExp ? name : startingWith(name) }).at(-1);
+  inReach()
+    .getAllByRole(role, { name: name instanceof RegExp ? name : startingWith(name) })
+    .at(-1);
 
 export async function press(name, role = 'button') {
   fireEvent.press(control(name, role));
@@ -70,7 +78,9 @@ export async function pick(label, at) {
     await press(`${label},`);
     pickers.dialog.choose(at);
   } else {
-    const picker = screen.getByLabelText(label);
+    // An empty field shows its picker once it is tapped.
+    if (!inReach().queryByLabelText(label)) await press(`${label},`);
+    const picker = inReach().getByLabelText(label);
     fireEvent(picker, 'change', { nativeEvent: pickers.resultOf(picker.props, at) });
   }
   await wait();

@@ -24,7 +24,7 @@ export function SelectAllRow({ title, forDay, allTicked, onTick }: SelectAllRowP
         compact
         variant={forDay ? 'text' : 'outlined'}
         title={t(allTicked ? 'doses.untickAll' : 'gaps.selectAll')}
-        about={forDay ? title : undefined}
+        about={forDay ? title : t('gaps.allDays')}
         onPress={() => onTick(!allTicked)}
       />
     </HStack>

@@ -30,5 +30,5 @@ export function showToday(request?: RecordRequest) {
   if (request) askToRecord(request.how, request.refs);
   // Dismissing acts on the stack alone, so it does not leave another tab.
   if (router.canDismiss()) router.dismissTo('/');
-  router.navigate('/');
+  else router.navigate('/');
 }

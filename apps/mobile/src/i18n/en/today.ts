@@ -46,6 +46,7 @@ export const gaps = {
   earliest: 'Doses can be filled in from {{date}} on, a year before this treatment was added.',
   tickedOf: '{{ticked}} of {{total}} ticked',
   selectAll: 'Select all',
+  allDays: 'all days',
   take: 'Taken at the scheduled times',
   skip: 'Skipped',
   leave: 'Leave unrecorded',
