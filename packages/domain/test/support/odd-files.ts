@@ -1,7 +1,7 @@
 // Export files that no app wrote. Each starts from the sample's, made on 9 January 2027.
 import * as fc from 'fast-check';
 
-import { shiftDate, writeBackup } from '../../src';
+import { readBackup, shiftDate, writeBackup } from '../../src';
 import { sampleWorld } from './sample';
 
 export function sampleFile() {
@@ -171,3 +171,11 @@ export function mangledFiles(text: string) {
       }, text).replaceAll(`"${NESTED}"`, `${'['.repeat(20_000)}${']'.repeat(20_000)}`),
   }));
 }
+
+export const acceptedMangledFiles = (count: number) =>
+  fc.sample(
+    mangledFiles(sampleFile())
+      .map((file) => file.text())
+      .filter((text) => 'records' in readBackup(text)),
+    { seed: 1, numRuns: count },
+  );
