@@ -48,7 +48,10 @@ for (const [index, text] of acceptedMangledFiles(6).entries()) {
     importUseAndExport({ page, user }, text));
 }
 
-test('a 198 MB file of empty records is refused at the first, in view', async ({ page, user }, info) => {
+test('a 198 MB file of empty records is refused at the first, in view', async ({
+  page,
+  user,
+}, info) => {
   const file = info.outputPath('empty-records.json');
   await writeFile(file, sampleFile().replace('"doses":[', `"doses":[${'{},'.repeat(66_000_000)}`));
   await user.start();

@@ -130,7 +130,7 @@ describe('Merge', () => {
     await pickFile(text);
     sees('Otherwise they stay deleted: 1 dose');
     await press('Bring back', 'checkbox');
-    sees('Pens: 10 pens becomes 9 pens');
+    sees('Now: 10 pens\nAfter: 9 pens');
     await press('Merge');
     expect([records().doses.length, stock()]).toEqual([1, 9]);
   });
@@ -142,8 +142,9 @@ describe('Merge', () => {
       await deleteTakenDose();
     });
     await pickFile(theirs);
-    sees(/^Semaglutide: 0.25 mg, Every day.* becomes 0.5 mg, Every day/);
-    sees(/^Semaglutide, Mon.* 4 Jan: the entry \(0.25 mg, 09:00\) goes/);
+    sees(/^Now: 0.25 mg · Every day.*\sAfter: 0.5 mg · Every day/);
+    sees(/^Dose of Semaglutide, Mon.* 4 Jan/);
+    sees('Would go: 0.25 mg · 09:00');
   });
 
   it('names a restock that both sides entered, and can count it once', async () => {
@@ -152,7 +153,7 @@ describe('Merge', () => {
     await restock();
     await pickFile(theirs);
     sees(/^Entered on both sides: Pens, 4 pens on Mon/);
-    sees('Pens: 14 pens becomes 18 pens');
+    sees('Now: 14 pens\nAfter: 18 pens');
     await press('Count repeated restocks once', 'checkbox');
     await press('Merge');
     expect(stock()).toBe(14);
@@ -184,7 +185,7 @@ it('asks before a replace that loses something, and can undo it', async () => {
   const before = records();
   await pickFile(text);
   await press('Replace');
-  sees(/the entry \(0.25 mg, 09:00\) goes/);
+  sees('Would go: 0.25 mg · 09:00');
   expect(records()).toBe(before);
   await press('Replace');
   expect([records().doses.length, stock()]).toEqual([0, 10]);

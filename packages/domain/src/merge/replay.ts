@@ -42,15 +42,16 @@ function toppedUp(
   return draws;
 }
 
-/** What doses that damage has cost drew since the count. They were taken all the same. */
+/** What doses that damage has cost drew since stock was last set right. They were taken all the same. */
 function drawnByLostDoses(ledger: readonly SupplyAdjustment[], isKnown: (id: string) => boolean) {
-  const lines = ledger.slice(ledger.findLastIndex(({ counted }) => counted !== undefined) + 1);
-  const total = (wanted: (line: SupplyAdjustment) => unknown) =>
-    sum(lines.filter(wanted).map(({ delta }) => delta));
-  const drawn = total(({ doseId, detail }) => doseId && !detail && !isKnown(doseId));
-  // A merge that kept no trace of a dose recorded twice gave its stock back in a line of its own.
-  const givenBack = total(({ detail }) => detail === 'merge');
-  return Math.min(0, exact(drawn + Math.max(0, givenBack)));
+  // A merge line that is still here comes from a merge that kept no trace of the doses it dropped.
+  const since = ledger.findLastIndex(
+    ({ counted, detail }) => counted !== undefined || detail === 'merge',
+  );
+  const lost = ledger
+    .slice(since + 1)
+    .filter(({ doseId, detail }) => doseId && !detail && !isKnown(doseId));
+  return Math.min(0, sum(lost.map(({ delta }) => delta)));
 }
 
 /** A dose that was entered under a clock that was ahead counts from when it was entered. */

@@ -1,15 +1,17 @@
 import type { ImportEffect, Records } from '@treatment-log/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PillButton } from '@/components/PillButton';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 import { useToday } from '@/hooks/use-now';
 
-import { listDetails, summarise } from './effect-words';
+import { listDetails } from './effect-details';
+import { summarise } from './effect-words';
 
-const AT_FIRST = 8;
+const AT_FIRST = 6;
 const AT_A_TIME = 100;
 
 interface EffectListProps {
@@ -26,14 +28,18 @@ export function EffectList({ effect, ours }: EffectListProps) {
   const more = Math.min(AT_A_TIME, details.length - shown);
   return (
     <VStack>
-      <Typography variant="label">
+      <Typography variant="caption" tone="plain">
         {summarise(effect).join('\n') || t('backup.noEffect')}
       </Typography>
-      {details.slice(0, shown).map((detail, index) => (
-        <Typography key={index} variant="caption" tone="plain">
-          {detail()}
-        </Typography>
-      ))}
+      {details
+        .slice(0, shown)
+        .map((detail) => detail())
+        .map(({ title, text }, index) => (
+          <View key={index}>
+            <Typography variant="label">{title}</Typography>
+            <Typography variant="caption">{text}</Typography>
+          </View>
+        ))}
       {more > 0 && (
         <PillButton
           compact

@@ -25,11 +25,13 @@ export function ImportChoices({ file, busy, onMerge, onReplace }: ImportChoicesP
   const [date, time] = [showFullDate(dateOf(exportedAt)), showTime(timeOf(exportedAt))];
   return (
     <>
-      <Typography>{t('backup.fileDate', { date, time })}</Typography>
+      <Typography variant="caption">{t('backup.fileDate', { date, time })}</Typography>
       {kinds && <Notice tone="warning" message={t('backup.fileLacks', { kinds })} />}
       <MergeOffer file={file} busy={busy} onMerge={onMerge} />
       <VStack gap="md">
-        <Typography variant="caption">{t('backup.replaceHint')}</Typography>
+        <Typography role="heading" variant="strong">
+          {t('backup.replaceHint')}
+        </Typography>
         <EffectList effect={file.replace} />
         <PillButton
           title={t('backup.replace')}

@@ -48,7 +48,7 @@ export function MergeOffer({ file: { ours, backup, merge }, busy, onMerge }: Mer
   });
   return (
     <VStack gap="md">
-      <Typography variant="caption">
+      <Typography role="heading" variant="strong">
         {t(hasNoRecords(ours) ? 'backup.mergeHintWhenEmpty' : 'backup.mergeHint')}
       </Typography>
       {preview ? (

@@ -1,5 +1,4 @@
 import {
-  changeoverAt,
   findById,
   hasRunBy,
   historyOf,
@@ -9,13 +8,15 @@ import {
 } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/Notice';
 import { PillButton } from '@/components/PillButton';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
+import { showChangeover } from '@/features/schedules/changeover-words';
 import { useToday } from '@/hooks/use-now';
-import { dotted, showAmount, showDate, showDayTime, showDuration } from '@/i18n/format';
+import { asLines, showDate } from '@/i18n/format';
 
-import { showPlan } from './effect-words';
+import { showPlan } from './effect-details';
 
 interface MergeOverlapProps {
   overlap: NewOverlap;
@@ -35,17 +36,11 @@ export function MergeOverlap({ overlap, outcomes, busy, onAnswer }: MergeOverlap
     endEarlier: hasRunBy(earlier, eve)
       ? t('backup.overlap.endEarlier', { date: showDate(eve) })
       : t('backup.overlap.dropEarlier'),
-    keepBoth: t('backup.overlap.keepBoth'),
+    keepBoth: t('schedules.keepBoth'),
   };
 
-  function dosesAround(records: Records) {
-    if (!treatment) return '';
-    const { doses, shortestGapMs } = changeoverAt(historyOf(records, treatment), changeover);
-    const rows = doses.map((dose) => dotted(showDayTime(dose, today), showAmount(dose)));
-    if (shortestGapMs !== null)
-      rows.push(t('backup.overlap.shortestGap', { span: showDuration(shortestGapMs) }));
-    return rows.join('\n');
-  }
+  const dosesAround = (records: Records) =>
+    treatment ? asLines(...showChangeover(historyOf(records, treatment), changeover, today)) : '';
   return (
     <>
       <Typography>
@@ -64,7 +59,7 @@ export function MergeOverlap({ overlap, outcomes, busy, onAnswer }: MergeOverlap
             disabled={busy}
             onPress={() => onAnswer(answer)}
           />
-          <Typography variant="caption">{dosesAround(outcomes[answer])}</Typography>
+          <Notice tone="neutral" icon="calendar-outline" message={dosesAround(outcomes[answer])} />
         </VStack>
       ))}
     </>
