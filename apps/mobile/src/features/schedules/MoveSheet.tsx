@@ -10,7 +10,7 @@ import { useSnapshot } from '@/hooks/use-records';
 import { useSaving } from '@/hooks/use-saving';
 import { asLines, showDate } from '@/i18n/format';
 
-import { showNextDates, showRegimen, showSteps } from './schedule-words';
+import { showNextDates, showRegimen, showStep, showSteps } from './schedule-words';
 
 interface MoveSheetProps {
   move: Move;
@@ -18,7 +18,7 @@ interface MoveSheetProps {
 }
 
 /** Shows what "Count from this dose" would do, before it does it. */
-export function MoveSheet({ move: { dose, takenOn, days }, onClose }: MoveSheetProps) {
+export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }: MoveSheetProps) {
   const { t } = useTranslation();
   const { records, opened } = useSnapshot();
   const { busy, failure, save } = useSaving();
@@ -51,6 +51,7 @@ export function MoveSheet({ move: { dose, takenOn, days }, onClose }: MoveSheetP
             showNextDates(preview.nextDates),
             ...showSteps(preview.schedule),
             !!endDate && t('schedules.until', { date: showDate(endDate) }),
+            ...followers.map((next) => showStep(next, next.startDate, next)),
           )}
         />
       )}

@@ -1,5 +1,4 @@
 import {
-  dateSchema,
   DOSE_UNITS,
   editablePart,
   historyOf,
@@ -8,7 +7,6 @@ import {
   saveSchedule,
   suppliesOf,
   supplyUnitsFor,
-  weekdayOf,
   addedOn,
   type Schedule,
   type Treatment,
@@ -26,7 +24,7 @@ import { UnitField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useNow, useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { asLines, showWeekday } from '@/i18n/format';
+import { asLines } from '@/i18n/format';
 
 import { AmountsFields } from './AmountsFields';
 import { DeleteSchedule } from './DeleteSchedule';
@@ -34,7 +32,7 @@ import { PatternFields } from './PatternFields';
 import { showGapToNext, showLeftToday, showMissesRemoved } from './preview-words';
 import { QuestionSheet } from './QuestionSheet';
 import { draftFrom, scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
-import { showNextDates, showRate } from './schedule-words';
+import { showNextDates, showRate, showStartHint } from './schedule-words';
 import { StepFields } from './StepFields';
 import { TimesFields } from './TimesFields';
 import { useScheduleSave } from './use-schedule-save';
@@ -66,14 +64,6 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const isFirst =
     historyOf(records, treatment).schedules.length + suppliesOf(records, treatment.id).length === 0;
   const unit = DOSE_UNITS.find((one) => one === values.unit);
-  function startHint() {
-    const { pattern, startDate } = values;
-    if (!dateSchema.safeParse(startDate).success) return false;
-    if (pattern === 'monthly') return t('schedules.monthlyHint');
-    if (pattern === 'everyNDays' || pattern === 'cycle') return t('schedules.intervalHint');
-    const weekday = showWeekday(weekdayOf(startDate), 'long');
-    return pattern === 'weekly' && t('schedules.weeklyHint', { weekday });
-  }
 
   return (
     <FormPage
@@ -103,7 +93,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
           <AmountsFields
             control={control}
             values={values}
-            autoFocus={!schedule && values.times.length === 1 && !form.status.dirty}
+            autoFocus={!schedule && !form.status.dirty}
           />
         )}
         <UnitField control={control} name="unit" form={treatment.form} />
@@ -113,7 +103,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
           control={control}
           name="startDate"
           label={t('schedules.startDate')}
-          hint={startHint()}
+          hint={showStartHint(values)}
         />
         <FormDate control={control} name="endDate" optional label={t('schedules.endDate')} />
         {isFirst && (

@@ -34,10 +34,10 @@ export function StepFields({ control, values, countFrom }: StepFieldsProps) {
   const dates = datesOfSteps(steps, countFrom);
 
   function add() {
-    const by = steps.findLast((step) => step.by !== 'date')?.by;
-    const step = { by: by ?? (pattern === 'daily' ? 'days' : 'weeks'), after: '', from: '' };
+    const usual = pattern === 'daily' ? 'days' : 'weeks';
+    const by = steps.findLast((step) => step.by !== 'date')?.by ?? usual;
     setAdding(true);
-    append({ ...step, amounts: amounts.map(() => '') }, { shouldFocus: false });
+    append({ by, after: '', from: '', amounts: amounts.map(() => '') }, { shouldFocus: false });
   }
   function hintFor(place: number) {
     const [before, date] = [dateSchema.safeParse(countFrom).data, ...dates].slice(place);
@@ -50,7 +50,7 @@ export function StepFields({ control, values, countFrom }: StepFieldsProps) {
     <>
       {fields.map(({ id }, place) => {
         const number = place + 2;
-        const by = STEP_STARTS.find((start) => start === steps[place]?.by) ?? 'date';
+        const by = steps[place]?.by ?? 'date';
         const field = {
           control,
           label: t(`schedules.stepField.${by}`, { number }),

@@ -1,5 +1,6 @@
 import {
   amountAtTime,
+  dateSchema,
   frequencyOf,
   hasEnded,
   weekdayOf,
@@ -57,13 +58,14 @@ export function showAmounts(amounts: Amounts, { times, unit }: Regimen) {
     .join(', ');
 }
 
+export const showStep = (amounts: Amounts, from: LocalDate, plan: Regimen) =>
+  t('schedules.stepFrom', { amount: showAmounts(amounts, plan), date: showDate(from) });
+
 /** A line for each step to come. */
 export const showSteps = (plan: Regimen & Pick<Schedule, 'endDate'>) =>
   plan.steps
     .filter(({ from }) => !hasEnded(plan, from))
-    .map((step) =>
-      t('schedules.stepFrom', { amount: showAmounts(step, plan), date: showDate(step.from) }),
-    );
+    .map((step) => showStep(step, step.from, plan));
 
 export function showRate(regimen: Regimen) {
   const { periodDays, doseDays } = frequencyOf(regimen);
@@ -90,3 +92,12 @@ export const showNextDates = (dates: LocalDate[]) =>
   dates.length > 0
     ? t('schedules.nextDates', { dates: dotted(...dates.map((date) => unbroken(showDate(date)))) })
     : t('schedules.noDates');
+
+/** What the start date decides for a pattern. */
+export function showStartHint({ pattern, startDate }: { pattern: string; startDate: string }) {
+  if (!dateSchema.safeParse(startDate).success) return false;
+  if (pattern === 'monthly') return t('schedules.monthlyHint');
+  if (pattern === 'everyNDays' || pattern === 'cycle') return t('schedules.intervalHint');
+  const weekday = showWeekday(weekdayOf(startDate), 'long');
+  return pattern === 'weekly' && t('schedules.weeklyHint', { weekday });
+}

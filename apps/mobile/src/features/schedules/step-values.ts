@@ -1,5 +1,4 @@
 import {
-  checkWith,
   dateSchema,
   dayCountSchema,
   shiftDate,
@@ -13,15 +12,14 @@ import { numberField } from '@/hooks/field-schemas';
 
 export const STEP_STARTS = ['days', 'weeks', 'date'] as const;
 
-export interface StepValues {
-  amounts: string[];
-  /** One of `STEP_STARTS`: whether `after` or `from` says when it begins. */
-  by: string;
-  after: string;
-  from: string;
-}
-
 const waitField = numberField(dayCountSchema);
+const amounts = z.array(amountField);
+const stepField = z.discriminatedUnion('by', [
+  z.object({ amounts, by: z.literal('date'), after: z.string(), from: dateSchema }),
+  z.object({ amounts, by: z.enum(['days', 'weeks']), after: waitField, from: z.string() }),
+]);
+
+export type StepValues = z.input<typeof stepField>;
 
 /** The date of each step, or null where that cannot be told yet. */
 export function datesOfSteps(steps: StepValues[], countFrom: LocalDate) {
@@ -34,23 +32,21 @@ export function datesOfSteps(steps: StepValues[], countFrom: LocalDate) {
   return dates.slice(1);
 }
 
-/** Each step has its own rules, since they depend on the step before it. */
 export function stepsField(steps: StepValues[], startDate: LocalDate, countFrom: LocalDate) {
   const dates = datesOfSteps(steps, countFrom);
-  const fields = steps.map(({ by }, place) => {
-    const before = place === 0 ? startDate : (dates[place - 1] ?? '');
-    const inOrder = dateSchema.superRefine(checkWith((from) => stepDateProblem(from, before)));
-    return z
-      .object({
-        amounts: z.array(amountField),
-        by: z.string(),
-        after: by === 'date' ? z.string() : waitField,
-        from: by === 'date' ? inOrder : z.string(),
-      })
-      .transform(({ amounts }) => ({ amounts, from: dates[place] ?? '' }));
-  });
-  return z.tuple(fields as []) as unknown as z.ZodType<
-    z.output<(typeof fields)[number]>[],
-    StepValues[]
-  >;
+  function checkOrder(_: unknown, context: z.RefinementCtx) {
+    dates.forEach((date, place) => {
+      const problem = date && stepDateProblem(date, [startDate, ...dates][place] ?? '');
+      if (problem) context.addIssue({ code: 'custom', params: problem, path: [place, 'from'] });
+    });
+  }
+  return (
+    z
+      .array(stepField)
+      // A date's error shows while an amount is still empty too.
+      .superRefine(checkOrder, { when: () => true })
+      .transform((checked) =>
+        checked.map((step, place) => ({ amounts: step.amounts, from: dates[place] ?? '' })),
+      )
+  );
 }
