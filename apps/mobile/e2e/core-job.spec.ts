@@ -123,11 +123,13 @@ test('a vial is drawn on in proportion, and a replacement schedule does not ask 
     await user.press('Monday', 'checkbox');
     await user.press('Thursday', 'checkbox');
   });
-  await user.addSupply({
-    'Quantity on hand': '10',
-    Unit: 'mL',
-    'Used per dose': '0.25',
-  });
+  await user.press('Add supply');
+  await user.fill('Quantity on hand', '10');
+  await user.fill('Unit', 'mL');
+  await user.fill('Used per dose', '0.25');
+  await user.press('Tie this to a dose amount');
+  await user.fill('For a dose', '50');
+  await user.save();
   await user.sees('140 days left');
   await user.reopen();
   await user.press('Taken, Testosterone');

@@ -78,7 +78,7 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: '100%',
     padding: SPACE.xs,
   },
-  of2: { flexBasis: '50%' },
+  of2: { minWidth: '50%' },
   of3: { minWidth: '33%' },
   of4: { flexGrow: 0, minWidth: '25%' },
   chosen: { backgroundColor: palette.raised, borderColor: palette.tones.neutral.ink },
