@@ -94,7 +94,7 @@ describe.each(Object.entries(SCENARIOS))('%s', (_, scenario) => {
 });
 
 test('a root that landed and could not be taken back still has its pages', async () => {
-  const { after, attempt } = await prepare(SCENARIOS['an append']!);
+  const { storage, after, attempt } = await prepare(SCENARIOS['an append']!);
   const rootStep = disk.steps + 4;
   // The root lands and rejects; then the write that would restore the old one fails too.
   Object.defineProperty(disk, 'fault', {
@@ -107,5 +107,6 @@ test('a root that landed and could not be taken back still has its pages', async
   const saved = await attempt();
   Object.defineProperty(disk, 'fault', { value: null, writable: true });
   expect(saved).toBe(false);
+  await storage.renew();
   await expectAfterRestart(after);
 });

@@ -1,11 +1,11 @@
-import { changeSettings, deleteDose, recordOneOff } from '@treatment-log/domain';
+import { changeSettings, deleteDose, deleteTreatment, recordOneOff } from '@treatment-log/domain';
 
 import { eraseRecords } from '@/store/erase-records';
 import { dispatch } from '@/store/records-store';
 
 import { disk, files } from '../support/doubles';
 import { TAKEN } from '../support/routine';
-import { records, run, start, startWithHistory, state } from './phone';
+import { records, run, snapshot, start, startWithHistory, state } from './phone';
 
 const oneOff = () => recordOneOff(records().treatments[0].id, TAKEN);
 
@@ -67,4 +67,36 @@ test('"Delete all data" works even if nothing at all can be written', async () =
   await run(changeSettings({ followUps: false }));
   await expectKeptThroughLaunch();
   expect(records().settings.acceptedWelcome).toBe(true);
+});
+
+describe('deleting treatments with long histories', () => {
+  const deleteFirst = () => dispatch(deleteTreatment(records().treatments[0].id));
+  let ids;
+  beforeEach(async () => {
+    await startWithHistory(150);
+    ids = records().treatments.map(({ id }) => id);
+    disk.capacity = disk.used();
+  });
+
+  test('works, and their records have left the disk after the next launch', async () => {
+    const isStored = (id) => [...disk.values.values()].join().includes(`"treatmentId":"${id}"`);
+    expect([await deleteFirst(), await deleteFirst()]).toMatchObject([{ ok: true }, { ok: true }]);
+    expect(ids.map(isStored)).toEqual([true, true, true, true, true]);
+    await expectKeptThroughLaunch();
+    expect(ids.map(isStored)).toEqual([false, false, true, true, true]);
+    await expectKeptThroughLaunch();
+  });
+
+  test('is all or nothing with a crash at any step', async () => {
+    const [old, restore] = [records(), snapshot()];
+    for (let step = 1, saved = false; !saved; step++) {
+      restore();
+      await start();
+      disk.crashAt(step);
+      saved = (await deleteFirst()).ok;
+      expect(records().doses.length < old.doses.length).toBe(saved);
+      disk.recover();
+      await expectKeptThroughLaunch();
+    }
+  });
 });

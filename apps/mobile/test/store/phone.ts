@@ -42,9 +42,9 @@ export async function startWithRoutine() {
 }
 
 /** Enough for several pages of doses. */
-export async function startWithHistory() {
+export async function startWithHistory(days = 25) {
   await startFresh();
-  const history = buildHistory(25, new Date());
+  const history = buildHistory(days, new Date());
   const lists = Object.keys(EMPTY_RECORDS).map((name) => [name, { add: history[name] }]);
   const settings = { ...history.settings, unitSystem: 'imperial' };
   await run(() => ({ ok: true, change: { ...Object.fromEntries(lists), settings } }));

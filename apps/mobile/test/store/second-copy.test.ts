@@ -22,7 +22,7 @@ async function expectAfterLaunch(expected) {
   expect(records()).toEqual(expected);
 }
 
-beforeEach(startWithHistory);
+beforeEach(() => startWithHistory());
 
 test('it lies where no cloud backup reaches', () => {
   const folder = Platform.OS === 'ios' ? /\/RCTAsyncLocalStorage_V1\// : /\/Documents\//;
@@ -53,6 +53,13 @@ test('wiping AsyncStorage loses nothing, however often', async () => {
   // AsyncStorage has been filled again, and stands by itself.
   files.kept.clear();
   await expectAfterLaunch(records());
+});
+
+test('pages come back under their own names, which on iOS replaces their old files', async () => {
+  const names = new Set(disk.values.keys());
+  disk.values.clear();
+  await start();
+  expect(new Set(disk.values.keys())).toEqual(names);
 });
 
 test('a stop at any step of mending a wipe loses nothing', async () => {

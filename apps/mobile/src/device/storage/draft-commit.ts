@@ -4,12 +4,20 @@ import { pageKey } from './key-names';
 import type { Entry } from './key-value-backend';
 import type { CollectionState } from './load-collection';
 import { markOfPage, noteRestored } from './marks';
+import type { Page } from './page';
 import { paginate, type UnwrittenPage } from './paginate';
-import type { Page } from './read-pages';
 import type { StorageKey } from './record-storage';
 import { STORAGE_KEYS, type Root } from './root';
+import { thinOut } from './thin-out';
 
 export type CollectionStates = Partial<Record<StorageKey, CollectionState>>;
+
+export interface DraftOptions {
+  /** Up to so many stale pages are written again too. */
+  renewals?: number;
+  /** Collections that only lose records keep their pages. */
+  thin?: boolean;
+}
 
 const EMPTY_STATE: CollectionState = { pages: [], saved: [], aside: [] };
 
@@ -23,13 +31,13 @@ const isTooLong = (text: string) =>
 
 /**
  * Works out the pages to write, still without checksums, and what the root will list. It changes
- * none of its inputs. Up to `renewals` stale pages are written again too.
+ * none of its inputs.
  */
 export function draftCommit(
   before: CollectionStates,
   values: Partial<Records>,
   takeSerial: () => number,
-  renewals = 0,
+  { renewals = 0, thin }: DraftOptions,
 ) {
   const listing: Omit<Root, 'nextSerial'> = { pages: {}, aside: [] };
   const states: CollectionStates = {};
@@ -40,19 +48,22 @@ export function draftCommit(
     const list = (key === 'settings' ? values.settings && [values.settings] : values[key]) ?? null;
     const written: Page['records'][] = [];
 
-    function write({ text, records }: UnwrittenPage): Page {
+    function write({ text, records }: UnwrittenPage, serial = takeSerial()): Page {
       if (isTooLong(text)) throw new Error(`A record in ${key} is too large to store.`);
-      const serial = takeSerial();
       const name = pageKey(key, serial);
       entries.push([name, `{"format":${FORMAT_VERSION},"name":"${name}","records":${text}}`]);
       written.push(records);
       return { seal: [serial, records.length, markOfPage(records)], length: text.length, records };
     }
 
-    const pages = (list ? paginate(list, state) : state.pages).map((page) => {
+    const laidOut = list
+      ? (thin && thinOut(list, state.pages)) || paginate(list, state)
+      : state.pages;
+    const pages = laidOut.map((page) => {
       if (!('seal' in page)) return write(page);
-      const renewed = page.stale && renewals-- > 0;
-      return renewed ? write({ text: JSON.stringify(page.records), records: page.records }) : page;
+      const { stale, seal, records } = page;
+      if (!stale || renewals-- <= 0) return page;
+      return write({ text: JSON.stringify(records), records }, stale === 'lost' ? seal[0] : undefined);
     });
     const aside = noteRestored(state.aside, written);
     states[key] = { pages, saved: list ?? state.saved, aside };

@@ -1,5 +1,6 @@
 import type { KeyValueBackend } from './key-value-backend';
-import { readPages, type Page, type ReadPage, type StoredRecord } from './read-pages';
+import type { Page, StoredRecord } from './page';
+import { readPages, type ReadPage } from './read-pages';
 import type { StorageKey } from './record-storage';
 import type { AsidePage, Root } from './root';
 import type { SecondCopy } from './second-copy';

@@ -1,4 +1,4 @@
-import type { StoredRecord } from './read-pages';
+import type { StoredRecord } from './page';
 import { isLost, type AsidePage } from './root';
 
 const changedAt = ({ updatedAt, at }: StoredRecord) => updatedAt ?? at ?? '';

@@ -1,13 +1,13 @@
 import type { Records } from '@treatment-log/domain';
 
 import { withChecksum } from './checksum';
-import { draftCommit, type CollectionStates } from './draft-commit';
+import { draftCommit, type CollectionStates, type DraftOptions } from './draft-commit';
 import type { Entry, KeyValueBackend } from './key-value-backend';
 import { lossesIn, settleAside } from './losses';
 import { openRecords, ourKeys, removeEverything } from './open-records';
-import type { StoredRecord } from './read-pages';
-import type { RecordStorage, StorageKey } from './record-storage';
-import { isOutOfRoom } from './room';
+import type { StoredRecord } from './page';
+import type { RecordStorage, SaveOptions, StorageKey } from './record-storage';
+import { ifOutOfRoom, isOutOfRoom } from './room';
 import { isLost, STORAGE_KEYS } from './root';
 import { openSecondCopy, type CopyFolder } from './second-copy';
 
@@ -39,10 +39,10 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
   async function commit(
     base: CollectionStates,
     values: Partial<Records>,
-    { mayUseReserve = false, renewals = 0 },
+    { mayUseReserve = false, ...options }: SaveOptions & DraftOptions,
   ) {
     const { keeper } = whenOpen();
-    const draft = draftCommit(base, values, keeper.takeSerial, renewals);
+    const draft = draftCommit(base, values, keeper.takeSerial, options);
     const seal = async ([name, json]: Entry): Promise<Entry> => [
       name,
       await withChecksum(backend, json),
@@ -65,8 +65,12 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
     return 'ready';
   };
 
-  const saveAll: RecordStorage['saveAll'] = (values, options = {}) =>
-    commit(settleAside(states, options.aside), { ...owed, ...values }, options);
+  const saveAll: RecordStorage['saveAll'] = (values, options = {}) => {
+    const attempt = (thin: boolean) =>
+      commit(settleAside(states, options.aside), { ...owed, ...values }, { ...options, thin });
+    const saving = attempt(false);
+    return options.mayUseReserve ? saving.catch(ifOutOfRoom(() => attempt(true))) : saving;
+  };
 
   return {
     open,
@@ -92,9 +96,11 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
     async renew() {
       await whenOpen().keeper.tidy();
       const stale = Object.values(states).some(({ pages }) => pages.some((page) => page.stale));
-      const due = stale || owed !== null;
-      if (due) await commit(states, owed ?? {}, { renewals: RENEWALS_PER_COMMIT });
-      return due;
+      if (!stale && !owed) return false;
+      await commit(states, owed ?? {}, { renewals: RENEWALS_PER_COMMIT }).catch(
+        ifOutOfRoom(() => commit(states, owed ?? {}, { renewals: 1, mayUseReserve: true })),
+      );
+      return true;
     },
 
     async clearAll(keep = {}) {

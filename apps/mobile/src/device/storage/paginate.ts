@@ -1,7 +1,7 @@
 import { sharedRunLength, sharedStart } from '@treatment-log/domain';
 
 import type { CollectionState } from './load-collection';
-import type { Page, StoredRecord } from './read-pages';
+import type { Page, StoredRecord } from './page';
 
 /** In characters. A page is longer only if a single record is. */
 const PAGE_LENGTH = 64_000;

@@ -8,22 +8,12 @@ import {
 import { parseChecked } from './checksum';
 import { pageKey } from './key-names';
 import { readEach, type KeyValueBackend } from './key-value-backend';
+import type { Page, StoredRecord } from './page';
 import type { StorageKey } from './record-storage';
 import type { Seal } from './root';
 import type { SecondCopy } from './second-copy';
+import { keptBy } from './thin-out';
 import { parseVersion1Page } from './version-1';
-
-/** Settings are stored as a list of one, and have no id. */
-export type StoredRecord = object & { id?: string; at?: string; updatedAt?: string };
-
-export interface Page {
-  seal: Seal;
-  /** Of its text, in characters. */
-  length: number;
-  records: readonly StoredRecord[];
-  /** It has an old format, or came from the second copy, and so is to be written again. */
-  stale?: boolean;
-}
 
 export interface ReadPage extends Page {
   /** If false, `records` holds only those that could be saved from it. */
@@ -47,7 +37,7 @@ async function decode(
   seal: Seal,
   text: string | null | undefined,
 ): Promise<ReadPage> {
-  const [serial, recordCount, mark] = seal;
+  const [serial, recordCount, mark, mask] = seal;
   const length = text?.length ?? 0;
   const unchecked = mark === '' ? parseVersion1Page(text) : undefined;
   const checked = unchecked ? undefined : await parseChecked<StoredPage>(backend, text);
@@ -55,15 +45,17 @@ async function decode(
   if (!page || page.format > FORMAT_VERSION) {
     return { seal, length, records: [], intact: false, unread: text === undefined };
   }
+  const kept = keptBy(mask, page.records);
   if (page.format === FORMAT_VERSION) {
-    return { seal, length, records: page.records as StoredRecord[], intact: true };
+    const stale = mask ? 'outdated' : undefined;
+    return { seal, length, records: kept as StoredRecord[], intact: true, stale };
   }
 
-  const records = page.records
+  const records = kept
     .map((record) => upgradeRecord(key, record, page.format))
     .filter((record): record is StoredRecord => SCHEMAS[key].safeParse(record).success);
-  const intact = records.length === Math.max(recordCount, page.records.length);
-  return { seal, length, records, intact, stale: true };
+  const intact = records.length === kept.length && page.records.length >= recordCount;
+  return { seal, length, records, intact, stale: 'outdated' };
 }
 
 /** Reads pages in the current format, turning to the second copy for any that is damaged. */
@@ -76,11 +68,11 @@ export async function readPages(
   const names = seals.map((seal) => pageKey(key, seal[0]));
   const texts = await readEach(backend, names);
   return Promise.all(
-    seals.map(async (seal, index) => {
+    seals.map(async (seal, index): Promise<ReadPage> => {
       const page = await decode(backend, key, seal, texts[index]);
       if (page.intact) return page;
       const copied = await decode(backend, key, seal, await copy.read(pageKey(key, seal[0])));
-      return copied.intact ? { ...copied, stale: true } : page;
+      return copied.intact ? { ...copied, stale: copied.stale ?? 'lost' } : page;
     }),
   );
 }

@@ -4,6 +4,10 @@ const OUT_OF_ROOM = /SQLITE_FULL|disk is full|ENOSPC|No space left|Code=640|out 
 /** AsyncStorage rejects with a list of errors, which `String` joins. */
 export const isOutOfRoom = (error: unknown) => OUT_OF_ROOM.test(String(error));
 
+/** For `catch`: tries something else if there was no room, and lets any other error pass. */
+export const ifOutOfRoom = (instead: (error: unknown) => Promise<void>) => (error: unknown) =>
+  isOutOfRoom(error) ? instead(error) : Promise.reject(error);
+
 /** Enough for every page that deleting one entry rewrites. */
 const RESERVE_LENGTH = 300_000;
 

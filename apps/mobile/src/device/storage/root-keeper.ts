@@ -1,7 +1,7 @@
 import type { FoundRoot } from './find-root';
 import { RESERVE_KEY, rootCopyKey, rootKey } from './key-names';
 import type { Entry, KeyValueBackend } from './key-value-backend';
-import { isOutOfRoom, reserveText } from './room';
+import { ifOutOfRoom, reserveText } from './room';
 import { asideNames, listedNames, rootText, type Root } from './root';
 import type { SecondCopy } from './second-copy';
 
@@ -67,7 +67,12 @@ export function keepRoot(
       if (pages.length > 0) await backend.setMany(pages);
       // A root whose write fails may have landed all the same. Reading it back would not tell,
       // because iOS caches it. So the old one is restored, and the pages go only after that.
-      takeBack = () => put(name, oldText);
+      takeBack = async () => {
+        // Until then it is not known which root stands, and so nothing may be swept.
+        text = null;
+        await put(name, oldText);
+        text = oldText;
+      };
       await put(name, nextText);
     } catch (error) {
       await takeBack()
@@ -86,12 +91,13 @@ export function keepRoot(
       const next = { ...listing, nextSerial: ++nextSerial };
       const nextText = await rootText(backend, next);
       const attempt = () => write(nextText, pages, !mayUseReserve);
-      await attempt().catch(async (error) => {
-        if (!isOutOfRoom(error)) throw error;
-        if (mayUseReserve) await makeRoom();
-        else if (!copy.giveUp()) throw error;
-        await attempt();
-      });
+      await attempt().catch(
+        ifOutOfRoom(async (error) => {
+          if (mayUseReserve) await makeRoom();
+          else if (!copy.giveUp()) throw error;
+          await attempt();
+        }),
+      );
 
       [root, text] = [next, nextText];
       await put(spareName, text).catch(leaveForLater);

@@ -12,9 +12,10 @@ export const STORAGE_KEYS: readonly StorageKey[] = [...COLLECTION_NAMES, 'settin
 
 /**
  * Names a page, and says what would be lost with it: how many records, and the mark of the one
- * changed last. Where they are unknown, the count is 0 and the mark is empty.
+ * changed last. Where they are unknown, the count is 0 and the mark is empty. A page that is
+ * thinned out has a mask too.
  */
-export type Seal = [serial: number, recordCount: number, mark: string];
+export type Seal = [serial: number, recordCount: number, mark: string, mask?: string];
 
 /** A page that could not be read in full. It is never swept, and is tried again at each launch. */
 export interface AsidePage {
