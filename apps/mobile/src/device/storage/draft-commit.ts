@@ -63,7 +63,10 @@ export function draftCommit(
       if (!('seal' in page)) return write(page);
       const { stale, seal, records } = page;
       if (!stale || renewals-- <= 0) return page;
-      return write({ text: JSON.stringify(records), records }, stale === 'lost' ? seal[0] : undefined);
+      return write(
+        { text: JSON.stringify(records), records },
+        stale === 'lost' ? seal[0] : undefined,
+      );
     });
     const aside = noteRestored(state.aside, written);
     states[key] = { pages, saved: list ?? state.saved, aside };

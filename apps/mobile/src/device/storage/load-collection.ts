@@ -14,12 +14,15 @@ export interface CollectionState {
   aside: readonly AsidePage[];
 }
 
-export type LoadedCollection = Awaited<ReturnType<typeof loadCollection>>;
+/** What the set-aside pages give back, and what stays aside once the app has taken that in. */
+export interface Salvage {
+  returned: StoredRecord[];
+  stillAside: AsidePage[];
+}
 
 const idsOf = (records: readonly StoredRecord[]) => records.flatMap((record) => record.id ?? []);
 
-/** What the set-aside pages give back, and what stays aside once the app has taken that in. */
-function salvage(tried: [AsidePage, ReadPage][]) {
+function salvage(tried: [AsidePage, ReadPage][]): Salvage {
   const returned = new Map<string | undefined, StoredRecord>();
   const stillAside: AsidePage[] = [];
   // Where two pages hold one record, the later page has the later version.
@@ -53,5 +56,5 @@ export async function loadCollection(
   // `concat` copies whole arrays natively; `flatMap` would visit each record.
   const saved = ([] as StoredRecord[]).concat(...pages.map((page) => page.records));
   const state: CollectionState = { pages, saved, aside: tried.map(([entry]) => entry) };
-  return { state, ...salvage(tried), unread: read.some((page) => page.unread) };
+  return { state, salvage: salvage(tried), unread: read.some((page) => page.unread) };
 }

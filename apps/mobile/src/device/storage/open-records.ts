@@ -1,7 +1,8 @@
+import type { CollectionStates } from './draft-commit';
 import { findRoot } from './find-root';
 import { isOurKey, isRootKey } from './key-names';
 import type { KeyValueBackend } from './key-value-backend';
-import { loadCollection, type LoadedCollection } from './load-collection';
+import { loadCollection, type Salvage } from './load-collection';
 import type { StorageKey } from './record-storage';
 import { STORAGE_KEYS } from './root';
 import { keepRoot } from './root-keeper';
@@ -19,21 +20,23 @@ export async function openRecords(
   const found = await findRoot(backend, copy, [...new Set([...names, ...copy.keys()])]);
   if (found === 'newerVersion') return found;
 
-  const load = async (key: StorageKey) =>
-    [key, await loadCollection(backend, copy, found.root, key)] as const;
-  const loads = await Promise.all(STORAGE_KEYS.map(load));
-  const collections = Object.fromEntries(loads) as Record<StorageKey, LoadedCollection>;
+  const states: CollectionStates = {};
+  const salvage: Partial<Record<StorageKey, Salvage>> = {};
+  let { unread } = found;
+  let isEmpty = true;
+  await Promise.all(
+    STORAGE_KEYS.map(async (key) => {
+      const loaded = await loadCollection(backend, copy, found.root, key);
+      [states[key], salvage[key]] = [loaded.state, loaded.salvage];
+      if (loaded.state.saved.length + loaded.salvage.returned.length > 0) isEmpty = false;
+      else if (key === 'settings') unread ||= loaded.unread;
+    }),
+  );
+  if (unread && (!insist || isEmpty)) throw new Error('The stored records could not be read.');
 
-  const { settings } = collections;
-  const isEmpty = ({ state, returned }: LoadedCollection) =>
-    state.saved.length + returned.length === 0;
-  const unread = found.unread || (settings.unread && isEmpty(settings));
-  if (unread && (!insist || Object.values(collections).every(isEmpty))) {
-    throw new Error('The stored records could not be read.');
-  }
   const keeper = keepRoot(backend, copy, found, new Set(names));
   const needsWriting = found.needsWriting || found.root.aside.some(({ retired }) => retired);
-  return { keeper, collections, needsWriting };
+  return { keeper, states, salvage, needsWriting };
 }
 
 /** Needs no room and no readable root. The roots go last, so a stop part-way shows as damage. */

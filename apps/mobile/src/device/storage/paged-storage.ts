@@ -3,12 +3,14 @@ import type { Records } from '@treatment-log/domain';
 import { withChecksum } from './checksum';
 import { draftCommit, type CollectionStates, type DraftOptions } from './draft-commit';
 import type { Entry, KeyValueBackend } from './key-value-backend';
+import type { Salvage } from './load-collection';
 import { lossesIn, settleAside } from './losses';
 import { openRecords, ourKeys, removeEverything } from './open-records';
 import type { StoredRecord } from './page';
 import type { RecordStorage, SaveOptions, StorageKey } from './record-storage';
 import { ifOutOfRoom, isOutOfRoom } from './room';
 import { isLost, STORAGE_KEYS } from './root';
+import type { RootKeeper } from './root-keeper';
 import { openSecondCopy, type CopyFolder } from './second-copy';
 
 /** Few enough that an upgrade needs little spare room, and that a save never waits long behind it. */
@@ -26,14 +28,15 @@ function asValue<Key extends StorageKey>(key: Key, records: readonly StoredRecor
 export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder): RecordStorage {
   let copy = openSecondCopy(backend);
   /** `unreadable`: the records are ours to hold, but could not be opened. */
-  let opened: Awaited<ReturnType<typeof openRecords>> | 'closed' | 'unreadable' = 'closed';
+  let keeper: RootKeeper | 'closed' | 'unreadable' = 'closed';
   let states: CollectionStates = {};
+  let salvage: Partial<Record<StorageKey, Salvage>> = {};
   /** What must go with the next write, if one is owed. */
   let owed: Partial<Records> | null = null;
 
-  function whenOpen() {
-    if (typeof opened === 'string') throw new Error('The storage is not open.');
-    return opened;
+  function openKeeper() {
+    if (typeof keeper === 'string') throw new Error('The storage is not open.');
+    return keeper;
   }
 
   async function commit(
@@ -41,26 +44,29 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
     values: Partial<Records>,
     { mayUseReserve = false, ...options }: SaveOptions & DraftOptions,
   ) {
-    const { keeper } = whenOpen();
-    const draft = draftCommit(base, values, keeper.takeSerial, options);
+    const { takeSerial, commit: write } = openKeeper();
+    const draft = draftCommit(base, values, takeSerial, options);
     const seal = async ([name, json]: Entry): Promise<Entry> => [
       name,
       await withChecksum(backend, json),
     ];
-    await keeper.commit(draft.listing, await Promise.all(draft.entries.map(seal)), mayUseReserve);
+    await write(draft.listing, await Promise.all(draft.entries.map(seal)), mayUseReserve);
     [states, owed] = [draft.states, null];
   }
 
   const open: RecordStorage['open'] = async (options) => {
     copy.stop();
-    [opened, states, owed] = ['closed', {}, null];
+    [keeper, states, owed] = ['closed', {}, null];
     if (!(await backend.claim())) return 'heldElsewhere';
-    opened = 'unreadable';
+    keeper = 'unreadable';
     const names = await ourKeys(backend);
     copy = openSecondCopy(backend, folder);
-    opened = await openRecords(backend, copy, names, options?.insist ?? false);
-    if (opened === 'newerVersion') return opened;
-    for (const key of STORAGE_KEYS) states[key] = opened.collections[key].state;
+    const opened = await openRecords(backend, copy, names, options?.insist ?? false);
+    if (opened === 'newerVersion') {
+      keeper = 'closed';
+      return opened;
+    }
+    ({ keeper, states, salvage } = opened);
     owed = opened.needsWriting ? {} : null;
     return 'ready';
   };
@@ -77,24 +83,26 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
     saveAll,
     save: (key, value) => saveAll({ [key]: value }),
     losses: () => lossesIn(states),
-    makeRoom: async () => whenOpen().keeper.makeRoom(),
+    makeRoom: async () => openKeeper().makeRoom(),
 
     async load(key) {
-      const { state, returned, stillAside } = whenOpen().collections[key];
+      openKeeper();
+      const { saved = [], aside = [] } = states[key] ?? {};
+      const { returned = [], stillAside = aside } = salvage[key] ?? {};
       const damaged = stillAside.some(isLost);
-      return { value: asValue(key, state.saved), damaged, returned: asValue(key, returned) };
+      return { value: asValue(key, saved), damaged, returned: asValue(key, returned) };
     },
 
     absorb(values) {
       for (const key of STORAGE_KEYS) {
-        const { state, stillAside } = whenOpen().collections[key];
-        states[key] = { ...state, aside: stillAside };
+        const [state, found] = [states[key], salvage[key]];
+        if (state && found) states[key] = { ...state, aside: found.stillAside };
       }
-      owed = values;
+      [salvage, owed] = [{}, values];
     },
 
     async renew() {
-      await whenOpen().keeper.tidy();
+      await openKeeper().tidy();
       const stale = Object.values(states).some(({ pages }) => pages.some((page) => page.stale));
       if (!stale && !owed) return false;
       await commit(states, owed ?? {}, { renewals: RENEWALS_PER_COMMIT }).catch(
@@ -104,12 +112,13 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
     },
 
     async clearAll(keep = {}) {
-      if (opened !== 'unreadable') whenOpen();
+      if (keeper !== 'unreadable') openKeeper();
       try {
         copy.clear();
         await commit({}, keep, { mayUseReserve: true });
+        salvage = {};
       } catch (error) {
-        if (opened !== 'unreadable' && !isOutOfRoom(error)) throw error;
+        if (keeper !== 'unreadable' && !isOutOfRoom(error)) throw error;
         await removeEverything(backend);
         openSecondCopy(backend, folder).giveUp();
         await open();

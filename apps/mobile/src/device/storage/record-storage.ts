@@ -43,7 +43,7 @@ export interface RecordStorage {
    * is seldom lasting; with `insist`, only if nothing at all can be read.
    */
   open(options?: { insist: boolean }): Promise<OpenResult>;
-  /** What `open` found. */
+  /** From memory, since `open` has read everything. */
   load<Key extends StorageKey>(key: Key): Promise<Loaded<Key>>;
   /** Takes values that include all that `load` gave as `returned`. They go with the next write. */
   absorb(values: Partial<Records>): void;

@@ -24,7 +24,9 @@ export function thinOut(list: readonly StoredRecord[], pages: readonly Page[]) {
     const [serial, recordCount, mark, mask] = page.seal;
     const before = mask === undefined ? '1'.repeat(stays.length) : bitsOf(mask);
     const bits = before.replace(/1/g, () => (stays.shift() ? '1' : '0'));
-    return [{ ...page, seal: [serial, recordCount, mark, maskOf(bits)], records, stale: 'outdated' }];
+    return [
+      { ...page, seal: [serial, recordCount, mark, maskOf(bits)], records, stale: 'outdated' },
+    ];
   });
   return next === list.length ? thinned : null;
 }
