@@ -47,11 +47,9 @@ test('no recorded dose is asked for again: a day has no more to record than it g
       // A dose taken early for another day follows the edit, back to its own day too.
       const visitors = was.filter(({ dose }) => dose && dose.occurrence.date !== date);
       // Times pair with the day as a dose saw it, so a time that was dropped since can come back.
-      const seen = was.flatMap(({ dose, time }) =>
-        dose && dose.occurrence.time !== time
-          ? [dose.occurrence.dayTimes.length + dose.occurrence.alongside.length]
-          : [],
-      );
+      const seen = was
+        .flatMap(({ dose }) => dose?.occurrence ?? [])
+        .map(({ dayTimes, alongside }) => dayTimes.length + alongside.length);
       const dropped = Math.min(seen.length, Math.max(was.length, ...seen) - was.length);
       const allowed = Math.max(0, is.length - was.length) + visitors.length + dropped;
       const gained = after.unrecorded(date).length - before.unrecorded(date).length;

@@ -1,5 +1,5 @@
 import { dateOf, shiftDate, type LocalDate } from '../calendar';
-import { accept, edited, followedBy, type Command } from '../change';
+import { accept, followedBy, type Command } from '../change';
 import { deletion } from '../deletion';
 import { findById, type Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
@@ -37,7 +37,7 @@ const restoreEnds =
   (records, context) => {
     const replace = replaced.flatMap(({ id, endDate }) => {
       const schedule = findById(records.schedules, id);
-      return schedule ? [edited(schedule, { endDate }, context)] : [];
+      return (schedule && endDate && cutBefore(schedule, shiftDate(endDate, 1), context)) || [];
     });
     return accept({ schedules: { replace } });
   };

@@ -33,33 +33,46 @@ export interface Move {
   followers: Schedule[];
 }
 
-function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate): Move | null {
-  if (!MOVABLE[schedule.pattern] || schedule.intervalDays === 1) return null;
-  if (hasEnded(schedule, today)) return null;
-  const dose = history.doses.byOccurrence.findLast(({ scheduleId }) => scheduleId === schedule.id);
+/** A schedule's latest dose, if it was taken on another day than the one that it covers. */
+function slippedDoseOf(history: TreatmentHistory, { id }: Schedule) {
+  const { byOccurrence } = history.doses;
+  const dose = byOccurrence.findLast(({ scheduleId }) => scheduleId === id);
   const slot = dose?.status === 'taken' ? slotCoveredBy(history, dose) : undefined;
-  if (!dose || slot?.scheduleId !== schedule.id) return null;
+  if (!dose || slot?.scheduleId !== id) return null;
+  const [ownDate, takenOn] = [slot.date, clockOf(dose).date];
+  if (ownDate === takenOn) return null;
 
-  const ownDate = slot.date;
-  const takenOn = clockOf(dose).date;
-  const days = daysBetween(ownDate, takenOn);
+  const isDayDone = resolveDay(history, ownDate)
+    .occurrences.filter(({ scheduleId }) => scheduleId === id)
+    .every((one) => one.dose && (!one.dose.takenAt || clockOf(one.dose).date === takenOn));
+  // An edit can leave it covering a day before another that was recorded ahead.
+  const other = byOccurrence.findLast(
+    ({ scheduleId, occurrence }) => scheduleId === id && occurrence.date !== dose.occurrence.date,
+  );
+  const isLast = !other || other.occurrence.date <= ownDate;
+  return isDayDone && isLast ? { dose, ownDate, takenOn } : null;
+}
+
+function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate): Move | null {
+  const isMovable = MOVABLE[schedule.pattern] && schedule.intervalDays !== 1;
+  const slipped = isMovable && !hasEnded(schedule, today) && slippedDoseOf(history, schedule);
+  if (!slipped) return null;
+  const { dose, ownDate, takenOn } = slipped;
   // The pattern has been moved since, by hand or from this very dose.
-  if (days === 0 || versionOn(schedule, ownDate).startDate !== schedule.startDate) return null;
+  if (versionOn(schedule, ownDate).startDate !== schedule.startDate) return null;
+
   const previous = previousDateOf(schedule, shiftDate(ownDate, -1));
   const next = nextDateOf(schedule, shiftDate(ownDate, 1));
   if (!next || next <= takenOn || next < today || (previous && previous >= takenOn)) return null;
+  const days = daysBetween(ownDate, takenOn);
   const regimen = shifted(schedule, ownDate, days);
   const movedNext = firstDateFrom(regimen, shiftDate(takenOn, 1));
   if (movedNext < today || movedNext <= ownDate) return null;
-
   // An early dose is to cover the day taken, which a dose of a schedule that has gone would claim.
   if (days < 0 && resolveDay(history, takenOn).otherDoses.length > 0) return null;
 
-  const isDayDone = resolveDay(history, ownDate)
-    .occurrences.filter(({ scheduleId }) => scheduleId === schedule.id)
-    .every((one) => one.dose && (!one.dose.takenAt || clockOf(one.dose).date === takenOn));
   const followers = shiftedFollowers(schedule, regimen, history.schedules);
-  return isDayDone && followers ? { schedule, dose, takenOn, days, regimen, followers } : null;
+  return followers && { schedule, dose, takenOn, days, regimen, followers };
 }
 
 /** Each schedule whose latest dose was taken on another day than its own, until its next dose. */
