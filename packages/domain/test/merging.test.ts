@@ -224,6 +224,24 @@ describe('a dose that both sides recorded', () => {
   });
 });
 
+test("a skip that one side then took stays taken when the other corrects the skip's time", () => {
+  const { a } = twoPhones();
+  const dose = a.skip('01-04 08:00');
+  const b = a.copy();
+  a.at('01-04 09:00').take('01-04 08:00');
+  b.at('01-04 10:00').editDose(dose, { at: local('01-04 08:00') });
+  const takenAt = local('01-04 09:00').toISOString();
+  expect(merged(a, b, '01-04 11:00').records.doses).toMatchObject([{ status: 'taken', takenAt }]);
+});
+
+test('doses for two days stay two when an edit gives both the same place', () => {
+  const { a, b } = twoPhones();
+  a.at('01-04 20:00').take('01-05 08:00');
+  b.at('01-05 07:00').take('01-06 08:00');
+  b.addSchedule({ pattern: 'weekly', times: ['09:00'] }, { endEarlier: true });
+  expect(merged(a, b, '01-05 10:00').records.doses).toHaveLength(2);
+});
+
 describe('a schedule that both sides added', () => {
   function bothStepUp() {
     const { a, b } = twoPhones({ amount: 0.25 });

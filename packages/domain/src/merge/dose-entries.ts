@@ -10,13 +10,18 @@ const DRAWS_DEPEND_ON = ['status', 'amount', 'unit', 'treatmentId'] as const;
 /** One dose from copies that were edited apart. Without fitting draws, the recount draws anew. */
 export function combineDoseCopies(copies: readonly DoseEntry[]): DoseEntry {
   const dose = combineFields(copies, [
-    ['status', 'at', 'takenAt', 'utcOffset'],
     ['amount', 'unit'],
     ['treatmentId', 'scheduleId', 'scheduledFor', 'occurrence', 'oneOff'],
   ]);
+  // The time of a skip is not when the dose was taken.
+  const sameStatus = copies.filter(({ status }) => status === dose.status);
+  const { at, takenAt, utcOffset } = lastToChange(sameStatus, ['at', 'utcOffset']);
   const fitting = copies.filter((copy) => DRAWS_DEPEND_ON.every((key) => copy[key] === dose[key]));
   return {
     ...dose,
+    at,
+    takenAt,
+    utcOffset,
     site: dose.status === 'taken' ? dose.site : null,
     draws: fitting.length > 0 ? lastToChange(fitting, ['draws']).draws : [],
   };

@@ -1,5 +1,6 @@
 import { coveredKeyOf } from '../cover/cover';
 import { idsOfRecord } from '../edit-log';
+import { clockOf } from '../entry-time';
 import { dosesOf } from '../history/dose-index';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import type { Collections } from '../model/records';
@@ -34,16 +35,14 @@ function followingSchedule(dose: DoseEntry, schedules: SchedulesById): DoseEntry
   return shownAs(dose, { scheduleId, treatmentId, occurrence: { ...dose.occurrence, alongside } });
 }
 
-/** Whether a dose was recorded beside the other's occurrence, and so is not for it. */
-function sawAsAnother(dose: DoseEntry, other: DoseEntry) {
+/** Whether a dose is for another occurrence than the other, though an edit gives both one place. */
+function isForAnother(dose: DoseEntry, other: DoseEntry) {
   if (!isScheduled(dose) || !isScheduled(other)) return false;
   const { date, dayTimes, alongside } = dose.occurrence;
+  if (date !== other.occurrence.date) return clockOf(dose).date !== clockOf(other).date;
   const seen = [...dayTimes.map((time) => ({ scheduleId: dose.scheduleId, time })), ...alongside];
-  return (
-    date === other.occurrence.date &&
-    seen.some(
-      ({ scheduleId, time }) => scheduleId === other.scheduleId && time === other.occurrence.time,
-    )
+  return seen.some(
+    ({ scheduleId, time }) => scheduleId === other.scheduleId && time === other.occurrence.time,
   );
 }
 
@@ -95,7 +94,7 @@ export function* mergeDoses(
     (isScheduled(a) && isScheduled(b)) || placeOf(a) === placeOf(b);
   twins.uniteAlike(
     (dose) => [places.get(dose) ?? dose.id],
-    (a, b) => sawAsAnother(a, b) || sawAsAnother(b, a) || areBothMeant(sides, [a, b], lookAlike),
+    (a, b) => isForAnother(a, b) || isForAnother(b, a) || areBothMeant(sides, [a, b], lookAlike),
   );
   yield 1;
   return combineGroups(twins.groups(), combineDoseTwins);
