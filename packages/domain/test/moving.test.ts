@@ -92,6 +92,12 @@ describe('the offer', () => {
     expect(offered(world)).toEqual(days);
   });
 
+  test.each(['01-23 19:00', '01-27 19:00'])('for a dose at %s ends with a move by hand', (at) => {
+    const { world, id } = takenAt(at);
+    world.editSchedule(id, { startDate: day('01-28') }, { goOn: false });
+    expect(offered(world)).toEqual([]);
+  });
+
   test('is not made for a dose taken a whole period early', () => {
     const world = new World();
     world.addSchedule({ pattern: 'weekly' });

@@ -35,22 +35,17 @@ export interface Move {
 
 /** A schedule's latest dose, if it was taken on another day than the one that it covers. */
 function slippedDoseOf(history: TreatmentHistory, { id }: Schedule) {
-  const { byOccurrence } = history.doses;
-  const dose = byOccurrence.findLast(({ scheduleId }) => scheduleId === id);
+  const dose = history.doses.byOccurrence.findLast(({ scheduleId }) => scheduleId === id);
   const slot = dose?.status === 'taken' ? slotCoveredBy(history, dose) : undefined;
   if (!dose || slot?.scheduleId !== id) return null;
   const [ownDate, takenOn] = [slot.date, clockOf(dose).date];
-  if (ownDate === takenOn) return null;
+  // A dose that covers another day than it was recorded for has been moved by hand already.
+  if (ownDate === takenOn || ownDate !== dose.occurrence.date) return null;
 
   const isDayDone = resolveDay(history, ownDate)
     .occurrences.filter(({ scheduleId }) => scheduleId === id)
     .every((one) => one.dose && (!one.dose.takenAt || clockOf(one.dose).date === takenOn));
-  // An edit can leave it covering a day before another that was recorded ahead.
-  const other = byOccurrence.findLast(
-    ({ scheduleId, occurrence }) => scheduleId === id && occurrence.date !== dose.occurrence.date,
-  );
-  const isLast = !other || other.occurrence.date <= ownDate;
-  return isDayDone && isLast ? { dose, ownDate, takenOn } : null;
+  return isDayDone ? { dose, ownDate, takenOn } : null;
 }
 
 function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate): Move | null {
