@@ -40,7 +40,7 @@ export function DamageNotice() {
         <Notice
           tone="danger"
           icon="alert-circle-outline"
-          message={t('storage.damaged', { kinds }) + caution}
+          message={`${t('storage.damaged', { kinds })}${caution} ${t('storage.restoreHint')}`}
           action={{ onPress: () => router.navigate('/settings') }}
           onDismiss={dismiss}
         />

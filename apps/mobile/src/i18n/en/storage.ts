@@ -35,8 +35,8 @@ export const storage = {
     waiting: 'A change is still waiting for storage, and does not show here yet.',
     failed: 'A change that was waiting for storage could not be saved. Check your latest entries.',
   },
-  damaged:
-    'Some stored records could not be read ({{kinds}}). They are tried again at each start, and merging an export restores what it holds.',
+  damaged: 'Some stored records could not be read ({{kinds}}).',
+  restoreHint: 'Merge an export to restore them.',
   damagedDoses: 'Doses that you have already taken may show as unrecorded.',
   exportLacks: 'This export lacks records that could not be read: {{list}}.',
   someOf: 'some {{kind}}',
