@@ -89,3 +89,4 @@ export * from './units';
 export * from './upgrade';
 export * from './treatments/wants-schedule';
 export * from './work';
+export * from './doses/which-dose';

@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { Typography } from './Typography';
+import { useAsOpenSheet } from './open-sheet';
 import { KEYBOARD_SCROLLABLE } from './Page';
 import { RoundButton } from './RoundButton';
 import { claimTap } from './second-tap';
@@ -29,6 +30,8 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const shown = useIsFocused();
+  useAsOpenSheet(shown, onClose);
   const [translateY] = useState(() => new Animated.Value(SLIDE_FROM));
   useEffect(() => Animated.timing(translateY, SLIDE).start(), [translateY]);
 
@@ -39,7 +42,7 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={useIsFocused()}
+      visible={shown}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

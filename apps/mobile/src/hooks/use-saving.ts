@@ -9,8 +9,9 @@ import { dispatch, SLOW_SAVE_MS, type Saved } from '@/store/records-store';
  * One save for a form or sheet that then closes. Further taps are ignored while it runs and once
  * it has succeeded, so a double tap cannot save twice. After a failure it can be tried again. One
  * that hangs stops being busy, so that the user can leave; Today then tells how it stands.
+ * A screen that `staysOpen` can save again.
  */
-export function useSaving() {
+export function useSaving({ staysOpen = false } = {}) {
   const locked = useRef(false);
   const left = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -42,6 +43,10 @@ export function useSaving() {
     if (hung && left.current) return;
     if (saved.ok) {
       if (hung) setFailure(null);
+      if (staysOpen) {
+        locked.current = false;
+        setBusy(false);
+      }
       return onSaved?.(saved);
     }
     locked.current = false;

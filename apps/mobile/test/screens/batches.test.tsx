@@ -45,6 +45,16 @@ describe('Record all', () => {
     expectRows(/Semaglutide.*Due/, /Taken 08:00/, /Taken 08:00/);
   });
 
+  it('unticks a dose that the chosen time brings close to another', async () => {
+    await launchWithMorning();
+    await givenOneOff();
+    await moveClockTo('2027-01-04T21:00');
+    await press('Record all');
+    expect(control('Semaglutide', 'checkbox')).toBeChecked();
+    await choose('Scheduled time');
+    expect(control('Semaglutide', 'checkbox')).not.toBeChecked();
+  });
+
   it('skips the unticked ones together', async () => {
     await launchWithMorning();
     await press('Record all');
@@ -59,6 +69,8 @@ describe('Record all', () => {
 
   it('asks which day’s doses they were when the date is set back', async () => {
     await launchWithMorning(['22:00']);
+    const weekly = { pattern: 'weekly', startDate: '2027-01-05' } as const;
+    await givenSchedule({ ...weekly, treatmentId: await givenTreatment('Tuesdays only') });
     await moveClockTo('2027-01-05T07:00');
     await press('Record all');
     await pick('Date', '2027-01-04T12:00');
@@ -108,6 +120,13 @@ describe('a gap', () => {
     await restart();
     sees('3 doses unrecorded since yesterday');
     expect(statuses()).toEqual(['skipped', 'skipped', 'skipped']);
+  });
+
+  it('comes back when leaving it unrecorded is undone', async () => {
+    await press('Leave unrecorded');
+    lacks(/unrecorded since/);
+    await press('Undo');
+    sees('9 doses unrecorded since Mon 4 Jan');
   });
 
   it('leaves a later count alone unless the box is ticked', async () => {

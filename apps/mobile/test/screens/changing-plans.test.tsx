@@ -176,6 +176,14 @@ describe('steps', () => {
     expect(records().schedules[0].steps).toEqual([{ ...steps[1], from: '2027-01-20' }]);
   });
 
+  it('cannot be dated in the past by an edit', async () => {
+    await moveClockTo('2027-01-20T09:00');
+    await edit();
+    await pick('Date of step 2', '2027-01-11T12:00');
+    await press('Save');
+    expect(records().schedules[0].steps).toEqual(steps);
+  });
+
   it('move with the day only when the user asks', async () => {
     await take();
     await moveClockTo('2027-01-13T19:00');
@@ -199,4 +207,12 @@ it('refuses every 3.5 days, and says what does that', async () => {
   await fill('Number of days', '3.5');
   await press('Save');
   sees(/two weekly schedules/);
+});
+
+it('sets no end date until one is picked', async () => {
+  await launchWithRoutine();
+  await edit();
+  await press('End date');
+  await press('Save');
+  expect(records().schedules[0].endDate).toBeNull();
 });

@@ -1,6 +1,9 @@
 import { countSupply, editTreatment } from '@treatment-log/domain';
+import { act } from 'expo-router/testing-library';
 
-import { choose, control, field, fill, pick, press, records, restart } from '../support/app';
+import { showToday } from '@/features/today/show-today';
+
+import { choose, control, field, fill, pick, press, records, restart, wait } from '../support/app';
 import { givenOneOff, givenTaken, givenTreatment } from '../support/plans';
 import {
   expectRows,
@@ -8,6 +11,7 @@ import {
   lacks,
   launchWithRoutine,
   moveClockTo,
+  open,
   sees,
   stock,
   take,
@@ -86,6 +90,40 @@ describe('which dose it was', () => {
     expect(records().doses).toMatchObject([{ occurrence: { date }, amount }]);
   });
 
+  it.each([
+    ['taken', ['2027-01-04 taken']],
+    ['skipped', ['2027-01-04 taken', '2027-01-05 skipped']],
+  ])('is asked in the form of a dose that was %s, too', async (status, entries) => {
+    await launchWithRoutine(NIGHTLY);
+    await moveClockTo('2027-01-05T07:00');
+    await givenTaken('2027-01-05', { status }, '22:00');
+    await open(`/doses/${records().doses[0].id}`);
+    await choose('Taken');
+    await pick('Date', '2027-01-04T12:00');
+    await pick('Time', '2027-01-04T22:00');
+    await choose('Yesterday 22:00');
+    await press('Save');
+    const recorded = records().doses.map((dose) => `${dose.occurrence.date} ${dose.status}`);
+    expect([recorded, stock()]).toEqual([entries, 9]);
+  });
+
+  it('wants its time chosen once a sheet has stood open overnight', async () => {
+    await launchWithRoutine();
+    await press('Taken, Semaglutide');
+    await moveClockTo('2027-01-05T08:05');
+    await press('Save');
+    sees('Choose one of the options');
+    expect(records().doses).toEqual([]);
+  });
+
+  it('is today’s again for someone who comes back to a day picked earlier', async () => {
+    await launchWithRoutine(NIGHTLY);
+    await choose('Tuesday 5 January');
+    await moveClockTo('2027-01-04T22:01');
+    await take('22:00');
+    expect(records().doses).toMatchObject([{ occurrence: { date: '2027-01-04' } }]);
+  });
+
   it('is not asked for last night’s dose, whose scheduled time is one tap away', async () => {
     await launchWithRoutine(NIGHTLY);
     await moveClockTo('2027-01-05T00:30');
@@ -113,8 +151,9 @@ describe('a close dose', () => {
     expectRows(/already taken close to this one: Yesterday 19:00/);
     await press('Taken, Semaglutide');
     expect(control('Save another dose')).toBeEnabled();
+    await press('Left thigh', 'checkbox');
     await press('That was this dose');
-    expectRows(/Taken Yesterday 19:00/);
+    expectRows(/Taken Yesterday 19:00 · Left thigh/);
     expect([records().doses.length, stock()]).toEqual([2, 8]);
     await press('Undo');
     expectRows(/Due/);
@@ -163,6 +202,33 @@ describe('a one-off dose', () => {
     expect(field('Amount')).toHaveDisplayValue('');
   });
 
+  it('counts a tap on the unit already shown as a pick', async () => {
+    await press('Log one-off dose');
+    await choose('mg');
+    await choose('Vitamin D');
+    expect(control('mg', 'radio')).toBeChecked();
+  });
+
+  it('hands the offered dose what was typed, even if that equals the default', async () => {
+    await givenOneOff({ amount: 2, at: new Date('2027-01-01T09:00') });
+    await press('Log one-off dose');
+    await choose('Semaglutide');
+    await fill('Amount', '2');
+    await press('Record that one instead');
+    await press('Save');
+    expectRows(/2 mg.*Taken/);
+  });
+
+  it('does not hand it a time that nobody chose', async () => {
+    await moveClockTo('2027-01-06T09:00');
+    await choose('Tuesday 5 January');
+    await press('Log one-off dose');
+    await choose('Semaglutide');
+    await press('Record that one instead');
+    await press('Save');
+    sees('Choose one of the options');
+  });
+
   it('is dated the day that Today shows', async () => {
     await press('Previous week');
     await press('Log one-off dose');
@@ -174,7 +240,7 @@ describe('a one-off dose', () => {
 });
 
 describe('the confirm sheet', () => {
-  const open = async (fields) => {
+  const openSheet = async (fields) => {
     await launchWithRoutine();
     const [treatment] = records().treatments;
     await given(editTreatment(treatment.id, { ...treatment, ...fields }));
@@ -182,7 +248,11 @@ describe('the confirm sheet', () => {
   };
 
   it('converts the amount in the field at the user’s concentration, and shows the notes', async () => {
-    await open({ concentration: 2.5, concentrationUnit: 'MG/ML', notes: 'Kept in the fridge' });
+    await openSheet({
+      concentration: 2.5,
+      concentrationUnit: 'MG/ML',
+      notes: 'Kept in the fridge',
+    });
     sees('0.1 mL, or 10 units on a 100-unit syringe, at your 2.5 mg/mL');
     sees('Kept in the fridge');
     await fill('Amount', '0,5');
@@ -190,14 +260,14 @@ describe('the confirm sheet', () => {
   });
 
   it('names syringe units for injections only, and turns no mass into IU', async () => {
-    await open({ form: 'liquid', concentration: 2.5, concentrationUnit: 'mg/ml' });
+    await openSheet({ form: 'liquid', concentration: 2.5, concentrationUnit: 'mg/ml' });
     sees('0.1 mL, at your 2.5 mg/mL');
-    await open({ concentration: 100, concentrationUnit: 'IU/mL' });
+    await openSheet({ concentration: 100, concentrationUnit: 'IU/mL' });
     lacks(/at your/);
   });
 
   it('offers sites for a patch, and marks the one last used', async () => {
-    await open({ form: 'topical' });
+    await openSheet({ form: 'topical' });
     await press('Left shoulder', 'checkbox');
     await press('Save');
     await givenOneOff({ site: 'Lower back' });
@@ -205,5 +275,32 @@ describe('the confirm sheet', () => {
     await press('Taken, Semaglutide');
     expect(control('Lower back, Last used, 24 h ago', 'checkbox')).not.toBeChecked();
     expect(control('Left shoulder, Used 24 h ago', 'checkbox')).not.toBeChecked();
+  });
+});
+
+describe('a sheet that a reminder asks for', () => {
+  async function remind() {
+    const refs = [{ scheduleId: records().schedules[0].id, date: '2027-01-04', time: '08:00' }];
+    act(() => showToday({ how: 'take', refs }));
+    await wait();
+  }
+  beforeEach(() => launchWithRoutine());
+
+  it('waits for an edited form, and starts from what that saved', async () => {
+    await open(`/schedules/${records().schedules[0].id}`);
+    await fill('Amount', '0.5');
+    await remind();
+    await press('Keep editing');
+    await press('Save');
+    expect(field('Amount')).toHaveDisplayValue('0.5');
+  });
+
+  it('asks before it takes the place of an edited sheet', async () => {
+    await press('Skip, Semaglutide');
+    await fill('Reason', 'Nausea');
+    await remind();
+    await press('Discard');
+    await press('Save');
+    expectRows(/Taken 09:00/);
   });
 });

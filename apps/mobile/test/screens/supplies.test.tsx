@@ -127,7 +127,7 @@ describe('the form', () => {
     expect(records().supplies).toEqual([]);
   });
 
-  it('keeps a stored rate, and says that a new unit converts nothing', async () => {
+  it('says that a new unit converts nothing, and starts the rate over', async () => {
     await treating(AT_200, { amount: 50 });
     await stocked(40, { unit: 'doses' });
     await openSupply();
@@ -136,9 +136,21 @@ describe('the form', () => {
     await press('mL', 'checkbox');
     sees(/^The quantity is not converted: it was 40 doses/);
     await fill('Quantity on hand (mL)', '10');
+    sees(/^Each 50 mg dose uses 0.25 mL/);
+    await press('vials', 'checkbox');
+    expect(shown('Used per dose')).toBe('');
+    await press('doses', 'checkbox');
+    expect(shown('Used per dose')).toBe('1');
+    await press('mL', 'checkbox');
     await press('Save');
-    expect(records().supplies[0]).toMatchObject({ quantity: 10, perDoseUse: 1, perAmount: null });
+    await took(50);
+    expect(stock()).toBe(9.75);
+  });
 
+  it('keeps a stored rate that disagrees with the units until its correction is taken', async () => {
+    await treating(AT_200, { amount: 50 });
+    await stocked(10, { unit: 'mL' });
+    await openSupply();
     sees('A dose of 50 mg comes to 0.25 mL, but takes 1 mL from this supply.');
     await press('Count 0.25 mL instead');
     lacks(/^A dose of 50 mg/);

@@ -1,5 +1,5 @@
 // What a form for recording starts with.
-import { dateOf, timeOf, type LocalDate, type WallClock } from '../calendar';
+import { dateOf, instantOf, timeOf, type LocalDate, type WallClock } from '../calendar';
 import { lastTakenDose } from '../history/lookups';
 import { COMMON_DOSE_UNITS, type DoseUnit } from '../model/fields';
 import type { Records } from '../model/records';
@@ -7,8 +7,8 @@ import type { Treatment } from '../model/treatment';
 import { isPastDue, type Occurrence } from '../occurrences/occurrences';
 
 /** For a missed dose of an earlier day, "now" is no safe guess, so the user chooses the time. */
-export const needsTimeChosen = (occurrence: Pick<Occurrence, 'date' | 'at'>, now: Date) =>
-  occurrence.date < dateOf(now) && isPastDue(occurrence, now);
+export const needsTimeChosen = ({ date, time }: WallClock, now: Date) =>
+  date < dateOf(now) && isPastDue({ at: instantOf(date, time) }, now);
 
 /** When an unrecorded row's dose would most likely be said to have been taken. */
 export const likelyTimeOf = (occurrence: Occurrence, now: Date) =>
@@ -45,5 +45,5 @@ export const doseUnitsFor = (
   ]),
 ];
 
-export const takesSites = (form: Treatment['form'] | undefined) =>
+export const takesSites = (form: Treatment['form'] | undefined): form is 'injection' | 'topical' =>
   form === 'injection' || form === 'topical';

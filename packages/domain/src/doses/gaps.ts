@@ -23,6 +23,14 @@ export function fillableBetween(
   return days.filter(({ dose, at }) => !dose && at >= earliest && at <= now);
 }
 
+const listAgain =
+  (refs: readonly OccurrenceRef[]): Command =>
+  ({ settings }) => {
+    const keys = new Set(refs.map(keyOf));
+    const leftUnrecorded = settings.leftUnrecorded.filter((key) => !keys.has(key));
+    return accept({ settings: { ...settings, leftUnrecorded } });
+  };
+
 /** Takes missed doses off Today's line about gaps. They stay unrecorded, and still count as missed. */
 export const leaveUnrecorded =
   (refs: readonly OccurrenceRef[]): Command =>
@@ -30,5 +38,6 @@ export const leaveUnrecorded =
     // A key starts with its date, and the line looks no further back than this.
     const oldest = shiftDate(dateOf(now), -GAP_DAYS);
     const keys = [...settings.leftUnrecorded, ...refs.map(keyOf)].filter((key) => key >= oldest);
-    return accept({ settings: { ...settings, leftUnrecorded: [...new Set(keys)] } });
+    const leftUnrecorded = [...new Set(keys)];
+    return accept({ settings: { ...settings, leftUnrecorded } }, { undo: listAgain(refs) });
   };

@@ -1,5 +1,7 @@
 import { dateOf, datesBetween, shiftDate, type LocalDate } from '../calendar';
+import { slotCoveredBy } from '../cover/cover';
 import { historyOf, type TreatmentHistory } from '../history/history';
+import { isScheduled, type DoseEntry } from '../model/dose';
 import { dateSchema } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
@@ -62,6 +64,13 @@ export function findOccurrence(records: Records, ref: OccurrenceRef): Occurrence
   if (!treatment || !dateSchema.safeParse(ref.date).success) return null;
   const key = keyOf(ref);
   return occurrencesOn(historyOf(records, treatment), ref.date).find((o) => o.key === key) ?? null;
+}
+
+/** The occurrence that a dose stands for now, which an edit may have moved from its own. */
+export function occurrenceCoveredBy(records: Records, dose: DoseEntry): Occurrence | null {
+  const treatment = findById(records.treatments, dose.treatmentId);
+  const slot = treatment && isScheduled(dose) && slotCoveredBy(historyOf(records, treatment), dose);
+  return slot ? findOccurrence(records, slot) : null;
 }
 
 /** Past days, today and each schedule's next occurrence can be recorded; later ones not yet. */

@@ -1,4 +1,4 @@
-import { dateOf, shiftDate, timeOf, wallClockOf, type LocalDate } from '../calendar';
+import { dateOf, laterOf, shiftDate, timeOf, wallClockOf, type LocalDate } from '../calendar';
 import type { Amounts, Regimen, Schedule, ScheduleDraft, ScheduleVersion } from '../model/schedule';
 import { amountAtTime, fromDate } from '../patterns/amounts';
 import { slotsOf, wasForeseen } from '../patterns/slots';
@@ -59,6 +59,13 @@ export const editablePart = <Plan extends Regimen>(
   today: LocalDate,
   plan: Plan,
 ): Plan => (isNew(schedule, today) ? plan : fromDate(plan, today));
+
+/** The date after which a form's first step begins: an edit cannot reach back to a start long past. */
+export const firstStepAfter = (
+  schedule: Schedule | undefined,
+  startDate: LocalDate,
+  today: LocalDate,
+) => (schedule && !isNew(schedule, today) ? laterOf(startDate, today) : startDate);
 
 /** The versions that govern the days before today, which an edit must leave as they were. */
 function pastVersions(schedule: Schedule, draft: ScheduleDraft, now: Date): ScheduleVersion[] {

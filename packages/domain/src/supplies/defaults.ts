@@ -95,22 +95,25 @@ export function usualThreshold(
   return [Math.max(weeksUse, twoDoses), twoDoses].find((threshold) => threshold < quantity) ?? 0;
 }
 
-/** Adds the supply that a treatment's own entries imply, with nothing but its quantity given. */
+/** The unit and rate that a treatment's own entries imply for its supply. */
+export function usualUse(treatment: Treatment, usual: DoseAmount | null) {
+  const [unit = 'doses'] = supplyUnitsFor(treatment, usual?.unit);
+  return { unit, ...impliedRate(unit, treatment, usual) };
+}
+
+/** Adds that supply, with nothing but its quantity given. */
 export const addUsualSupply =
   (treatmentId: string, quantity: number, today: LocalDate): Command =>
   (records, context) => {
     const treatment = findById(records.treatments, treatmentId);
     if (!treatment) return refuse('notFound');
     const history = historyOf(records, treatment);
-    const usual = usualDose(history, today);
-    const [unit = 'doses'] = supplyUnitsFor(treatment, usual?.unit);
-    const rate = impliedRate(unit, treatment, usual);
-    const lowThreshold = usualThreshold(history, rate, quantity, today);
+    const use = usualUse(treatment, usualDose(history, today));
+    const lowThreshold = usualThreshold(history, use, quantity, today);
     const draft = {
       name: treatment.name,
-      unit,
+      ...use,
       lowThreshold,
-      ...rate,
       openedOn: null,
       useWithinDays: null,
     };

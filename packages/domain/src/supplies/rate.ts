@@ -17,6 +17,8 @@ export function stockNeeded(rate: UseRate, dose: DoseAmount): number {
 export const spellsUnit = (supplyUnit: string, singular: string) =>
   ['', 's', 'es'].some((ending) => foldName(singular) + ending === foldName(supplyUnit));
 
+export const isSameUnit = (a: string, b: string) => spellsUnit(a, b) || spellsUnit(b, a);
+
 export const doseUnitNamed = (supplyUnit: string): DoseUnit | undefined =>
   DOSE_UNITS.find((unit) => spellsUnit(supplyUnit, unit));
 

@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { wallClockOf } from '@treatment-log/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { showDate, showTime, spoken, uses24HourClock } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
 
 import { Typography } from '../Typography';
+import { PillButton } from '../PillButton';
 import { Tappable } from '../Tappable';
 import { useFieldStyles } from './FieldFrame';
 import type { DateTimeInputProps } from './date-time-props';
@@ -22,37 +24,51 @@ export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTim
   const { t } = useTranslation();
   const field = useFieldStyles();
   const { scheme, tones } = usePalette();
+  const [asking, setAsking] = useState(false);
   const box = [field.box, styles.centred, invalid && field.wrong];
 
   const text = value || wallClockOf(new Date())[mode];
+  function answer(picked: string) {
+    setAsking(false);
+    if (picked !== value) onChange(picked);
+  }
   const picker = {
     mode,
     timeZoneName: 'UTC',
     value: new Date(toUtc[mode](text)),
     onValueChange: (_event: unknown, instant: Date) => {
       const picked = wallClockOf(instant, 0)[mode];
-      if (picked !== value) onChange(picked);
+      answer(picked);
     },
   };
 
-  if (Platform.OS === 'ios' && value) {
+  if (Platform.OS === 'ios' && (value || asking)) {
+    // The compact control cannot be empty, and a calendar does not report the day it opened on.
     return (
-      <View style={[box, styles.start]}>
+      <View style={value ? [box, styles.start] : null}>
         <DateTimePicker
           {...picker}
-          display="compact"
+          display={value ? 'compact' : 'inline'}
           accessibilityLabel={label}
           accentColor={tones.accent.ink}
           themeVariant={scheme}
         />
+        {!value && (
+          <PillButton
+            compact
+            variant="text"
+            title={t('common.today')}
+            about={label}
+            onPress={() => answer(text)}
+          />
+        )}
       </View>
     );
   }
 
   function open() {
     Keyboard.dismiss();
-    // The compact control cannot be empty, so it appears once there is a value to change.
-    if (Platform.OS === 'ios') onChange(text);
+    if (Platform.OS === 'ios') setAsking(true);
     else DateTimePickerAndroid.open({ ...picker, is24Hour: uses24HourClock });
   }
   const shown = value ? (mode === 'date' ? showDate : showTime)(value) : t('common.notSet');

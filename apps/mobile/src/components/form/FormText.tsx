@@ -9,11 +9,13 @@ export type FormTextProps<Values extends FieldValues, Output> = Binding<Values, 
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
+  onInput,
   ...box
 }: FormTextProps<Values, Output>) {
   const { value, error, focusTarget, type, leave } = useBinding<Values, string, Output>({
     control,
     name,
+    onInput,
   });
   // Passing through an empty field is no mistake yet.
   const onBlur = value === '' ? undefined : leave;

@@ -13,6 +13,8 @@ const TAP_MS = 250;
 export interface Binding<Values extends FieldValues, Value, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, Value>;
+  /** The user entered this, which may be the value that the field already had. */
+  onInput?: (value: Value) => void;
 }
 
 /** A list or a date and time reports on its parts, but shows one message. */
@@ -25,8 +27,13 @@ function firstMessage(error: unknown): string | undefined {
 export function useBinding<Values extends FieldValues, Value, Output>({
   control,
   name,
+  onInput,
 }: Binding<Values, Value, Output>) {
   const { field, fieldState } = useController({ control, name });
+  function type(value: Value) {
+    field.onChange(value);
+    onInput?.(value);
+  }
   return {
     value: field.value as Value,
     error: firstMessage(fieldState.error),
@@ -34,11 +41,11 @@ export function useBinding<Values extends FieldValues, Value, Output>({
     errorOf: (part: keyof Value & string) => firstMessage(get(fieldState.error, part)),
     focusTarget: field.ref,
     /** For typing, which is checked once the field is left. */
-    type: (value: Value) => field.onChange(value),
+    type,
     leave: () => void setTimeout(field.onBlur, TAP_MS),
     /** For picking, which is checked at once. */
     pick: (value: Value) => {
-      field.onChange(value);
+      type(value);
       field.onBlur();
     },
   };

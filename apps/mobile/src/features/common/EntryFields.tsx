@@ -38,7 +38,6 @@ interface UnitFieldProps<Values extends FieldValues, Output> extends Binding<
   /** The units that fit it are offered too. */
   form: Treatment['form'] | undefined;
   hint?: string | false;
-  onPicked?: (unit: string) => void;
 }
 
 const UNITS_ON_A_LINE = 6;

@@ -8,16 +8,16 @@ import { namesOf } from './dose-words';
 
 interface CountOverrideProps {
   /** The save as it would run with the box ticked. */
-  ticked: Command | undefined;
+  saveDespiteCount: Command | undefined;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** Shown only where a count stops a dose from moving stock. */
-export function CountOverride({ ticked, ...box }: CountOverrideProps) {
+export function CountOverride({ saveDespiteCount: save, ...box }: CountOverrideProps) {
   const { t } = useTranslation();
   const records = useRecords();
-  const names = ticked && namesOf(suppliesHeldByCount(records, ticked, new Date()));
+  const names = save && namesOf(suppliesHeldByCount(records, save, new Date()));
   if (!names) return null;
   return (
     <TickBox

@@ -26,7 +26,7 @@ export function DeleteDose({ dose, onDeleted }: DeleteDoseProps) {
         <Typography tone="neutral">{t('doses.deleteReturns')}</Typography>
       )}
       <CountOverride
-        ticked={deleteDose(dose.id, { despiteCount: true })}
+        saveDespiteCount={deleteDose(dose.id, { despiteCount: true })}
         value={despiteCount}
         onChange={setDespiteCount}
       />

@@ -12,38 +12,40 @@ interface DoseDetailFieldsProps {
   control: DoseControl;
   values: DoseValues;
   treatment: Treatment | undefined;
-  /** The unit can be chosen, and a site given for any treatment: the forms, not the sheet. */
-  full?: { onUnitPicked?: () => void };
-  /** The save as it would run if told to change the stock despite a count. */
-  despiteCount: Command | undefined;
+  /** On a page the unit can be chosen, and a site given for any treatment. */
+  onPage?: boolean;
+  saveDespiteCount: Command | undefined;
+  onAmountInput?: () => void;
+  onUnitInput?: () => void;
 }
 
 /** What follows the time in every form for one dose. */
 export function DoseDetailFields(props: DoseDetailFieldsProps) {
-  const { control, values, treatment, full } = props;
-  const { field: override } = useController({ control, name: 'despiteCount' });
+  const { control, values, treatment, onPage = false } = props;
+  const { field: despiteCount } = useController({ control, name: 'despiteCount' });
   const dose = typedAmount(values);
-  const asksSite = !!full || takesSites(treatment?.form) || values.site !== '';
+  const asksSite = onPage || takesSites(treatment?.form) || values.site !== '';
   return (
     <>
       <AmountField
         control={control}
         name="amount"
-        unit={full ? undefined : values.unit}
+        unit={onPage ? undefined : values.unit}
         hint={dose && treatment && showVolume(dose, treatment)}
+        onInput={props.onAmountInput}
       />
-      {full && (
+      {onPage && (
         <UnitField
           control={control}
           name="unit"
           form={treatment?.form}
-          onPicked={full.onUnitPicked}
+          onInput={props.onUnitInput}
         />
       )}
       <CountOverride
-        ticked={props.despiteCount}
-        value={override.value}
-        onChange={override.onChange}
+        saveDespiteCount={props.saveDespiteCount}
+        value={despiteCount.value}
+        onChange={despiteCount.onChange}
       />
       {values.status === 'taken' && asksSite && (
         <SiteField control={control} form={treatment?.form} />

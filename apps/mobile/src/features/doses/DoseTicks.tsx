@@ -4,38 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { TickBox } from '@/components/fields/TickBox';
 import { PillButton } from '@/components/PillButton';
 import { HStack, VStack } from '@/components/Stacks';
-import { showAmount } from '@/i18n/format';
+import { asLines, showAmount } from '@/i18n/format';
+
+export interface DoseTick {
+  /** Its place in the sheet's list of ticks. */
+  place: number;
+  occurrence: Occurrence;
+  ticked: boolean;
+  fact: string | null;
+  warning?: string | null;
+}
 
 interface DoseTicksProps {
-  doses: { occurrence: Occurrence; note?: string | null }[];
-  /** By place in `doses`. */
-  ticked: boolean[];
-  onChange: (ticked: boolean[]) => void;
+  doses: DoseTick[];
+  onTick: (places: number[], on: boolean) => void;
 }
 
 /** The doses of one time, each of which can be left out. */
-export function DoseTicks({ doses, ticked, onChange }: DoseTicksProps) {
+export function DoseTicks({ doses, onTick }: DoseTicksProps) {
   const { t } = useTranslation();
+  const all = doses.map(({ place }) => place);
   return (
     <VStack gap="xs">
-      {doses.map(({ occurrence, note }, place) => (
+      {doses.map(({ place, occurrence, ticked, fact, warning }) => (
         <TickBox
-          key={occurrence.key}
+          key={place}
           label={occurrence.treatment.name}
-          detail={showAmount(occurrence)}
-          hint={note ?? undefined}
+          detail={asLines(showAmount(occurrence), fact)}
+          hint={warning ?? undefined}
           hintTone="warning"
-          value={ticked[place] ?? false}
-          onChange={(on) => onChange(ticked.map((was, at) => (at === place ? on : was)))}
+          value={ticked}
+          onChange={(on) => onTick([place], on)}
         />
       ))}
-      {ticked.filter(Boolean).length > 2 && (
+      {doses.filter(({ ticked }) => ticked).length > 2 && (
         <HStack>
           <PillButton
             compact
             variant="text"
             title={t('doses.untickAll')}
-            onPress={() => onChange(ticked.map(() => false))}
+            onPress={() => onTick(all, false)}
           />
         </HStack>
       )}

@@ -1,12 +1,13 @@
 import {
   assignDose,
+  clockOf,
   closeDoseTo,
   DOSE_STATUSES,
+  editAsDoseOf,
   editDose,
   findById,
-  findOccurrence,
-  instantOnClock,
   isTakingSkipped,
+  occurrenceCoveredBy,
   occurrenceToOffer,
   type DoseEntry,
 } from '@treatment-log/domain';
@@ -24,11 +25,12 @@ import { useRecords } from '@/hooks/use-records';
 import { showDayTime } from '@/i18n/format';
 
 import { announceRecorded } from './announce';
+import { CloseDoseNotice } from './CloseDoseNotice';
 import { DeleteDose } from './DeleteDose';
 import { doseFormSchema, doseValuesFrom, type CheckedDose, type DoseValues } from './dose-values';
-import { showCloseDose } from './dose-words';
 import { DoseDetailFields } from './DoseDetailFields';
-import { timeChoiceAt, timeChoiceFor, timeSoFar } from './time-choice';
+import { DoseStockWarnings } from './DoseStockWarnings';
+import { dosesMeant, NO_TIME_CHOSEN, timeSoFar } from './time-choice';
 import { TimeChoiceField } from './TimeChoiceField';
 import { TreatmentField } from './TreatmentField';
 
@@ -40,33 +42,41 @@ export function EditDoseForm({ dose }: EditDoseFormProps) {
   const { t } = useTranslation();
   const [now, today] = [useNow(), useToday()];
   const records = useRecords();
-  const { scheduleId, occurrence: scheduled } = dose;
+  const own = occurrenceCoveredBy(records, dose);
+  const scheduled = own ?? dose.occurrence;
   const treatments = records.treatments.filter(
     ({ id, status }) => id === dose.treatmentId || (dose.oneOff && status !== 'archived'),
   );
   const isNewRecording = (status: string) => status === 'taken' && isTakingSkipped(dose, status);
+  function timingOf({ status, time }: DoseValues) {
+    const anew = isNewRecording(status);
+    const tapped = own && status === 'taken' ? [own] : [];
+    const { rival, meant } = dosesMeant(records, tapped, time, anew ? null : clockOf(dose), now);
+    return { anew, target: meant[0], rival, ...(anew ? { scheduled } : { stored: dose }) };
+  }
   const form = useCheckedForm<DoseValues, CheckedDose>(doseValuesFrom(dose), (current) =>
     doseFormSchema({
       treatments: [findById(treatments, current.treatmentId)],
-      stored: isNewRecording(current.status) ? undefined : dose,
+      ...timingOf(current),
     }),
   );
   const { control, values, output, setValue } = form;
   const treatment = findById(treatments, values.treatmentId);
-  const anew = isNewRecording(values.status);
+  const { anew, target, rival } = timingOf(values);
 
   // The time and reason of a skip are not those of the dose that takes its place.
   function restart(status: string) {
-    if (!scheduled || dose.status !== 'skipped') return;
-    const taking = isNewRecording(status);
-    const due = { date: scheduled.date, at: instantOnClock(scheduled) };
-    setValue('time', taking ? timeChoiceFor(due, now) : timeChoiceAt(null));
-    if (values.note === (taking ? dose.note : '')) setValue('note', taking ? '' : dose.note);
+    if (!isNewRecording('taken')) return;
+    const [shown, next] = isNewRecording(status) ? [dose.note, ''] : ['', dose.note];
+    setValue('time', NO_TIME_CHOSEN);
+    if (values.note === shown) setValue('note', next);
   }
-  const edit = (input: CheckedDose) => editDose(dose.id, { ...input, at: input.time.clock });
-  const own =
-    anew && scheduled && scheduleId && findOccurrence(records, { ...scheduled, scheduleId });
-  const close = own && closeDoseTo(records, own, timeSoFar(values.time, own, now));
+  function edit(checked: CheckedDose) {
+    const input = { ...checked, at: checked.time.clock };
+    return target && target !== own ? editAsDoseOf(dose, target, input) : editDose(dose.id, input);
+  }
+  const closeDose =
+    anew && target && closeDoseTo(records, target, timeSoFar(values.time, target, now));
   const assignable = dose.oneOff && dose.status === 'taken' && !form.status.dirty;
   const offer =
     assignable && treatment && occurrenceToOffer(records, treatment, new Date(dose.at), now);
@@ -75,13 +85,13 @@ export function EditDoseForm({ dose }: EditDoseFormProps) {
     <FormPage
       title={t('doses.editTitle')}
       status={form.status}
-      saveTitle={close ? t('doses.saveAnother') : undefined}
+      saveTitle={closeDose ? t('doses.saveAnother') : undefined}
       onSave={form.handleSubmit((input) => form.save(edit(input), announceRecorded))}
     >
       <Panel heading={dose.oneOff ? undefined : treatment?.name}>
         {scheduled ? (
           <Typography tone="neutral">
-            {t('doses.scheduledFor', { when: showDayTime(scheduled, today) })}
+            {t('doses.scheduledFor', { when: showDayTime(target ?? scheduled, today) })}
           </Typography>
         ) : (
           <TreatmentField control={control} treatments={treatments} />
@@ -102,24 +112,21 @@ export function EditDoseForm({ dose }: EditDoseFormProps) {
           choices={choicesOf(DOSE_STATUSES, (status) => t(`doses.status.${status}`))}
           onPicked={restart}
         />
-        {close && (
-          <Notice
-            tone="warning"
-            icon="alert-circle-outline"
-            message={showCloseDose(close, today)}
-          />
-        )}
+        {closeDose && <CloseDoseNotice dose={closeDose} />}
+        {anew && <DoseStockWarnings values={values} />}
         <TimeChoiceField
           control={control}
           name="time"
-          {...(anew ? { scheduled: scheduled ?? undefined } : { stored: dose })}
+          scheduled={scheduled}
+          rival={rival}
+          stored={anew ? undefined : dose}
         />
         <DoseDetailFields
+          onPage
           control={control}
           values={values}
           treatment={treatment}
-          full={{}}
-          despiteCount={output && edit({ ...output, despiteCount: true })}
+          saveDespiteCount={output && edit({ ...output, despiteCount: true })}
         />
       </Panel>
       <DeleteDose dose={dose} onDeleted={form.finish} />

@@ -1,10 +1,4 @@
-import {
-  amountBefore,
-  historyOf,
-  nextUnrecorded,
-  type Occurrence,
-  type Records,
-} from '@treatment-log/domain';
+import { amountBefore, historyOf, type Occurrence, type Records } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
@@ -12,6 +6,8 @@ import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 import { useToday } from '@/hooks/use-now';
 import { showAmount, showDayTime } from '@/i18n/format';
+
+import { showNextScheduled } from './dose-words';
 
 interface OccurrenceFactsProps {
   occurrence: Occurrence;
@@ -22,9 +18,9 @@ interface OccurrenceFactsProps {
 export function OccurrenceFacts({ occurrence, records }: OccurrenceFactsProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { treatment, date } = occurrence;
+  const { treatment } = occurrence;
   const history = historyOf(records, treatment);
-  const next = date < today && nextUnrecorded(history, today);
+  const next = showNextScheduled(records, occurrence, today);
   const before = amountBefore(history, occurrence);
   return (
     <VStack>
@@ -40,15 +36,7 @@ export function OccurrenceFacts({ occurrence, records }: OccurrenceFactsProps) {
           })}
         />
       )}
-      {date < today && (
-        <Notice
-          message={
-            next
-              ? t('doses.nextScheduled', { when: showDayTime(next, today) })
-              : t('doses.noneScheduled')
-          }
-        />
-      )}
+      {next && <Notice message={next} />}
     </VStack>
   );
 }

@@ -5,7 +5,6 @@ import {
   oneOffAmount,
   oneOffTime,
   recordOneOff,
-  wallClockSchema,
   type LocalDate,
   type Occurrence,
 } from '@treatment-log/domain';
@@ -17,23 +16,17 @@ import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { StackPage } from '@/components/StackPage';
 import { NoTreatments } from '@/features/common/NoTreatments';
-import { StockWarnings } from '@/features/supplies/StockWarnings';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useNow, useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 import { showDayTime } from '@/i18n/format';
 
 import { announceRecorded } from './announce';
-import {
-  doseFormSchema,
-  doseValuesFrom,
-  typedAmount,
-  type CheckedDose,
-  type DoseValues,
-} from './dose-values';
+import { doseFormSchema, doseValuesFrom, type CheckedDose, type DoseValues } from './dose-values';
 import { DoseDetailFields } from './DoseDetailFields';
+import { DoseStockWarnings } from './DoseStockWarnings';
 import { TakeSheet } from './TakeSheet';
-import { timeChoiceAt } from './time-choice';
+import { clockIn, timeChoiceAt } from './time-choice';
 import { TimeChoiceField } from './TimeChoiceField';
 import { TreatmentField } from './TreatmentField';
 
@@ -49,7 +42,9 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
   const [now, today] = [useNow(), useToday()];
   const records = useRecords();
   const [offered, setOffered] = useState<Occurrence | null>(null);
-  const [unitPicked, setUnitPicked] = useState(false);
+  // What the user has not entered themself follows the treatment, or the dose on offer.
+  const [entered, setEntered] = useState({ time: false, amount: false, unit: false });
+  const noting = (field: keyof typeof entered) => () => setEntered({ ...entered, [field]: true });
   const treatments = records.treatments.filter(({ id, status }) =>
     treatmentId ? id === treatmentId : status !== 'archived',
   );
@@ -69,21 +64,18 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
   const { control, values, output, setValue } = form;
   const { time, site, note, amount, unit } = values;
   const treatment = findById(treatments, values.treatmentId);
-  const usual = usualFor(values.treatmentId);
-  const amountIsOwn = amount !== usual.amount;
 
   function follow(id: string) {
     const next = usualFor(id);
-    if (!unitPicked) setValue('unit', next.unit);
+    if (!entered.unit) setValue('unit', next.unit);
     // The latest amount means nothing in another unit.
-    if (!amountIsOwn) setValue('amount', !unitPicked || next.unit === unit ? next.amount : '');
+    if (!entered.amount) setValue('amount', !entered.unit || next.unit === unit ? next.amount : '');
   }
   const record = (input: CheckedDose) =>
     recordOneOff(input.treatmentId, { ...input, at: input.time.clock });
-  const clock = wallClockSchema.safeParse(time.clock).data;
+  const clock = clockIn(time);
   const offer =
     treatment && occurrenceToOffer(records, treatment, clock ? instantOnClock(clock) : now, now);
-  const dose = typedAmount(values);
 
   if (treatments.length === 0) {
     return (
@@ -100,26 +92,33 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
     >
       <Panel>
         <TreatmentField control={control} treatments={treatments} onPicked={follow} />
-        <TimeChoiceField control={control} name="time" />
+        <TimeChoiceField control={control} name="time" onInput={noting('time')} />
         {offer && (
           <Notice
             message={t('doses.offer', { when: showDayTime(offer, today) })}
             action={{ title: t('doses.offerAction'), onPress: () => setOffered(offer) }}
           />
         )}
-        <StockWarnings doses={dose && treatment ? [{ treatmentId: treatment.id, ...dose }] : []} />
+        <DoseStockWarnings values={values} />
         <DoseDetailFields
           control={control}
           values={values}
           treatment={treatment}
-          full={{ onUnitPicked: () => setUnitPicked(true) }}
-          despiteCount={output && record({ ...output, despiteCount: true })}
+          onPage
+          onAmountInput={noting('amount')}
+          onUnitInput={noting('unit')}
+          saveDespiteCount={output && record({ ...output, despiteCount: true })}
         />
       </Panel>
       {offered && (
         <TakeSheet
           occurrence={offered}
-          typed={{ time, site, note, ...((amountIsOwn || unitPicked) && { amount, unit }) }}
+          typed={{
+            ...(entered.time && { time }),
+            site,
+            note,
+            ...((entered.amount || entered.unit) && { amount, unit }),
+          }}
           onSaved={form.finish}
           onClose={() => setOffered(null)}
         />

@@ -1,4 +1,4 @@
-import { foldName, sitesLastUsed, type Treatment } from '@treatment-log/domain';
+import { foldName, sitesLastUsed, takesSites, type Treatment } from '@treatment-log/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -61,7 +61,7 @@ export function SiteField({ control, form }: SiteFieldProps) {
   const { t } = useTranslation();
   return (
     <>
-      {(form === 'injection' || form === 'topical') && <UsualSites control={control} form={form} />}
+      {takesSites(form) && <UsualSites control={control} form={form} />}
       <FormText
         control={control}
         name="site"

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/form/FormSheet';
+import { Notice } from '@/components/Notice';
 import { Typography } from '@/components/Typography';
 import { NoteField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useToday } from '@/hooks/use-now';
+import { useSnapshot } from '@/hooks/use-records';
 import { showDayTime } from '@/i18n/format';
 
 import { announceRecorded } from './announce';
+import { showNextScheduled } from './dose-words';
 import { DoseTicks } from './DoseTicks';
 
 const schema = z.object({ note: noteSchema, ticked: z.array(z.boolean()) });
@@ -25,6 +28,8 @@ export function SkipSheet({ occurrences, onClose }: SkipSheetProps) {
   const today = useToday();
   const form = useCheckedForm({ note: '', ticked: occurrences.map(() => true) }, () => schema);
   const [first] = occurrences;
+  const { records } = useSnapshot();
+  const next = showNextScheduled(records, first, today);
   const several = occurrences.length > 1;
   const save = form.handleSubmit(({ note, ticked }) => {
     const skips = occurrences
@@ -45,12 +50,20 @@ export function SkipSheet({ occurrences, onClose }: SkipSheetProps) {
       <Typography tone="neutral">
         {t('doses.scheduledFor', { when: showDayTime(first, today) })}
       </Typography>
-      {several && (
+      {several ? (
         <DoseTicks
-          doses={occurrences.map((occurrence) => ({ occurrence }))}
-          ticked={form.values.ticked}
-          onChange={(ticked) => form.setValue('ticked', ticked, { shouldDirty: true })}
+          doses={occurrences.map((occurrence, place) => ({
+            place,
+            occurrence,
+            ticked: form.values.ticked[place] ?? false,
+            fact: showNextScheduled(records, occurrence, today),
+          }))}
+          onTick={(places, on) =>
+            places.forEach((place) => form.setValue(`ticked.${place}`, on, { shouldDirty: true }))
+          }
         />
+      ) : (
+        next && <Notice message={next} />
       )}
       <NoteField control={form.control} name="note" label={t('doses.reason')} />
     </FormSheet>

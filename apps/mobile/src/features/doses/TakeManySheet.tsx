@@ -20,14 +20,13 @@ import { showAmount, showDayTime } from '@/i18n/format';
 
 import { announceRecorded } from './announce';
 import { CountOverride } from './CountOverride';
-import { showCloseDose } from './dose-words';
+import { showCloseDose, showNextScheduled } from './dose-words';
 import { DoseTicks } from './DoseTicks';
 import {
   chosenTime,
-  rivalsOf,
-  targetsOf,
+  dosesMeant,
+  NO_TIME_CHOSEN,
   timeChoiceField,
-  timeChoiceFor,
   timeSoFar,
   type TimeChoice,
 } from './time-choice';
@@ -39,7 +38,8 @@ interface TakeManySheetProps {
 }
 
 const choicesSchema = z.object({
-  ticked: z.array(z.boolean()),
+  /** Null until the user touches it. Till then a dose is ticked unless it is close to another. */
+  ticks: z.array(z.boolean().nullable()),
   skipRest: z.boolean(),
   despiteCount: z.boolean(),
 });
@@ -49,68 +49,68 @@ const AS_EDIT = { shouldDirty: true };
 export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
   const { t } = useTranslation();
   const [now, today] = [useNow(), useToday()];
-  const { records, opened } = useSnapshot();
+  const { records } = useSnapshot();
   const [first] = occurrences;
-  const time: TimeChoice = timeChoiceFor(first, opened);
-  const closeTo = (one: Occurrence, choice: TimeChoice) =>
-    closeDoseTo(records, one, timeSoFar(choice, one, now));
-  const rivalsFor = (choice: TimeChoice) => rivalsOf(records, occurrences, choice, time, now);
-  const ticked = occurrences.map((one) => !closeTo(one, time));
-  const form = useCheckedForm({ time, ticked, skipRest: false, despiteCount: false }, (current) =>
-    choicesSchema.extend({
-      time: timeChoiceField({
-        treatments: occurrences.map(({ treatment }) => treatment),
-        asksWhich: rivalsFor(current.time).some(Boolean),
+  const meantBy = (choice: TimeChoice) => dosesMeant(records, occurrences, choice, null, now);
+  const treatments = occurrences.map(({ treatment }) => treatment);
+  const ticks = occurrences.map((): boolean | null => null);
+  const form = useCheckedForm(
+    { time: NO_TIME_CHOSEN, ticks, skipRest: false, despiteCount: false },
+    ({ time }) =>
+      choicesSchema.extend({
+        time: timeChoiceField({ treatments, scheduled: first, ...meantBy(time) }),
       }),
-    }),
   );
   const { control, values, output, setValue } = form;
-  const rivals = rivalsFor(values.time);
-  const targets = targetsOf(occurrences, rivals, values.time);
-  const taken = targets.filter((_, place) => values.ticked[place]);
-  const rest = targets.filter((one) => !taken.includes(one));
+  const { rival, meant } = meantBy(values.time);
 
-  const record = ({ time: chosen, skipRest, despiteCount }: NonNullable<typeof output>) =>
+  const doses = meant.flatMap((occurrence, place) => {
+    if (!occurrence) return [];
+    const closeDose = closeDoseTo(records, occurrence, timeSoFar(values.time, occurrence, now));
+    const before = amountBefore(historyOf(records, occurrence.treatment), occurrence);
+    const changed = before && t('doses.amountWas', { from: showAmount(before) });
+    const warning = closeDose ? showCloseDose(closeDose, today) : changed;
+    const fact = showNextScheduled(records, occurrence, today);
+    return {
+      place,
+      occurrence,
+      closeDose,
+      warning,
+      fact,
+      ticked: values.ticks[place] ?? !closeDose,
+    };
+  });
+  const taken = doses.filter(({ ticked }) => ticked).map(({ occurrence }) => occurrence);
+  const rest = doses.filter(({ ticked }) => !ticked).map(({ occurrence }) => occurrence);
+  const record = ({ time, skipRest, despiteCount }: NonNullable<typeof output>) =>
     recordMany([
-      ...taken.map((one) => asScheduled(one, 'taken', chosenTime(chosen, one), { despiteCount })),
+      ...taken.map((one) => asScheduled(one, 'taken', chosenTime(time, one), { despiteCount })),
       ...(skipRest ? rest.map((one) => asScheduled(one, 'skipped')) : []),
     ]);
-  function noteOn(one: Occurrence) {
-    const close = closeTo(one, values.time);
-    const before = amountBefore(historyOf(records, one.treatment), one);
-    if (close) return showCloseDose(close, today);
-    return before && t('doses.amountWas', { from: showAmount(before) });
-  }
-  const anyClose = taken.some((one) => closeTo(one, values.time));
+  const takesClose = doses.some(({ ticked, closeDose }) => ticked && closeDose);
   return (
     <FormSheet
       title={t('doses.recordAll')}
       status={form.status}
-      saveTitle={anyClose ? t('doses.saveAnother') : undefined}
+      saveTitle={takesClose ? t('doses.saveAnother') : undefined}
       nothingToSave={taken.length === 0 && !values.skipRest}
       onSave={form.handleSubmit((input) => form.save(record(input), announceRecorded))}
       onClose={onClose}
     >
       <Typography tone="neutral">
-        {t('doses.scheduledFor', { when: showDayTime(targets[0] ?? first, today) })}
+        {t('doses.scheduledFor', { when: showDayTime(doses[0]?.occurrence ?? first, today) })}
       </Typography>
       <StockWarnings
-        doses={taken.map(({ treatment, amount, unit }) => ({
-          treatmentId: treatment.id,
+        doses={taken.map(({ treatment: { id }, amount, unit }) => ({
+          treatmentId: id,
           amount,
           unit,
         }))}
       />
-      <TimeChoiceField
-        control={control}
-        name="time"
-        scheduled={first}
-        rival={rivals.find(Boolean)}
-      />
+      <TimeChoiceField control={control} name="time" scheduled={first} rival={rival} />
       <DoseTicks
-        doses={targets.map((occurrence) => ({ occurrence, note: noteOn(occurrence) }))}
-        ticked={values.ticked}
-        onChange={(next) => setValue('ticked', next, AS_EDIT)}
+        doses={doses}
+        onTick={(places, on) => places.forEach((place) => setValue(`ticks.${place}`, on, AS_EDIT))}
       />
       {rest.length > 0 && (
         <TickBox
@@ -121,7 +121,7 @@ export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
         />
       )}
       <CountOverride
-        ticked={output && record({ ...output, despiteCount: true })}
+        saveDespiteCount={output && record({ ...output, despiteCount: true })}
         value={values.despiteCount}
         onChange={(on) => setValue('despiteCount', on, AS_EDIT)}
       />

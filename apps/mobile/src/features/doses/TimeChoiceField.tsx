@@ -2,7 +2,6 @@ import {
   instantOnClock,
   needsTimeChosen,
   wallClockOf,
-  type EntryTime,
   type WallClock,
 } from '@treatment-log/domain';
 import type { FieldValues } from 'react-hook-form';
@@ -15,19 +14,14 @@ import { useBinding, type Binding } from '@/components/form/use-binding';
 import { useNow, useToday } from '@/hooks/use-now';
 import { showDayTime } from '@/i18n/format';
 
-import { timeChoiceAt, WHEN_CHOICES, type TimeChoice } from './time-choice';
+import { timeChoiceAt, WHEN_CHOICES, whenOf, type TimeChoice, type TimeRules } from './time-choice';
 
-interface TimeChoiceFieldProps<Values extends FieldValues, Output> extends Binding<
+type TimeChoiceFieldProps<Values extends FieldValues, Output> = Binding<
   Values,
   TimeChoice,
   Output
-> {
-  /** The time of the occurrence being recorded. */
-  scheduled?: WallClock;
-  /** Another occurrence that the dose could be for. */
-  rival?: WallClock | null;
-  stored?: EntryTime;
-}
+> &
+  Omit<TimeRules, 'treatments'>;
 
 export function TimeChoiceField<Values extends FieldValues, Output>(
   props: TimeChoiceFieldProps<Values, Output>,
@@ -37,11 +31,13 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
   const { scheduled, rival, stored } = props;
   const { value, errorOf, pick } = useBinding<Values, TimeChoice, Output>(props);
   const own = scheduled && { date: scheduled.date, time: scheduled.time };
-  const at = own && instantOnClock(own);
+  // A stored time is corrected, not chosen.
+  const toChoose = stored ? null : own;
+  const chosen = whenOf(value.when, toChoose, now);
 
   function choose(when: string) {
-    if (!own || !at) return;
-    const likely = needsTimeChosen({ ...own, at }, now) ? own : wallClockOf(now);
+    if (!own) return;
+    const likely = needsTimeChosen(own, now) ? own : wallClockOf(now);
     const clock = when === 'other' ? (value.clock ?? likely) : when === 'now' ? null : own;
     pick({ ...timeChoiceAt(clock), when });
   }
@@ -51,17 +47,17 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
   }
   return (
     <>
-      {at && at <= now && (
+      {toChoose && instantOnClock(toChoose) <= now && (
         <FieldFrame label={t('doses.when')} error={errorOf('when')}>
           <Segments<string>
             label={t('doses.when')}
             choices={choicesOf(WHEN_CHOICES, (when) => t(`doses.whenChoice.${when}`))}
-            value={value.when}
+            value={chosen}
             onChange={choose}
           />
         </FieldFrame>
       )}
-      {value.when !== '' && (
+      {chosen !== '' && (
         <EntryTimeField
           value={value.clock}
           stored={stored}

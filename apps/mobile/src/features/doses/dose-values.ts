@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { choiceField, numberField, optionalField } from '@/hooks/field-schemas';
 import { numberText } from '@/i18n/format';
 
-import { timeChoiceAt, timeChoiceField, type TimeChoice } from './time-choice';
+import { NO_TIME_CHOSEN, timeChoiceField, type TimeChoice, type TimeRules } from './time-choice';
 
 export const amountField = numberField(amountSchema);
 
@@ -27,7 +27,7 @@ const detailsSchema = z.object({
 });
 
 /** One set of rules for the confirm sheet and the dose forms. */
-export const doseFormSchema = (rules: Parameters<typeof timeChoiceField>[0]) =>
+export const doseFormSchema = (rules: TimeRules) =>
   detailsSchema.extend({ time: timeChoiceField(rules) });
 
 export type DoseValues = z.input<typeof detailsSchema> & { time: TimeChoice };
@@ -37,7 +37,7 @@ export type DoseControl = Control<DoseValues, unknown, CheckedDose>;
 export const doseValuesFrom = (dose: Partial<DoseEntry>): DoseValues => ({
   treatmentId: dose.treatmentId ?? '',
   status: dose.status ?? 'taken',
-  time: timeChoiceAt(null),
+  time: NO_TIME_CHOSEN,
   amount: numberText(dose.amount),
   unit: dose.unit ?? 'mg',
   site: dose.site ?? '',
@@ -45,6 +45,8 @@ export const doseValuesFrom = (dose: Partial<DoseEntry>): DoseValues => ({
   despiteCount: false,
 });
 
+const amountAloneSchema = detailsSchema.pick({ amount: true, unit: true });
+
 /** The amount in the form, once it can be read. */
-export const typedAmount = (values: DoseValues) =>
-  detailsSchema.pick({ amount: true, unit: true }).safeParse(values).data;
+export const typedAmount = (values: Pick<DoseValues, 'amount' | 'unit'>) =>
+  amountAloneSchema.safeParse(values).data;

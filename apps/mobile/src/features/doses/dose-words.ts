@@ -1,17 +1,21 @@
 import {
   concentrationIn,
   DOSE_STATUSES,
+  historyOf,
+  nextUnrecorded,
   roundResult,
   volumeFor,
   type DoseAmount,
   type DoseEntry,
   type LocalDate,
+  type Occurrence,
   type OccurrenceStatus,
+  type Records,
   type Treatment,
 } from '@treatment-log/domain';
 
 import { t } from '@/i18n';
-import { showAgo, showAmount, showEntryTime, showNumber, spoken } from '@/i18n/format';
+import { showAgo, showAmount, showDayTime, showEntryTime, showNumber, spoken } from '@/i18n/format';
 import type { Tone } from '@/theme/tokens';
 
 const STATUS_TONES: Record<OccurrenceStatus, Tone> = {
@@ -35,6 +39,19 @@ export const showLastTaken = (last: DoseEntry | undefined, now: Date) =>
 
 export const showCloseDose = (dose: DoseEntry, today: LocalDate) =>
   t('doses.close', { amount: showAmount(dose), when: showEntryTime(dose, today) });
+
+/** For a dose of an earlier day, so that the user knows how near the next one is. */
+export function showNextScheduled(
+  records: Records,
+  { treatment, date }: Occurrence,
+  today: LocalDate,
+) {
+  if (date >= today) return null;
+  const next = nextUnrecorded(historyOf(records, treatment), today);
+  return next
+    ? t('doses.nextScheduled', { when: showDayTime(next, today) })
+    : t('doses.noneScheduled');
+}
 
 /** An amount as a volume, at the concentration that the user gave. */
 export function showVolume(dose: DoseAmount, treatment: Treatment) {

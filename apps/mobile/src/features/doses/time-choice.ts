@@ -5,8 +5,8 @@ import {
   instantOnClock,
   likelyTimeOf,
   needsTimeChosen,
-  rivalOn,
   wallClockSchema,
+  whichDoses,
   type EntryTime,
   type LocalDate,
   type Occurrence,
@@ -21,72 +21,69 @@ import { choiceField, entryTimeField } from '@/hooks/field-schemas';
 export const WHEN_CHOICES = ['now', 'scheduled', 'other'] as const;
 
 export interface TimeChoice {
-  /** One of `WHEN_CHOICES`, or empty while the user has yet to choose. */
+  /** One of `WHEN_CHOICES`, or empty until the user chooses. */
   when: string;
   clock: WallClock | null;
   /** The date of the occurrence that the user says it was for, once asked. */
   doseDate: LocalDate;
 }
 
-export const timeChoiceAt = (clock: WallClock | null): TimeChoice => ({
-  when: clock ? 'other' : 'now',
-  clock,
-  doseDate: '',
-});
+export const NO_TIME_CHOSEN: TimeChoice = { when: '', clock: null, doseDate: '' };
 
-export const timeChoiceFor = (occurrence: Pick<Occurrence, 'date' | 'at'>, now: Date) => ({
-  ...timeChoiceAt(null),
-  ...(needsTimeChosen(occurrence, now) && { when: '' }),
-});
+export const timeChoiceAt = (clock: WallClock | null): TimeChoice =>
+  clock ? { when: 'other', clock, doseDate: '' } : NO_TIME_CHOSEN;
 
-/** For each occurrence, the other one that it could be, if the user has set another date. */
-export function rivalsOf(
+/** Left alone, the choice means now for as long as that is a safe guess, and then nothing. */
+export const whenOf = (chosen: string, scheduled: WallClock | null | undefined, now: Date) =>
+  chosen || (scheduled && needsTimeChosen(scheduled, now) ? '' : 'now');
+
+/** The clock that the user has set, if it can be read. */
+export const clockIn = ({ clock }: TimeChoice) => wallClockSchema.safeParse(clock).data;
+
+/** `start` is the time that the form showed at first, if that was not now. */
+export function dosesMeant(
   records: Records,
-  occurrences: readonly Occurrence[],
-  { clock }: TimeChoice,
-  start: TimeChoice,
+  tapped: readonly Occurrence[],
+  choice: TimeChoice,
+  start: WallClock | null | undefined,
   now: Date,
 ) {
-  // The date that the form began with was not set by the user.
-  const dateAtFirst = start.when === 'now' ? dateOf(now) : start.clock?.date;
-  const set = wallClockSchema.safeParse(clock).data;
-  const moment = set && set.date !== dateAtFirst && { date: set.date, at: instantOnClock(set) };
-  return occurrences.map((one) => (moment ? rivalOn(records, one, moment) : null));
+  const dateAtFirst = start?.date ?? (whenOf('', tapped[0], now) ? dateOf(now) : undefined);
+  return whichDoses(records, tapped, { ...choice, set: clockIn(choice), dateAtFirst });
 }
-
-/** The occurrences that the choice records. */
-export const targetsOf = (
-  occurrences: readonly Occurrence[],
-  rivals: (Occurrence | null)[],
-  { doseDate }: TimeChoice,
-) => occurrences.map((one, at) => (rivals[at]?.date === doseDate ? rivals[at] : one));
 
 /** The time to compare with other doses, before the choice has been checked or even made. */
-export function timeSoFar({ when, clock }: TimeChoice, occurrence: Occurrence, now: Date) {
-  const set = wallClockSchema.safeParse(clock).data;
+export function timeSoFar(choice: TimeChoice, occurrence: Occurrence, now: Date) {
+  const set = clockIn(choice);
   if (set) return instantOnClock(set);
-  return when === 'now' ? now : likelyTimeOf(occurrence, now);
+  return whenOf(choice.when, occurrence, now) === 'now' ? now : likelyTimeOf(occurrence, now);
 }
 
-interface TimeRules {
+export interface TimeRules {
   treatments: (Treatment | undefined)[];
+  /** The time of the occurrence being recorded. */
+  scheduled?: WallClock | null;
+  /** Another occurrence that the dose could be for, so that the user must say which. */
+  rival?: WallClock | null;
+  /** The entry whose time is being corrected. */
   stored?: EntryTime;
-  /** Another occurrence is in question, so the user must say which it was. */
-  asksWhich?: boolean;
 }
 
-export const timeChoiceField = ({ treatments, stored, asksWhich }: TimeRules) =>
+export const timeChoiceField = ({ treatments, scheduled, rival, stored }: TimeRules) =>
   z.object({
-    when: choiceField(WHEN_CHOICES),
+    when: z
+      .string()
+      .transform((chosen) => whenOf(chosen, scheduled, new Date()))
+      .pipe(choiceField(WHEN_CHOICES)),
     clock: entryTimeField(
       (at) => treatments.map((one) => doseTimeProblem(at, one, new Date())).find(Boolean) ?? null,
       stored,
     ),
-    doseDate: z.string().min(asksWhich ? 1 : 0),
+    doseDate: z.string().min(rival ? 1 : 0),
   });
 
 export type CheckedTime = z.output<ReturnType<typeof timeChoiceField>>;
 
 /** Undefined stands for the instant of saving. */
-export const chosenTime = ({ when, clock }: CheckedTime, occurrence: Pick<Occurrence, 'at'>) =>
+export const chosenTime = ({ when, clock }: CheckedTime, occurrence: Occurrence) =>
   when === 'scheduled' ? occurrence.at : clock;

@@ -14,6 +14,7 @@ import { ErrorLine } from '@/components/ErrorLine';
 import { goBack } from '@/components/go-back';
 import { PillButton } from '@/components/PillButton';
 import { HStack } from '@/components/Stacks';
+import { offerUndo } from '@/features/common/feedback';
 import { announceRecorded } from '@/features/doses/announce';
 import { CountOverride } from '@/features/doses/CountOverride';
 import { useSaving } from '@/hooks/use-saving';
@@ -29,7 +30,7 @@ const takeOnTime = (occurrences: Occurrence[], despiteCount: boolean) =>
 
 export function UnrecordedActions({ listed, ticked, canLeave }: UnrecordedActionsProps) {
   const { t } = useTranslation();
-  const { busy, failure, save } = useSaving();
+  const { busy, failure, save } = useSaving({ staysOpen: true });
   const [despiteCount, setDespiteCount] = useState(false);
   const none = ticked.length === 0;
   // If any of a treatment's doses is from before a count, its first is.
@@ -38,13 +39,15 @@ export function UnrecordedActions({ listed, ticked, canLeave }: UnrecordedAction
   );
 
   function finish(saved: Accepted) {
-    announceRecorded(saved);
+    if (saved.change.doses) announceRecorded(saved);
+    else offerUndo(t('gaps.left'), saved);
+    setDespiteCount(false);
     if (none || ticked.length === listed.length) goBack();
   }
   return (
     <>
       <CountOverride
-        ticked={none ? undefined : takeOnTime(firsts, true)}
+        saveDespiteCount={none ? undefined : takeOnTime(firsts, true)}
         value={despiteCount}
         onChange={setDespiteCount}
       />

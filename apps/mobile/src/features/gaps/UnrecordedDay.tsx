@@ -11,24 +11,18 @@ import { SelectAllRow } from './SelectAllRow';
 interface UnrecordedDayProps {
   date: LocalDate;
   doses: { occurrence: Occurrence; ticked: boolean; close: DoseEntry | null }[];
+  allTicked: boolean;
   onTick: (some: Occurrence[], on: boolean) => void;
   onTickAll: (on: boolean) => void;
 }
 
-export function UnrecordedDay({ date, doses, onTick, onTickAll }: UnrecordedDayProps) {
+export function UnrecordedDay({ date, doses, allTicked, onTick, onTickAll }: UnrecordedDayProps) {
   const today = useToday();
   const day = showDay(date, today);
   const alone = doses.length === 1;
   return (
     <Panel variant="rows">
-      {!alone && (
-        <SelectAllRow
-          forDay
-          title={day}
-          allTicked={doses.every(({ ticked }) => ticked)}
-          onTick={onTickAll}
-        />
-      )}
+      {!alone && <SelectAllRow forDay title={day} allTicked={allTicked} onTick={onTickAll} />}
       {doses.map(({ occurrence, ticked, close }) => (
         <TickBox
           key={occurrence.key}

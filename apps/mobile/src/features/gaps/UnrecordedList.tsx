@@ -37,6 +37,8 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
   // A close dose is ticked only by hand.
   const tickAll = (some: readonly Occurrence[], on: boolean) =>
     tick(on ? some.filter((one) => !closeTo(one)) : some, on);
+  const allTicked = (some: readonly Occurrence[]) =>
+    some.some(({ key }) => keys.has(key)) && some.every((one) => keys.has(one.key) || closeTo(one));
 
   return (
     <StackPage
@@ -44,13 +46,7 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
       title={title}
       footer={
         occurrences.length > 0 && (
-          // A new key for what is left after a save, since the buttons save only once.
-          <UnrecordedActions
-            key={occurrences.length}
-            listed={occurrences}
-            ticked={ticked}
-            canLeave={canLeave}
-          />
+          <UnrecordedActions listed={occurrences} ticked={ticked} canLeave={canLeave} />
         )
       }
     >
@@ -67,7 +63,7 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
             {occurrences.length > 0 && (
               <SelectAllRow
                 title={t('gaps.tickedOf', { ticked: ticked.length, total: occurrences.length })}
-                allTicked={ticked.length === occurrences.length}
+                allTicked={allTicked(occurrences)}
                 onTick={(on) => tickAll(occurrences, on)}
               />
             )}
@@ -84,6 +80,7 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
               ticked: keys.has(occurrence.key),
               close: closeTo(occurrence),
             }))}
+            allTicked={allTicked(doses)}
             onTick={tick}
             onTickAll={(on) => tickAll(doses, on)}
           />

@@ -47,7 +47,7 @@ interface PatternFieldsProps {
 export function PatternFields({ control, pattern }: PatternFieldsProps) {
   const { t } = useTranslation();
   const count = (name: 'intervalDays' | 'intervalMonths' | 'onDays' | 'offDays') => (
-    <FormText control={control} name={name} inputMode="numeric" label={t(`schedules.${name}`)} />
+    <FormText control={control} name={name} inputMode="decimal" label={t(`schedules.${name}`)} />
   );
   return (
     <>

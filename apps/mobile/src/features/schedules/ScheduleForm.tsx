@@ -1,13 +1,10 @@
 import {
-  DOSE_UNITS,
   editablePart,
   historyOf,
-  laterOf,
+  firstStepAfter,
   previewSchedule,
   saveSchedule,
   suppliesOf,
-  supplyUnitsFor,
-  addedOn,
   type Schedule,
   type Treatment,
 } from '@treatment-log/domain';
@@ -16,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { FormDate } from '@/components/form/FormDate';
 import { FormPage } from '@/components/form/FormPage';
-import { FormText } from '@/components/form/FormText';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Typography } from '@/components/Typography';
@@ -30,6 +26,7 @@ import { AmountsFields } from './AmountsFields';
 import { DeleteSchedule } from './DeleteSchedule';
 import { PatternFields } from './PatternFields';
 import { showGapToNext, showLeftToday, showMissesRemoved } from './preview-words';
+import { QuantityField } from './QuantityField';
 import { QuestionSheet } from './QuestionSheet';
 import { draftFrom, scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
 import { showNextDates, showRate, showStartHint } from './schedule-words';
@@ -50,9 +47,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const start = schedule
     ? editablePart(schedule, today, schedule)
     : { unit: treatment.unit, startDate: today, reminders: records.settings.remindersEnabled };
-  // An edit applies from today, so "after 4 weeks" cannot count from a start long past.
-  const countFrom = (startDate: string) =>
-    schedule && addedOn(schedule) < today ? laterOf(startDate, today) : startDate;
+  const countFrom = (startDate: string) => firstStepAfter(schedule, startDate, today);
   const form = useCheckedForm(scheduleValuesFrom(start), (current) =>
     scheduleFormSchema(current, countFrom(current.startDate)),
   );
@@ -63,7 +58,6 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const preview = draft && previewSchedule(records, saveSchedule(id, draft, { goOn: true }), now);
   const isFirst =
     historyOf(records, treatment).schedules.length + suppliesOf(records, treatment.id).length === 0;
-  const unit = DOSE_UNITS.find((one) => one === values.unit);
 
   return (
     <FormPage
@@ -106,14 +100,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
           hint={showStartHint(values)}
         />
         <FormDate control={control} name="endDate" optional label={t('schedules.endDate')} />
-        {isFirst && (
-          <FormText
-            control={control}
-            name="quantity"
-            inputMode="decimal"
-            label={t('schedules.quantity', { unit: supplyUnitsFor(treatment, unit)[0] })}
-          />
-        )}
+        {isFirst && <QuantityField control={control} values={values} treatment={treatment} />}
         <SwitchRow
           label={t('schedules.reminders')}
           value={values.reminders}

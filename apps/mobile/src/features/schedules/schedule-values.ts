@@ -78,7 +78,7 @@ export function scheduleFormSchema(values: ScheduleValues, countFrom: LocalDate)
     endDate: optionalField(
       dateSchema.superRefine(checkWith((date) => endDateProblem(date, startDate))),
     ),
-    steps: stepsField(values.steps, startDate, countFrom),
+    steps: stepsField(values.steps, countFrom),
     quantity: optionalField(numberField(typedQuantitySchema)),
     reminders: z.boolean(),
   });

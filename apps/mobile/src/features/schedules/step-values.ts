@@ -32,11 +32,11 @@ export function datesOfSteps(steps: StepValues[], countFrom: LocalDate) {
   return dates.slice(1);
 }
 
-export function stepsField(steps: StepValues[], startDate: LocalDate, countFrom: LocalDate) {
+export function stepsField(steps: StepValues[], countFrom: LocalDate) {
   const dates = datesOfSteps(steps, countFrom);
   function checkOrder(_: unknown, context: z.RefinementCtx) {
     dates.forEach((date, place) => {
-      const problem = date && stepDateProblem(date, [startDate, ...dates][place] ?? '');
+      const problem = date && stepDateProblem(date, [countFrom, ...dates][place] ?? '');
       if (problem) context.addIssue({ code: 'custom', params: problem, path: [place, 'from'] });
     });
   }

@@ -15,6 +15,7 @@ import { FormChoice } from '@/components/form/FormChoice';
 import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
 import { numberField } from '@/hooks/field-schemas';
+import { NoteField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRecords } from '@/hooks/use-records';
 
@@ -81,11 +82,7 @@ export function AdjustSheet({ supply, onClose }: AdjustSheetProps) {
         answer={values.covers}
         commandFor={typed === undefined ? undefined : (covers) => commandFor(typed, covers)}
       />
-      <FormText
-        control={control}
-        name="note"
-        label={t('common.optional', { label: t('common.note') })}
-      />
+      <NoteField control={control} name="note" />
     </FormSheet>
   );
 }

@@ -16,26 +16,31 @@ import { numberText, showUnit } from '@/i18n/format';
 
 import { RateOffer } from './RateOffer';
 import { SuggestedText } from './SuggestedText';
-import { readValues, type Setting, type SupplyControl, type SupplyValues } from './supply-values';
+import {
+  readValues,
+  type SupplyContext,
+  type SupplyControl,
+  type SupplyValues,
+} from './supply-values';
 import { describeUse, inUnitOf } from './supply-words';
 
 interface RateFieldsProps {
   control: SupplyControl;
   values: SupplyValues;
-  setting: Setting;
+  context: SupplyContext;
   history: TreatmentHistory;
   onSet: (values: Partial<SupplyValues>) => void;
 }
 
 /** What a dose takes from the supply. The amount that this is for shows only on request. */
-export function RateFields({ control, values, setting, history, onSet }: RateFieldsProps) {
+export function RateFields({ control, values, context, history, onSet }: RateFieldsProps) {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(!!values.forAmount);
-  const { usual, rate, forUnit, suggestions } = readValues(values, setting);
+  const { usual, rate, forUnit, suggestions } = readValues(values, context);
   const supply = rate && { ...rate, unit: values.unit };
   const { treatment } = history;
   const offered =
-    supply && rateCorrection(supply, treatment, expectedDoses(history, setting.today));
+    supply && rateCorrection(supply, treatment, expectedDoses(history, context.today));
   const accept = ({ perDoseUse, perAmount }: UseRate) => {
     setExpanded(true);
     onSet({
@@ -46,7 +51,7 @@ export function RateFields({ control, values, setting, history, onSet }: RateFie
   };
   const sentences = [
     supply && describeUse(supply, usual),
-    setting.stored && t('supplies.laterDosesOnly'),
+    context.stored && t('supplies.laterDosesOnly'),
   ];
   const units = new Set([...COMMON_DOSE_UNITS, treatment.unit, usual?.unit, forUnit]);
 

@@ -35,6 +35,7 @@ import {
   readValues,
   startingValues,
   supplyFormSchema,
+  valuesInUnit,
   type SupplyOutput,
   type SupplyValues,
 } from './supply-values';
@@ -53,14 +54,14 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
   const today = useToday();
   const history = treatment ? historyOf(records, treatment) : null;
   const [hasOthers] = useState(!treatment || suppliesOf(records, treatment.id).length > 0);
-  const setting = { history, stored: supply, hasOthers, today };
+  const context = { history, stored: supply, hasOthers, today };
   const units = supplyUnitsFor(treatment, (history && usualDose(history, today))?.unit);
   const form = useCheckedForm(
-    startingValues(setting, hasOthers ? '' : (units[0] ?? ''), forSpares),
-    (values) => supplyFormSchema(values, setting),
+    startingValues(context, hasOthers ? '' : (units[0] ?? ''), forSpares),
+    (values) => supplyFormSchema(values, context),
   );
   const { control, values } = form;
-  const { suggestions } = readValues(values, setting);
+  const { suggestions } = readValues(values, context);
   const [dated, setDated] = useState(values.openedOn !== '' || values.useWithinDays !== '');
   const useBy = form.output && lastUsableDay(form.output.draft);
 
@@ -69,6 +70,7 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
       form.setValue(name, fields[name] ?? null, { shouldDirty: true });
     }
   }
+  const setUnit = (unit: string) => set(valuesInUnit(unit, values, context));
   function commandFor({ draft, quantity }: SupplyOutput) {
     if (!supply) return addSupply(treatment?.id ?? null, draft, quantity ?? 0);
     const counting = quantity === null ? [] : [countSupply(supply.id, quantity)];
@@ -89,16 +91,22 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
           label={t('common.name')}
           hint={!treatment && t('supplies.byHand')}
         />
-        <FormText control={control} name="unit" autoCapitalize="none" label={t('common.unit')} />
+        <FormText
+          control={control}
+          name="unit"
+          onInput={setUnit}
+          autoCapitalize="none"
+          label={t('common.unit')}
+        />
         <Pills
           label={t('supplies.commonUnits')}
           choices={choicesOf(values.isSpare ? SPARE_UNITS : units, (unit) =>
             showStockUnit(2, { unit }),
           )}
           chosen={[values.unit]}
-          onToggle={(unit) => set({ unit })}
+          onToggle={setUnit}
         />
-        {asksForQuantity(values, setting) && (
+        {asksForQuantity(values, context) && (
           <FormText
             control={control}
             name="quantity"
@@ -124,7 +132,7 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
           <RateFields
             control={control}
             values={values}
-            setting={setting}
+            context={context}
             history={history}
             onSet={set}
           />

@@ -41,7 +41,7 @@ export function SupplyNotices() {
     );
   }
 
-  function namesOf(supplies: SupplyItem[]) {
+  function namesOrCount(supplies: SupplyItem[]) {
     // Two names fit the line, or one for each of its two parts.
     const mostNamed = low.length > 0 && nearUseBy.length > 0 ? 1 : 2;
     if (supplies.length > mostNamed) return t('supplies.several', { count: supplies.length });
@@ -58,9 +58,9 @@ export function SupplyNotices() {
     t('supplies.about', { name: fullNameOf(records, supply), fact: describeUseBy(useBy, today) }),
   );
   const summary = dotted(
-    low.length > 0 && t('supplies.lowSummary', { names: namesOf(low) }),
+    low.length > 0 && t('supplies.lowSummary', { names: namesOrCount(low) }),
     dated.length > 1
-      ? t('supplies.useBySummary', { names: namesOf(nearUseBy.map(({ supply }) => supply)) })
+      ? t('supplies.useBySummary', { names: namesOrCount(nearUseBy.map(({ supply }) => supply)) })
       : dated[0],
   );
   return (

@@ -5,6 +5,7 @@ import {
   DOSE_UNITS,
   doseUnitNamed,
   impliedRate,
+  isSameUnit,
   ONE_A_DOSE,
   type DoseUnit,
   nameSchema,
@@ -45,7 +46,7 @@ export interface SupplyValues {
 
 export type Suggestions = Record<'name' | 'perDoseUse' | 'forAmount' | 'lowThreshold', string>;
 
-export interface Setting {
+export interface SupplyContext {
   history: TreatmentHistory | null;
   /** The supply being edited. */
   stored?: SupplyItem;
@@ -55,7 +56,7 @@ export interface Setting {
 }
 
 export function startingValues(
-  { history, stored, today }: Setting,
+  { history, stored, today }: SupplyContext,
   unit: string,
   isSpare: boolean,
 ): SupplyValues {
@@ -75,7 +76,7 @@ export function startingValues(
   };
 }
 
-function suggestedName({ unit, isSpare }: SupplyValues, { history, hasOthers }: Setting) {
+function suggestedName({ unit, isSpare }: SupplyValues, { history, hasOthers }: SupplyContext) {
   const items = showStockUnit(2, { unit }).trim();
   if (isSpare) return items ? t('supplies.spareName', { unit: items }) : t('supplies.spares');
   if (history && !hasOthers) return history.treatment.name;
@@ -102,15 +103,15 @@ const rateOf = (perDoseUse: number, amount: number | null, unit: DoseUnit): UseR
 });
 
 /** What the form shows and would save: the suggestions, and the rate once it is valid. */
-export function readValues(values: SupplyValues, setting: Setting) {
-  const { history, today } = setting;
+export function readValues(values: SupplyValues, context: SupplyContext) {
+  const { history, today } = context;
   const usual = history && usualDose(history, today);
   const implied = history ? impliedRate(values.unit, history.treatment, usual) : ONE_A_DOSE;
   // With no dose yet the implied amount is only a sample, and not what a typed use is for.
   const perAmount = usual || values.perDoseUse === null ? implied.perAmount : null;
   const forUnit = values.forUnit || ((perAmount ?? usual ?? history?.treatment)?.unit ?? 'mg');
   const suggested = {
-    name: suggestedName(values, setting),
+    name: suggestedName(values, context),
     perDoseUse: numberText(implied.perDoseUse),
     forAmount: numberText(perAmount?.amount),
   };
@@ -129,11 +130,29 @@ export function readValues(values: SupplyValues, setting: Setting) {
 }
 
 /** A stored quantity changes by Adjust, unless a new unit makes it meaningless. */
-export const asksForQuantity = ({ unit }: SupplyValues, { stored }: Setting) =>
-  !stored || showStockUnit(2, { unit: unit.trim() }) !== showStockUnit(2, stored);
+export const asksForQuantity = ({ unit }: SupplyValues, { stored }: SupplyContext) =>
+  !stored || !isSameUnit(unit, stored.unit);
 
-export function supplyFormSchema(values: SupplyValues, setting: Setting) {
-  const { suggestions, rate = NO_USE } = readValues(values, setting);
+/**
+ * The fields that go with a unit just entered. Figures in a stored supply's old unit mean nothing in
+ * another, so they start over, and come back with that unit.
+ */
+export function valuesInUnit(unit: string, values: SupplyValues, context: SupplyContext) {
+  const { stored, history, today } = context;
+  if (!stored) return { unit };
+  const { perDoseUse, forAmount, forUnit, lowThreshold } = startingValues(context, unit, false);
+  if (isSameUnit(unit, stored.unit)) {
+    const wasOther = asksForQuantity(values, context);
+    return { unit, ...(wasOther && { perDoseUse, forAmount, forUnit, lowThreshold }) };
+  }
+  const isImplied =
+    !history || impliedRate(unit, history.treatment, usualDose(history, today)).perAmount;
+  const use = isImplied ? null : '';
+  return { unit, perDoseUse: use, forAmount: null, forUnit: '', lowThreshold: null };
+}
+
+export function supplyFormSchema(values: SupplyValues, context: SupplyContext) {
+  const { suggestions, rate = NO_USE } = readValues(values, context);
   const following = <Output>(name: keyof Suggestions, field: z.ZodType<Output, string>) =>
     z
       .string()
@@ -145,13 +164,13 @@ export function supplyFormSchema(values: SupplyValues, setting: Setting) {
     .object({
       name: following('name', nameSchema),
       unit: unitNameSchema,
-      quantity: asksForQuantity(values, setting) ? quantityField : hiddenField,
+      quantity: asksForQuantity(values, context) ? quantityField : hiddenField,
       isSpare: z.boolean(),
       perDoseUse: following('perDoseUse', unlessSpare(rateFields.perDoseUse)),
       forAmount: following('forAmount', unlessSpare(rateFields.forAmount)),
       forUnit: z.string(),
       lowThreshold: following('lowThreshold', optionalField(quantityField)),
-      openedOn: optionalField(openedOnField(setting.today)),
+      openedOn: optionalField(openedOnField(context.today)),
       useWithinDays: optionalField(numberField(useWithinDaysSchema)),
     })
     .transform(({ name, unit, quantity, lowThreshold, openedOn, useWithinDays }) => ({

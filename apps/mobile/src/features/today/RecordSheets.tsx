@@ -1,4 +1,5 @@
 import { findOccurrence } from '@treatment-log/domain';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -33,5 +34,6 @@ function RequestedSheet({ how, refs }: RecordRequest) {
 /** The sheet that a row, a time or a reminder has asked for. */
 export function RecordSheets() {
   const request = useStore(todayView, (view) => view.request);
-  return request && <RequestedSheet key={request.id} {...request} />;
+  // Asked for while Today was covered, it must start from the records as they are when it shows.
+  return useIsFocused() && request && <RequestedSheet key={request.id} {...request} />;
 }

@@ -31,7 +31,7 @@ import { DayDoses } from './DayDoses';
 import { DaySummary } from './DaySummary';
 import { GapNotice } from './GapNotice';
 import { RecordSheets } from './RecordSheets';
-import { pickDay, todayView } from './show-today';
+import { pickDay, pickedAt, todayView } from './show-today';
 import { TodayNotices } from './TodayNotices';
 import { WeekStrip } from './WeekStrip';
 
@@ -40,8 +40,7 @@ export function TodayTab() {
   const now = useNow();
   const records = useRecords();
   const today = dateOf(now);
-  const picked = useStore(todayView, (view) => view.picked);
-  const date = picked?.on === today ? picked.date : today;
+  const date = useStore(todayView, (view) => pickedAt(now, view)) ?? today;
 
   const histories = historiesOf(records);
   const agenda = agendaOf(histories, date);

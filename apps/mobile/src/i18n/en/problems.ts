@@ -21,7 +21,8 @@ export const problems = {
   noWeekday: 'Choose at least one day',
   endBeforeStart: 'The end date cannot be before the start date',
   halfWeek: 'Enter a whole number of days. For every 3.5 days, add two weekly schedules.',
-  stepOutOfOrder: 'A step must begin after the start date and after the step before it',
+  stepOutOfOrder:
+    'A step must begin after the start date and the step before it, and in an edit after today',
   stepAfterEnd: 'This step would begin after the end date',
   cannotMove: 'The schedule can no longer be counted from this dose',
   futureDate: 'This date cannot be in the future',

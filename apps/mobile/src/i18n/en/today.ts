@@ -50,6 +50,7 @@ export const gaps = {
   take: 'Taken at the scheduled times',
   skip: 'Skipped',
   leave: 'Leave unrecorded',
+  left: 'Left unrecorded',
   emptyTitle: 'Nothing to fill in',
   empty: 'These days have no unrecorded doses.',
 };
