@@ -88,3 +88,13 @@ export const vaguelyChangedAt = (record: Tracked) =>
   editsOf(record).findLast(({ fields }) => !fields)?.at ?? '';
 
 export const isMerged = ({ mergedFrom }: Tracked) => mergedFrom !== undefined;
+
+/** Names an edit that changes nothing, and only lets a record outlast a deletion. */
+export const KEPT = 'kept';
+
+/** The app changes these by itself, which says nothing of whether the user wants the record. */
+const KEPT_UP_BY_THE_APP = ['draws', 'occurrence', 'scheduleId'];
+
+export const lastChangeOf = (copy: Tracked) =>
+  editsOf(copy).findLast(({ fields }) => !fields?.every((one) => KEPT_UP_BY_THE_APP.includes(one)))
+    ?.at ?? copy.createdAt;

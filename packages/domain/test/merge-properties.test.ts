@@ -73,7 +73,10 @@ test('no dose is lost but a deleted one, and none that was recorded is asked for
     const doses = devices.flatMap(({ records }) => records.doses).filter(isWanted);
     expect(doses.filter(({ id }) => !kept.has(id))).toEqual([]);
 
-    const recorded = devices.flatMap(occurrencesInPlay).filter(({ dose }) => isWanted(dose));
+    // Where a dose goes whose day was removed depends on the merged plan, as on one device.
+    const recorded = devices
+      .flatMap(occurrencesInPlay)
+      .filter(({ dose, date }) => isWanted(dose) && dose.occurrence.date === date);
     const open = new Set(occurrencesInPlay(merged).flatMap(({ dose, key }) => (dose ? [] : key)));
     // Where another side moved its time, a dose follows that side's plan.
     const covering = new Set(

@@ -1,5 +1,5 @@
 // A record's copies are the states of it that no later state includes. Usually there is one.
-import { editsOf, evidentEdits, idsOfRecord, keyOfEdit } from '../edit-log';
+import { editsOf, evidentEdits, idsOfRecord, KEPT, keyOfEdit, lastChangeOf } from '../edit-log';
 import type { LoggedEdit, Tracked } from '../model/fields';
 import { canonicalText, isSame } from '../same';
 import { compareText, groupBy, type Order } from '../sorted';
@@ -39,7 +39,9 @@ type LogOf = (copy: Tracked) => LoggedEdit[];
 
 function includes(copy: Tracked, other: Tracked, logOf: LogOf) {
   const known = new Set(logOf(copy).map(keyOfEdit));
-  return logOf(other).every((edit) => known.has(keyOfEdit(edit)));
+  const isNeedless = ({ at, fields }: LoggedEdit) =>
+    fields?.[0] === KEPT && at <= lastChangeOf(copy);
+  return logOf(other).every((edit) => known.has(keyOfEdit(edit)) || isNeedless(edit));
 }
 
 /** Drops each copy whose edits another has too. Of equals, the first stays. */

@@ -1,6 +1,6 @@
 import { laterOf } from '../calendar';
 import { stampAfter } from '../change';
-import { editsOf, idsOfRecord } from '../edit-log';
+import { editsOf, idsOfRecord, KEPT, lastChangeOf } from '../edit-log';
 import type { Tracked } from '../model/fields';
 import type { Collections } from '../model/records';
 
@@ -13,17 +13,10 @@ export function deletionTimes(entries: Collections['deletions']): Deletions {
   return times;
 }
 
-/** The app changes these by itself, which says nothing of whether the user wants the record. */
-const KEPT_UP_BY_THE_APP = ['draws', 'occurrence', 'scheduleId'];
-
-const lastChangeOf = (copy: Tracked) =>
-  editsOf(copy).findLast(({ fields }) => !fields?.every((one) => KEPT_UP_BY_THE_APP.includes(one)))
-    ?.at ?? copy.createdAt;
-
 /** A copy that outlasts a deletion from now on, on every device. */
 export function keptDespite<Item extends Tracked>(copy: Item, deletedAt: string): Item {
   const at = stampAfter(laterOf(deletedAt, copy.updatedAt), new Date(0));
-  return { ...copy, updatedAt: at, edits: [...editsOf(copy), { at, fields: ['kept'] }] };
+  return { ...copy, updatedAt: at, edits: [...editsOf(copy), { at, fields: [KEPT] }] };
 }
 
 /**
