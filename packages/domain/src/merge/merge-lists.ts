@@ -33,6 +33,7 @@ function* gatherCopies(sides: readonly Collections[]): Work<Collections> {
   const of = <Item extends Tracked>(pick: (side: Collections) => readonly Item[]) =>
     sides.flatMap(pick).flatMap(copiesOf);
   const lines = sides.flatMap((side) => side.adjustments).filter((line) => !isBalancing(line));
+  yield 0;
   const linesById = [...groupBy(lines, ({ id }) => id).values()];
   return {
     adjustments: yield* stretch(

@@ -65,6 +65,7 @@ export function* mergeStock(
   replay: boolean,
 ): Work<Collections> {
   const [view, sideViews] = [stockView(merged), sides.map(stockView)];
+  yield 0;
   const known = new Set([...merged.doses, ...merged.deletions].flatMap(idsOfRecord));
   const doses = new Map(merged.doses.map((dose) => [dose.id, dose]));
   const lines: SupplyAdjustment[] = [];

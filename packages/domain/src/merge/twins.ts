@@ -1,7 +1,6 @@
 // Twins are records that two devices made of the same thing, under different ids.
 import { idsOfRecord } from '../edit-log';
 import type { Tracked } from '../model/fields';
-import { groupBy } from '../sorted';
 import { inFixedOrder } from './copies';
 
 /** One side's records and their places in its list, by any of their ids. */
@@ -42,22 +41,28 @@ export function twinFinder<Item extends Tracked>(records: readonly Item[]) {
     for (const record of united) groups.set(record, united);
   }
 
-  function sharingKeys(keysOf: (record: Item) => readonly string[], among: readonly Item[]) {
-    const keyed = among.flatMap((record) => keysOf(record).map((key) => ({ key, record })));
-    return [...groupBy(keyed, ({ key }) => key).values()]
-      .filter((same) => same.length > 1)
-      .map((same) => same.map(({ record }) => record).sort(inFixedOrder));
+  // Nearly every key has one record, so a list is made only for a second.
+  function sharingKeys(keysOf: (record: Item) => readonly string[]) {
+    const [firsts, shared] = [new Map<string, Item>(), new Map<string, Item[]>()];
+    for (const record of records) {
+      for (const key of keysOf(record)) {
+        const first = firsts.get(key);
+        if (!first) firsts.set(key, record);
+        else if (!shared.get(key)?.push(record)) shared.set(key, [first, record]);
+      }
+    }
+    return [...shared.values()].map((same) => same.sort(inFixedOrder));
   }
 
   return {
     /** Records with a key in common are one. */
     uniteBy(keysOf: (record: Item) => readonly string[]) {
-      for (const same of sharingKeys(keysOf, records)) same.reduce((a, b) => (unite(a, b), a));
+      for (const same of sharingKeys(keysOf)) same.reduce((a, b) => (unite(a, b), a));
     },
 
     /** Records with a key in common are one, unless that would join two that differ. */
     uniteAlike(keysOf: (record: Item) => readonly string[], differ: (a: Item, b: Item) => boolean) {
-      const pairs = sharingKeys(keysOf, records)
+      const pairs = sharingKeys(keysOf)
         .filter((same) => same.length <= MOST_ALIKE)
         .flatMap((same) => same.flatMap((b, at) => same.slice(0, at).map((a) => [a, b] as const)))
         .sort((x, y) => inFixedOrder(x[1], y[1]) || inFixedOrder(x[0], y[0]));
@@ -66,6 +71,7 @@ export function twinFinder<Item extends Tracked>(records: readonly Item[]) {
       }
     },
 
-    groups: () => [...new Set(records.map(groupOf))],
+    groups: () =>
+      records.filter((record) => (groups.get(record)?.[0] ?? record) === record).map(groupOf),
   };
 }
