@@ -48,7 +48,9 @@ export function MergeOverlap({ overlap, outcomes, busy, onAnswer }: MergeOverlap
       </Typography>
       {[earlier, later].map((schedule, index) => (
         <Typography key={schedule.id} variant="label">
-          {`${index + 1}. ${showPlan(schedule, today)}`}
+          {t(index === 0 ? 'backup.overlap.first' : 'backup.overlap.second', {
+            plan: showPlan(schedule, today),
+          })}
         </Typography>
       ))}
       {(['endEarlier', 'keepBoth'] as const).map((answer) => (

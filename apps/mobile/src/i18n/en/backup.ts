@@ -40,6 +40,8 @@ export const backup = {
   overlap: {
     title: 'Two schedules would overlap',
     message: 'After the merge, {{name}} would have both of these from {{date}}.',
+    first: 'First: {{plan}}',
+    second: 'Second: {{plan}}',
     endEarlier: 'End the first on {{date}}',
     dropEarlier: 'Keep only the second',
   },
