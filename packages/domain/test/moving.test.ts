@@ -162,4 +162,5 @@ test('on a schedule entered today, a correction after moving keeps the past as i
   world.run(countFromDose(world.take('01-04 08:00', { at: local('01-06 19:00') })));
   world.editSchedule(id, { amount: 2 });
   expect([world.unrecorded('01-06'), world.next()]).toEqual([[], '01-13 08:00']);
+  expect(world.rows('01-04')).toEqual(['08:00 taken']);
 });

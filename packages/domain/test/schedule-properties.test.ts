@@ -137,7 +137,7 @@ test('counting from a dose keeps the amounts to come, in their order, and adds n
   afterEachSave(({ before, after, action, outcome }) => {
     if (action.kind !== 'countFromDose') return;
     const toCome = (world: World) =>
-      datesBetween(world.today, shiftDate(world.today, 120))
+      datesBetween(world.today, shiftDate(world.today, 150))
         .flatMap((date) => world.agenda(date).occurrences)
         .filter(({ scheduleId, dose }) => scheduleId === outcome.id && !dose)
         .map(({ amount }) => amount)

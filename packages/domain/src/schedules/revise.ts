@@ -50,8 +50,9 @@ export const versionsBy = (schedule: Schedule, date: LocalDate): ScheduleVersion
       return { ...regimenOf(version), effectiveFrom, saved, inherited, waivedOn };
     });
 
-/** A schedule created today is replaced outright by an edit. */
-export const isNew = (schedule: Schedule, today: LocalDate) => addedOn(schedule) >= today;
+/** A schedule created today is replaced outright by an edit, unless a move has given it a past. */
+export const isNew = (schedule: Schedule, today: LocalDate) =>
+  addedOn(schedule) >= today && schedule.earlierVersions.length === 0;
 
 /** What an edit starts from. Steps that have passed are history, which an edit leaves alone. */
 export const editablePart = <Plan extends Regimen>(
@@ -98,7 +99,6 @@ export function reviseVersions(schedule: Schedule, draft: ScheduleDraft, now: Da
   return {
     ...newVersion(draft, outright ? null : today, now),
     inherited,
-    waivedOn: outright ? schedule.waivedOn : null,
     earlierVersions: outright ? [] : pastVersions(schedule, draft, now),
   };
 }
