@@ -37,7 +37,7 @@ for (const [width, height] of [
       await user.look('form');
       await addStep(user, 2, '5', ['Weeks until step 2', '4']);
       await addStep(user, 3, '7.5', ['Weeks until step 3', '4']);
-      await user.sees('Begins on Mon 1 Mar.');
+      await user.sees('Begins on Mon 1 Mar');
       await user.look('steps');
       await user.save();
       expect(user.taps).toBe(9);

@@ -19,11 +19,11 @@ interface ProgressRingProps {
 
 /** Decoration: the words beside it give the same figure. */
 export function ProgressRing({ share, icon }: ProgressRingProps) {
-  const { field, tones } = usePalette();
+  const { line, tones } = usePalette();
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={DIAMETER} height={DIAMETER} style={styles.ring}>
-        <Circle {...RING} stroke={field} />
+        <Circle {...RING} stroke={line} />
         {share > 0 && (
           <Circle
             {...RING}

@@ -63,6 +63,8 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
             <RoundButton icon="close" variant="field" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
+            // Another question starts at its top.
+            key={title}
             {...KEYBOARD_SCROLLABLE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -88,7 +88,7 @@ const writeTime = writerOf({
 /** Keeps words on one line. */
 export const unbroken = (text: string) => text.replace(/\s/g, '\u00a0');
 
-export const showTime = (time: LocalTime) => unbroken(writeTime(`${A_SUNDAY}T${time}Z`));
+export const showTime = (time: LocalTime) => writeTime(`${A_SUNDAY}T${time}Z`).replace(/\s/g, ' ');
 
 const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
@@ -98,8 +98,11 @@ export function showDay(date: LocalDate, today: LocalDate) {
   return nearby ? t(`common.${nearby}`) : showDate(date);
 }
 
-export const showDayTime = ({ date, time }: WallClock, today: LocalDate) =>
-  `${showDay(date, today)} ${showTime(time)}`;
+export function showDayTime({ date, time }: WallClock, today: LocalDate) {
+  const day = showDay(date, today);
+  // "Jan 11 8:00" would read as one number.
+  return `${day}${/\d$/.test(day) ? ',' : ''} ${showTime(time)}`;
+}
 
 /** "UTC−5", "UTC+5:30". */
 export function showUtcOffset(minutes: number) {

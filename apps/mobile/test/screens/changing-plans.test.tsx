@@ -1,7 +1,10 @@
-import { choose, field, fill, launch, pick, press, records, restart } from '../support/app';
+import { fireEvent } from 'expo-router/testing-library';
+
+import { choose, field, fill, launch, pick, press, records, restart, wait } from '../support/app';
 import { givenSchedule, givenTaken, givenTreatment } from '../support/plans';
 import {
   backToToday,
+  deleteTakenDose,
   expectRows,
   lacks,
   launchWithRoutine,
@@ -176,6 +179,31 @@ describe('steps', () => {
     expect(records().schedules[0].steps).toEqual([{ ...steps[1], from: '2027-01-20' }]);
   });
 
+  it('can be removed straight after typing in them', async () => {
+    await edit();
+    await press('Add step');
+    await fill('Step 4 amount', '2');
+    fireEvent(field('Step 4 amount'), 'blur');
+    await press('Remove step 4');
+    await wait(500);
+    await fill('Amount', '0.3');
+    await press('Save');
+    expect(records().schedules).toMatchObject([{ amount: 0.3, steps }]);
+  });
+
+  it('follow a postponed start if the user asks', async () => {
+    await edit();
+    await pick('Start date', '2027-01-06T12:00');
+    await press('Move them with the start date');
+    lacks('Move them with the start date');
+    await press('Save');
+    await press('No doses until then');
+    expect(records().schedules[0].steps.map(({ from }) => from)).toEqual([
+      '2027-02-03',
+      '2027-03-03',
+    ]);
+  });
+
   it('cannot be dated in the past by an edit', async () => {
     await moveClockTo('2027-01-20T09:00');
     await edit();
@@ -215,4 +243,65 @@ it('sets no end date until one is picked', async () => {
   await press('End date');
   await press('Save');
   expect(records().schedules[0].endDate).toBeNull();
+});
+
+describe('a late dose', () => {
+  async function takeLate(date, at) {
+    await moveClockTo(at);
+    await givenTaken(date);
+    await openTreatment();
+    await press('Count from this dose');
+  }
+  beforeEach(() => launchWithRoutine({ ...WEEKLY, at: '2027-01-04T07:00' }));
+
+  it('is asked for once if it is deleted after the schedule was counted from it', async () => {
+    await takeLate('2027-01-04', '2027-01-06T19:00');
+    await press('Count from this dose');
+    await deleteTakenDose();
+    await restart();
+    expectRows();
+    sees('1 dose unrecorded since Mon 4 Jan');
+    await openTreatment();
+    sees('Next dose: Wed 13 Jan 08:00 · 0.25 mg');
+  });
+
+  it('shows the doses of a schedule that would not move with it', async () => {
+    await givenSchedule({ startDate: '2027-01-07', times: ['20:00'] });
+    await takeLate('2027-01-04', '2027-01-06T08:00');
+    sees(/Tomorrow 20:00.*Wed 13 Jan 08:00.*Shortest gap: 36 h/);
+  });
+
+  it('moves the planned schedule that follows it', async () => {
+    await givenSchedule({ amount: 0.5, startDate: '2027-02-01' }, { endEarlier: true });
+    await takeLate('2027-01-25', '2027-01-29T19:00');
+    await press('Count from this dose');
+    sees('Next dose: Fri 5 Feb 08:00 · 0.5 mg');
+  });
+});
+
+it.each([
+  ['2026-12-21', 2],
+  ['2026-12-22', 0],
+])('lists paper history from an earlier start of %s, with no misses', async (start, added) => {
+  await launchWithRoutine(WEEKLY);
+  await take();
+  await moveClockTo('2027-01-06T09:00');
+  await edit();
+  await pick('Start date', `${start}T12:00`);
+  await press('Save');
+  expectRows();
+  lacks(/unrecorded since/);
+  await openTreatment();
+  await press('Fill in past doses');
+  sees(added ? `0 of ${added} ticked` : 'Nothing to fill in');
+});
+
+it('undoes a pause, so that the dose is due again, and else names it on Today', async () => {
+  await launchWithRoutine();
+  await openTreatment();
+  await press('Pause');
+  await backToToday();
+  sees('Paused: Semaglutide');
+  await press('Undo');
+  expectRows(/Due/);
 });

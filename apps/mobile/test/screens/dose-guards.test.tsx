@@ -304,3 +304,12 @@ describe('a sheet that a reminder asks for', () => {
     expectRows(/Taken 09:00/);
   });
 });
+
+it('points to a nearer unrecorded dose when a later row is tapped', async () => {
+  await launchWithRoutine({ schedule: { times: ['08:00', '20:00'] } });
+  await press('Taken, Semaglutide, 08:00');
+  lacks(/is nearer/);
+  await press('Close');
+  await press('Taken, Semaglutide, 20:00');
+  sees('Another unrecorded dose is nearer to this time: Today 08:00.');
+});

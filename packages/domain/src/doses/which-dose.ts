@@ -1,8 +1,8 @@
-import type { LocalDate, WallClock } from '../calendar';
+import { dateOf, type LocalDate, type WallClock } from '../calendar';
 import { instantOnClock } from '../entry-time';
 import type { Records } from '../model/records';
 import type { Occurrence } from '../occurrences/occurrences';
-import { rivalOn } from './guards';
+import { occurrenceToOffer, rivalOn } from './guards';
 
 interface Answers {
   /** The date and time that the user has set, if any. */
@@ -27,4 +27,13 @@ export function whichDoses(
   const rivals = tapped.map((one) => (moment ? rivalOn(records, one, moment) : null));
   const rival = rivals.find(Boolean) ?? null;
   return { rival, meant: rival?.date === doseDate ? rivals : tapped };
+}
+
+/** Another unrecorded dose of the day that lies nearer to `at`, in case the wrong row was tapped. */
+export function nearerOpenDose(records: Records, occurrence: Occurrence, at: Date, now: Date) {
+  const nearest = occurrenceToOffer(records, occurrence.treatment, at, now);
+  const distanceOf = (one: Occurrence) => Math.abs(one.at.getTime() - at.getTime());
+  return nearest?.date === dateOf(at) && distanceOf(nearest) < distanceOf(occurrence)
+    ? nearest
+    : null;
 }

@@ -98,6 +98,8 @@ const versionShape = {
   inherited: z.array(wallClockSchema),
   /** A day on which this version asks for nothing, as long as the dose already taken on it stays. */
   waivedOn: dateSchema.nullable(),
+  /** The day of a late dose that it counts from. That dose has its own day, even once it is deleted. */
+  countsFrom: dateSchema.optional(),
 };
 const versionSchema = z.object(versionShape).superRefine(checkRegimen);
 

@@ -80,7 +80,8 @@ export const resolveDay = perHistory((history, date: LocalDate) => {
   const { slots, otherDoses } = coverOn(history, date);
   const occurrences: Occurrence[] = [];
   for (const slot of slots) {
-    if (!slot.dose && isWaived(slot) && wasTakenOffSchedule(history, date)) continue;
+    const isSpent = () => slot.version.countsFrom === date || wasTakenOffSchedule(history, date);
+    if (!slot.dose && isWaived(slot) && isSpent()) continue;
     occurrences.push(new Occurrence(slot, history.treatment));
   }
   return { occurrences, otherDoses };

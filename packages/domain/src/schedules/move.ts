@@ -8,7 +8,7 @@ import { findById } from '../model/records';
 import type { Pattern, Schedule } from '../model/schedule';
 import { resolveDay } from '../occurrences/occurrences';
 import { firstDateFrom } from '../patterns/pattern';
-import { hasEnded, nextDateOf, previousDateOf, versionOn } from '../patterns/versions';
+import { datesFrom, firstOf, hasEnded, previousDateOf, versionOn } from '../patterns/versions';
 import { refuse } from '../problems';
 import { newVersion, reviseVersions, versionsBy } from './revise';
 import { shifted, shiftedFollowers } from './shift';
@@ -57,7 +57,9 @@ function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate)
   if (versionOn(schedule, ownDate).startDate !== schedule.startDate) return null;
 
   const previous = previousDateOf(schedule, shiftDate(ownDate, -1));
-  const next = nextDateOf(schedule, shiftDate(ownDate, 1));
+  const handover = schedule.endDate && shiftDate(schedule.endDate, 1);
+  const inTurn = history.schedules.filter((one) => one === schedule || one.startDate === handover);
+  const [next] = firstOf(datesFrom(inTurn, shiftDate(ownDate, 1)), 1);
   if (!next || next <= takenOn || next < today || (previous && previous >= takenOn)) return null;
   const days = daysBetween(ownDate, takenOn);
   const regimen = shifted(schedule, ownDate, days);
@@ -94,6 +96,7 @@ export const countFromDose =
       {
         ...newVersion(regimen, effectiveFrom, context.now),
         waivedOn: takenOn,
+        ...(days > 0 && { countsFrom: takenOn }),
         earlierVersions: versionsBy(schedule, shiftDate(effectiveFrom, -1)),
         endDate: regimen.endDate,
       },

@@ -1,6 +1,15 @@
-import { dateOf, laterOf, shiftDate, timeOf, wallClockOf, type LocalDate } from '../calendar';
+import {
+  dateOf,
+  daysBetween,
+  laterOf,
+  shiftDate,
+  timeOf,
+  wallClockOf,
+  type LocalDate,
+} from '../calendar';
 import type { Amounts, Regimen, Schedule, ScheduleDraft, ScheduleVersion } from '../model/schedule';
 import { amountAtTime, fromDate } from '../patterns/amounts';
+import { fallsOn, frequencyOf } from '../patterns/pattern';
 import { slotsOf, wasForeseen } from '../patterns/slots';
 import { addedOn, hasBegun, hasEnded, versionOn, versionsOf } from '../patterns/versions';
 
@@ -46,8 +55,15 @@ export const versionsBy = (schedule: Schedule, date: LocalDate): ScheduleVersion
   versionsOf(schedule)
     .filter((version) => hasBegun(version, date))
     .map((version) => {
-      const { effectiveFrom, saved, inherited, waivedOn } = version;
-      return { ...regimenOf(version), effectiveFrom, saved, inherited, waivedOn };
+      const { effectiveFrom, saved, inherited, waivedOn, countsFrom } = version;
+      const fields = {
+        effectiveFrom,
+        saved,
+        inherited,
+        waivedOn,
+        ...(countsFrom && { countsFrom }),
+      };
+      return { ...regimenOf(version), ...fields };
     });
 
 /** A schedule created today is replaced outright by an edit, unless a move has given it a past. */
@@ -68,10 +84,27 @@ export const firstStepAfter = (
   today: LocalDate,
 ) => (schedule && !isNew(schedule, today) ? laterOf(startDate, today) : startDate);
 
+/**
+ * An earlier start date on the same rhythm adds days before the first, for paper history. They lie
+ * before the first version was saved, so none is missed.
+ */
+function reachingBack(first: ScheduleVersion, { startDate }: Regimen): ScheduleVersion {
+  if (startDate >= first.startDate || first.startDate > first.saved.date) return first;
+  const earlier = { ...first, startDate };
+  const { periodDays } = frequencyOf(first);
+  const keepsRhythm =
+    first.pattern === 'monthly'
+      ? fallsOn(earlier, first.startDate) && startDate.slice(8) === first.startDate.slice(8)
+      : first.pattern === 'weekdays' || daysBetween(startDate, first.startDate) % periodDays === 0;
+  return keepsRhythm ? earlier : first;
+}
+
 /** The versions that govern the days before today, which an edit must leave as they were. */
 function pastVersions(schedule: Schedule, draft: ScheduleDraft, now: Date): ScheduleVersion[] {
   const yesterday = shiftDate(dateOf(now), -1);
-  const versions = versionsBy(schedule, yesterday);
+  const versions = versionsBy(schedule, yesterday).map((version, place) =>
+    place === 0 ? reachingBack(version, draft) : version,
+  );
 
   // Days that a later end date brings back were not scheduled at the time, so none is missed.
   const revivedFrom = schedule.endDate && shiftDate(schedule.endDate, 1);

@@ -40,15 +40,25 @@ export function editTreatment(id: string, draft: TreatmentDraft): Command {
     : () => refuseInvalid(fields.error);
 }
 
-const halt = (id: string, status: 'paused' | 'archived') =>
-  changeTreatment(id, (treatment, { now }) => ({
-    status,
-    restoresTo: treatment.status === 'archived' ? treatment.restoresTo : treatment.status,
-    pauses:
-      treatment.status === 'active'
-        ? [...treatment.pauses, { from: dateOf(now), resumed: null }]
-        : treatment.pauses,
-  }));
+/** Undoing it leaves no pause behind, so a dose that was due is due again. */
+const halt =
+  (id: string, status: 'paused' | 'archived'): Command =>
+  (records, context) => {
+    const before = findById(records.treatments, id);
+    const outcome = changeTreatment(id, (treatment, { now }) => ({
+      status,
+      restoresTo: treatment.status === 'archived' ? treatment.restoresTo : treatment.status,
+      pauses:
+        treatment.status === 'active'
+          ? [...treatment.pauses, { from: dateOf(now), resumed: null }]
+          : treatment.pauses,
+    }))(records, context);
+    if (!before || !outcome.ok) return outcome;
+    const undo = changeTreatment(id, (treatment) =>
+      treatment.status === status ? { status: before.status, pauses: before.pauses } : {},
+    );
+    return { ...outcome, undo };
+  };
 
 export const pauseTreatment = (id: string) => halt(id, 'paused');
 
@@ -73,17 +83,7 @@ export const restoreTreatment =
     return restore(id)(records, context);
   };
 
-export const archiveTreatment =
-  (id: string): Command =>
-  (records, context) => {
-    const before = findById(records.treatments, id);
-    const outcome = halt(id, 'archived')(records, context);
-    if (!before || !outcome.ok) return outcome;
-    const undo = changeTreatment(id, ({ status }) =>
-      status === 'archived' ? { status: before.status, pauses: before.pauses } : {},
-    );
-    return { ...outcome, undo };
-  };
+export const archiveTreatment = (id: string) => halt(id, 'archived');
 
 /** Deletes the treatment with its schedules, doses and supplies. */
 export const deleteTreatment =

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import {
   get,
   useController,
@@ -30,6 +31,10 @@ export function useBinding<Values extends FieldValues, Value, Output>({
   onInput,
 }: Binding<Values, Value, Output>) {
   const { field, fieldState } = useController({ control, name });
+  // The tap may remove this very field, which a late check would bring back into the form.
+  const leaving = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(leaving.current), [name]);
+
   function type(value: Value) {
     field.onChange(value);
     onInput?.(value);
@@ -42,7 +47,7 @@ export function useBinding<Values extends FieldValues, Value, Output>({
     focusTarget: field.ref,
     /** For typing, which is checked once the field is left. */
     type,
-    leave: () => void setTimeout(field.onBlur, TAP_MS),
+    leave: () => void (leaving.current = setTimeout(field.onBlur, TAP_MS)),
     /** For picking, which is checked at once. */
     pick: (value: Value) => {
       type(value);

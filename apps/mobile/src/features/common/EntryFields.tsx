@@ -7,6 +7,7 @@ import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormText, type FormTextProps } from '@/components/form/FormText';
 import { useBinding, type Binding } from '@/components/form/use-binding';
+import { showUnit } from '@/i18n/format';
 
 type TextFieldProps<Values extends FieldValues, Output> = Omit<
   FormTextProps<Values, Output>,
@@ -21,11 +22,14 @@ export function AmountField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output> & { unit?: string }) {
   const { t } = useTranslation();
   const name = label ?? t('common.amount');
+  const known = DOSE_UNITS.find((one) => one === unit);
   return (
     <FormText
       {...field}
       inputMode="decimal"
-      label={unit ? t('common.withUnit', { label: name, unit }) : name}
+      label={
+        unit ? t('common.withUnit', { label: name, unit: known ? showUnit(known, 2) : unit }) : name
+      }
     />
   );
 }

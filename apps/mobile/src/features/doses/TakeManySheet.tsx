@@ -20,7 +20,7 @@ import { showAmount, showDayTime } from '@/i18n/format';
 
 import { announceRecorded } from './announce';
 import { CountOverride } from './CountOverride';
-import { showCloseDose, showNextScheduled } from './dose-words';
+import { showCloseDose, showNearerDose, showNextScheduled } from './dose-words';
 import { DoseTicks } from './DoseTicks';
 import {
   chosenTime,
@@ -66,10 +66,13 @@ export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
 
   const doses = meant.flatMap((occurrence, place) => {
     if (!occurrence) return [];
-    const closeDose = closeDoseTo(records, occurrence, timeSoFar(values.time, occurrence, now));
+    const at = timeSoFar(values.time, occurrence, now);
+    const closeDose = closeDoseTo(records, occurrence, at);
     const before = amountBefore(historyOf(records, occurrence.treatment), occurrence);
     const changed = before && t('doses.amountWas', { from: showAmount(before) });
-    const warning = closeDose ? showCloseDose(closeDose, today) : changed;
+    const warning = closeDose
+      ? showCloseDose(closeDose, today)
+      : (!rival && showNearerDose(records, occurrence, at, now)) || changed;
     const fact = showNextScheduled(records, occurrence, today);
     return {
       place,
@@ -107,7 +110,7 @@ export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
           unit,
         }))}
       />
-      <TimeChoiceField control={control} name="time" scheduled={first} rival={rival} />
+      <TimeChoiceField brief control={control} name="time" scheduled={first} rival={rival} />
       <DoseTicks
         doses={doses}
         onTick={(places, on) => places.forEach((place) => setValue(`ticks.${place}`, on, AS_EDIT))}

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/form/FormSheet';
+import { Notice } from '@/components/Notice';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useNow } from '@/hooks/use-now';
 import { useSnapshot } from '@/hooks/use-records';
@@ -16,6 +17,7 @@ import { useSnapshot } from '@/hooks/use-records';
 import { announceRecorded } from './announce';
 import { CloseDoseNotice } from './CloseDoseNotice';
 import { doseFormSchema, doseValuesFrom, type CheckedDose, type DoseValues } from './dose-values';
+import { showNearerDose } from './dose-words';
 import { DoseDetailFields } from './DoseDetailFields';
 import { DoseStockWarnings } from './DoseStockWarnings';
 import { OccurrenceFacts } from './OccurrenceFacts';
@@ -65,7 +67,9 @@ export function TakeSheet({ occurrence, typed, onSaved, onClose }: TakeSheetProp
     announceRecorded(saved);
     onSaved?.();
   }
-  const closeDose = closeDoseTo(records, target, timeSoFar(values.time, target, now));
+  const at = timeSoFar(values.time, target, now);
+  const closeDose = closeDoseTo(records, target, at);
+  const nearer = !rival && showNearerDose(records, target, at, now);
   const remarks = { site: values.site.trim() || null, note: values.note };
   return (
     <FormSheet
@@ -82,6 +86,7 @@ export function TakeSheet({ occurrence, typed, onSaved, onClose }: TakeSheetProp
           onSame={() => form.save(assignDose(closeDose.id, target, remarks), confirm)}
         />
       )}
+      {nearer && <Notice tone="warning" icon="alert-circle-outline" message={nearer} />}
       <DoseStockWarnings values={values} />
       <TimeChoiceField
         control={control}

@@ -21,7 +21,10 @@ type TimeChoiceFieldProps<Values extends FieldValues, Output> = Binding<
   TimeChoice,
   Output
 > &
-  Omit<TimeRules, 'treatments'>;
+  Omit<TimeRules, 'treatments'> & {
+    /** Leaves out the date and time while "Now" or "Scheduled time" says enough. */
+    brief?: boolean;
+  };
 
 export function TimeChoiceField<Values extends FieldValues, Output>(
   props: TimeChoiceFieldProps<Values, Output>,
@@ -34,6 +37,9 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
   // A stored time is corrected, not chosen.
   const toChoose = stored ? null : own;
   const chosen = whenOf(value.when, toChoose, now);
+  const hasChoices = !!toChoose && instantOnClock(toChoose) <= now;
+  const error = errorOf('clock');
+  const showsClock = props.brief && hasChoices ? chosen === 'other' || !!error : chosen !== '';
 
   function choose(when: string) {
     if (!own) return;
@@ -47,7 +53,7 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
   }
   return (
     <>
-      {toChoose && instantOnClock(toChoose) <= now && (
+      {hasChoices && (
         <FieldFrame label={t('doses.when')} error={errorOf('when')}>
           <Segments<string>
             label={t('doses.when')}
@@ -57,13 +63,8 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
           />
         </FieldFrame>
       )}
-      {chosen !== '' && (
-        <EntryTimeField
-          value={value.clock}
-          stored={stored}
-          error={errorOf('clock')}
-          onChange={change}
-        />
+      {showsClock && (
+        <EntryTimeField value={value.clock} stored={stored} error={error} onChange={change} />
       )}
       {own && rival && (
         <FieldFrame label={t('doses.which')} error={errorOf('doseDate') && t('doses.whichNeeded')}>

@@ -1,7 +1,9 @@
 import {
   concentrationIn,
   DOSE_STATUSES,
+  dateOf,
   historyOf,
+  nearerOpenDose,
   nextUnrecorded,
   roundResult,
   volumeFor,
@@ -39,6 +41,11 @@ export const showLastTaken = (last: DoseEntry | undefined, now: Date) =>
 
 export const showCloseDose = (dose: DoseEntry, today: LocalDate) =>
   t('doses.close', { amount: showAmount(dose), when: showEntryTime(dose, today) });
+
+export function showNearerDose(records: Records, occurrence: Occurrence, at: Date, now: Date) {
+  const nearer = nearerOpenDose(records, occurrence, at, now);
+  return nearer && t('doses.nearer', { when: showDayTime(nearer, dateOf(now)) });
+}
 
 /** For a dose of an earlier day, so that the user knows how near the next one is. */
 export function showNextScheduled(

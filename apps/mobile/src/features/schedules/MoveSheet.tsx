@@ -1,4 +1,11 @@
-import { countFromDose, previewSchedule, type Move } from '@treatment-log/domain';
+import {
+  countFromDose,
+  dateOf,
+  findById,
+  hasEnded,
+  previewSchedule,
+  type Move,
+} from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorLine } from '@/components/ErrorLine';
@@ -10,6 +17,7 @@ import { useSnapshot } from '@/hooks/use-records';
 import { useSaving } from '@/hooks/use-saving';
 import { asLines, showDate } from '@/i18n/format';
 
+import { showChangeover } from './preview-words';
 import { showNextDates, showRegimen, showStep, showSteps } from './schedule-words';
 
 interface MoveSheetProps {
@@ -24,6 +32,9 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
   const { busy, failure, save } = useSaving();
   const preview = previewSchedule(records, countFromDose(dose.id), opened);
   const endDate = preview?.schedule.endDate;
+  const beside = preview?.after.schedules.some(
+    (one) => one.id !== dose.scheduleId && !hasEnded(one, takenOn) && !findById(followers, one.id),
+  );
   return (
     <Sheet
       title={t('schedules.moveTitle', { date: showDate(takenOn) })}
@@ -54,6 +65,16 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
             ...followers.map((next) => showStep(next, next.startDate, next)),
           )}
         />
+      )}
+      {preview && beside && (
+        <>
+          <Typography tone="neutral">{t('schedules.othersStay')}</Typography>
+          <Notice
+            tone="warning"
+            icon="calendar-outline"
+            message={showChangeover(preview, takenOn, dateOf(opened))}
+          />
+        </>
       )}
     </Sheet>
   );

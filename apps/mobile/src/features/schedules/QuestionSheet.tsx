@@ -1,5 +1,4 @@
 import {
-  changeoverAt,
   findById,
   fromDate,
   previewSchedule,
@@ -19,9 +18,9 @@ import { Sheet } from '@/components/Sheet';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 import { useNow, useToday } from '@/hooks/use-now';
-import { asLines, dotted, showAmount, showDayTime, showDate, showDuration } from '@/i18n/format';
+import { asLines, dotted, showDate } from '@/i18n/format';
 
-import { showLeftToday, showMissesRemoved } from './preview-words';
+import { showChangeover, showLeftToday, showMissesRemoved } from './preview-words';
 import { showAmounts, showRegimen, showSpan } from './schedule-words';
 
 interface QuestionSheetProps {
@@ -52,19 +51,8 @@ export function QuestionSheet(props: QuestionSheetProps) {
     return kept.some(Boolean) ? t('schedules.endOther', { date }) : t('schedules.replaceOther');
   }
   function outcomeOf(preview: SchedulePreview) {
-    const { doses, shortestGapMs } = changeoverAt(preview.after, changeover);
     return asLines(
-      ...doses.map((one) =>
-        dotted(
-          showDayTime(one, today),
-          showAmount(one.dose ?? one),
-          one.dose && t(`doses.status.${one.dose.status}`),
-        ),
-      ),
-      shortestGapMs !== null &&
-        (shortestGapMs === 0
-          ? t('schedules.noGap')
-          : t('schedules.shortestGap', { span: showDuration(shortestGapMs) })),
+      showChangeover(preview, changeover, today),
       changeover <= today && showLeftToday(preview),
       showMissesRemoved(preview),
     );

@@ -29,7 +29,8 @@ import { showGapToNext, showLeftToday, showMissesRemoved } from './preview-words
 import { QuantityField } from './QuantityField';
 import { QuestionSheet } from './QuestionSheet';
 import { draftFrom, scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
-import { showNextDates, showRate, showStartHint } from './schedule-words';
+import { showNextDates, showRate } from './schedule-words';
+import { StartDateField } from './StartDateField';
 import { StepFields } from './StepFields';
 import { TimesFields } from './TimesFields';
 import { useScheduleSave } from './use-schedule-save';
@@ -55,9 +56,10 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const saving = useScheduleSave(records, id, form.save);
 
   const draft = output && draftFrom(output, treatment.id);
-  const preview = draft && previewSchedule(records, saveSchedule(id, draft, { goOn: true }), now);
-  const isFirst =
-    historyOf(records, treatment).schedules.length + suppliesOf(records, treatment.id).length === 0;
+  const preview = draft && previewSchedule(records, saveSchedule(id, draft), now);
+  const { schedules, doses } = historyOf(records, treatment);
+  const isFirst = schedules.length + suppliesOf(records, treatment.id).length === 0;
+  const unbegun = schedule && !doses.byOccurrence.some(({ scheduleId }) => scheduleId === id);
 
   return (
     <FormPage
@@ -93,11 +95,11 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
         <UnitField control={control} name="unit" form={treatment.form} />
         <PatternFields control={control} pattern={values.pattern} />
         <TimesFields control={control} values={values} setValue={setValue} />
-        <FormDate
+        <StartDateField
           control={control}
-          name="startDate"
-          label={t('schedules.startDate')}
-          hint={showStartHint(values)}
+          values={values}
+          setValue={setValue}
+          plannedStart={unbegun ? schedule.startDate : undefined}
         />
         <FormDate control={control} name="endDate" optional label={t('schedules.endDate')} />
         {isFirst && <QuantityField control={control} values={values} treatment={treatment} />}

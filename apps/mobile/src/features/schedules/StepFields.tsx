@@ -13,7 +13,7 @@ import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { HStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
-import { showDate } from '@/i18n/format';
+import { dotted, showDate } from '@/i18n/format';
 
 import { AmountsFields } from './AmountsFields';
 import type { ScheduleControl, ScheduleValues } from './schedule-values';
@@ -44,7 +44,7 @@ export function StepFields({ control, values, countFrom }: StepFieldsProps) {
     if (date && endDate && date > endDate) return t('schedules.stepAfterEnd');
     if (steps[place]?.by === 'date' || !before) return undefined;
     const counted = t('schedules.countedFrom', { date: showDate(before) });
-    return date ? `${t('schedules.stepBegins', { date: showDate(date) })} ${counted}` : counted;
+    return dotted(date && t('schedules.stepBegins', { date: showDate(date) }), counted);
   }
   return (
     <>

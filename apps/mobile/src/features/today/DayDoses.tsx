@@ -2,7 +2,6 @@ import { byTimeOfDay, type Occurrence, type Records } from '@treatment-log/domai
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Typography } from '@/components/Typography';
 import { useToday } from '@/hooks/use-now';
 import { showDayTime, showTime } from '@/i18n/format';
 
@@ -47,26 +46,16 @@ export function DayDoses({ occurrences, earlier, crowded, ...rows }: DayDosesPro
   return (
     <>
       {earlier.length > 0 && (
-        <Typography role="heading" variant="heading">
-          {t('today.earlier')}
-        </Typography>
-      )}
-      {byTimeOfDay(earlier).map((doses) => {
-        const title = doses[0] ? showDayTime(doses[0], today) : '';
-        return <TimeGroup key={title} title={title} occurrences={doses} {...rows} />;
-      })}
-      {earlier.length > 0 && times.length > 0 && (
-        <Typography role="heading" variant="heading">
-          {t('today.title')}
-        </Typography>
+        <TimeGroup title={t('today.earlier')} occurrences={earlier} {...rows} />
       )}
       {sectionsOf(times, needed * fontScale > height).map(({ folded, times: section }) => {
         const doses = section.flat();
-        const { date, time = '' } = doses[0] ?? {};
+        const { date = today, time = '' } = doses[0] ?? {};
+        const title = earlier.length > 0 ? showDayTime({ date, time }, today) : showTime(time);
         return folded ? (
           <FoldedTimes key={`${date} ${time}`} times={section} crowded={crowded} {...rows} />
         ) : (
-          <TimeGroup key={`${date} ${time}`} title={showTime(time)} occurrences={doses} {...rows} />
+          <TimeGroup key={`${date} ${time}`} title={title} occurrences={doses} {...rows} />
         );
       })}
     </>

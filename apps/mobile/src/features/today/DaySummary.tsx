@@ -15,7 +15,7 @@ import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Typography } from '@/components/Typography';
-import { asLines, showDayTime } from '@/i18n/format';
+import { showDayTime } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
 import { pickDay } from './show-today';
@@ -35,22 +35,21 @@ export function DaySummary({ records, date, agenda, earlier, now }: DaySummaryPr
 
   function headline() {
     const others = agenda.otherDoses.length;
-    if (total === 0 && others > 0) return t('today.othersRecorded', { count: others });
+    if (total === 0 && others > 0 && earlier.length === 0)
+      return t('today.othersRecorded', { count: others });
+    if (total === 0 && earlier.length > 0) return t('today.earlierOnly', { count: earlier.length });
+    if (total === 0 && agenda.occurrences.length > 0) return t('today.nothingDue');
     if (total === 0) return t(date === today ? 'today.nothingToday' : 'today.nothingOnDay');
     if (date > today && recorded === 0) return t('today.scheduled', { count: total });
     return t('today.recordedOf', { recorded, total });
   }
   function stillToDo() {
     const count = waiting + earlier.length;
-    const due = count > 0 && t('today.waiting', { count });
-    if (due && total > 0) return due;
+    if (count > 0 && total > 0) return t('today.waiting', { count });
     const next = agenda.occurrences.find(isOpen) ?? nextOnAgenda(records, today);
-    return asLines(
-      due,
-      next
-        ? t('today.next', { name: next.treatment.name, when: showDayTime(next, today) })
-        : t('today.noUpcoming'),
-    );
+    return next
+      ? t('today.next', { name: next.treatment.name, when: showDayTime(next, today) })
+      : t('today.noUpcoming');
   }
   return (
     <Panel variant="rows">

@@ -46,7 +46,7 @@ function Fold({ occurrences, records, now }: FoldProps) {
           tone={allTaken ? 'success' : 'neutral'}
         />
         <Typography variant="strong">{title}</Typography>
-        <Typography variant="caption" style={styles.tally}>
+        <Typography variant="caption" numberOfLines={1} ellipsizeMode="middle" style={styles.tally}>
           {tally}
         </Typography>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="neutral" />

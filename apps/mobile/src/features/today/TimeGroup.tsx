@@ -1,4 +1,11 @@
-import { isOpen, isRecordable, type Occurrence, type Records } from '@treatment-log/domain';
+import {
+  byTimeOfDay,
+  dateOf,
+  isOpen,
+  isRecordable,
+  type Occurrence,
+  type Records,
+} from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +13,7 @@ import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { HStack, VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
+import { showDayTime, spoken } from '@/i18n/format';
 import { SPACE } from '@/theme/tokens';
 
 import { OccurrenceRow } from './OccurrenceRow';
@@ -18,26 +26,33 @@ interface TimeGroupProps {
   now: Date;
 }
 
-/** The doses of one time. */
+/** The doses of one time, or of all earlier ones. */
 export function TimeGroup({ title, occurrences, records, now }: TimeGroupProps) {
   const { t } = useTranslation();
   const open = occurrences.filter((one) => isOpen(one) && isRecordable(records, one, now));
+  const times = byTimeOfDay(open);
+  const batches = times.filter((doses) => doses.length > 1);
   return (
     <VStack gap="xs">
       <HStack style={styles.header}>
         <Typography role="heading" variant="strong">
           {title}
         </Typography>
-        {open.length > 1 && (
-          <PillButton
-            compact
-            variant={open.some(({ at }) => at <= now) ? 'filled' : 'outlined'}
-            icon="checkmark-done"
-            title={t('doses.recordAll')}
-            about={title}
-            onPress={() => askToRecord('take', open)}
-          />
-        )}
+        {batches.map((doses) => {
+          // Among several times, each button says which it is for.
+          const when = times.length > 1 && doses[0] ? showDayTime(doses[0], dateOf(now)) : null;
+          return (
+            <PillButton
+              key={when}
+              compact
+              variant={doses.some(({ at }) => at <= now) ? 'filled' : 'outlined'}
+              icon="checkmark-done"
+              title={spoken(t('doses.recordAll'), when)}
+              about={title}
+              onPress={() => askToRecord('take', doses)}
+            />
+          );
+        })}
       </HStack>
       <Panel variant="rows">
         {occurrences.map((occurrence) => (
@@ -46,7 +61,7 @@ export function TimeGroup({ title, occurrences, records, now }: TimeGroupProps) 
             occurrence={occurrence}
             records={records}
             now={now}
-            quiet={open.length > 1}
+            quiet={batches.length > 0}
           />
         ))}
       </Panel>

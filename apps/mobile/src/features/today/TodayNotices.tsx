@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { dispatchOrTell } from '@/features/common/feedback';
+import { namesOf } from '@/features/doses/dose-words';
 import { ReminderNote } from '@/features/settings/ReminderNote';
 import { ExportNudge } from '@/features/storage/ExportNudge';
 import { useToday, useZone } from '@/hooks/use-now';
@@ -24,6 +25,7 @@ export function TodayNotices({ records }: TodayNoticesProps) {
   const { t } = useTranslation();
   const today = useToday();
   const zone = useZone();
+  const paused = namesOf(records.treatments.filter(({ status }) => status === 'paused'));
   return (
     <>
       {records.settings.knownZone !== zone && (
@@ -53,6 +55,13 @@ export function TodayNotices({ records }: TodayNoticesProps) {
             }}
           />
         ))}
+      {paused !== '' && (
+        <Notice
+          icon="pause-outline"
+          message={t('today.paused', { names: paused })}
+          action={{ onPress: () => router.navigate('/treatments') }}
+        />
+      )}
       <ReminderNote />
       <ExportNudge />
     </>

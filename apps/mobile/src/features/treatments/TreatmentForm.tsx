@@ -44,7 +44,9 @@ interface TreatmentFormProps {
 
 export function TreatmentForm({ treatment }: TreatmentFormProps) {
   const { t } = useTranslation();
-  const latest = useRecords().treatments.at(-1);
+  const { treatments, schedules } = useRecords();
+  const latest = treatments.at(-1);
+  const scheduled = schedules.some(({ treatmentId }) => treatmentId === treatment?.id);
   const stored = treatment?.concentrationUnit ?? CONCENTRATION_UNITS[0];
   // Text that stands for none of the choices, such as "%", stays on offer.
   const concentrationUnit = concentrationUnitNamed(stored) ?? stored;
@@ -108,7 +110,9 @@ export function TreatmentForm({ treatment }: TreatmentFormProps) {
         <NoteField control={control} name="notes" label={t('common.notes')} />
         <TickBox
           label={t('treatments.asNeeded')}
-          hint={t('treatments.asNeededHint')}
+          hint={t(
+            scheduled && values.asNeeded ? 'treatments.asNeededBeside' : 'treatments.asNeededHint',
+          )}
           value={values.asNeeded}
           onChange={(on) => form.setValue('asNeeded', on, { shouldDirty: true })}
         />

@@ -55,7 +55,7 @@ export function TreatmentSummary({ history }: TreatmentSummaryProps) {
           <Typography variant="caption">
             {dotted(
               t(`treatments.forms.${treatment.form}`),
-              treatment.unit,
+              treatment.unit !== treatment.form && treatment.unit,
               concentration !== null && `${showNumber(concentration)} ${perMl}`,
             )}
           </Typography>
@@ -67,7 +67,12 @@ export function TreatmentSummary({ history }: TreatmentSummaryProps) {
       <PillButton
         variant={status === 'active' ? 'outlined' : 'filled'}
         title={t(`treatments.${words}`)}
-        onPress={() => dispatchOrTell(command(id))}
+        onPress={() =>
+          dispatchOrTell(
+            command(id),
+            status === 'active' ? t('treatments.paused', { name }) : undefined,
+          )
+        }
       />
     </Panel>
   );

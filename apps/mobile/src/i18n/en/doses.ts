@@ -22,6 +22,7 @@ export const doses = {
   which: 'Which dose was it?',
   whichNeeded: 'That day has an unrecorded dose too. Choose which one this was.',
   close: 'A dose of {{amount}} was already taken close to this one: {{when}}.',
+  nearer: 'Another unrecorded dose is nearer to this time: {{when}}.',
   saveAnother: 'Save another dose',
   thatWasThis: 'That was this dose',
   amountChanged: 'The amount changes with this dose, from {{from}} to {{to}}.',
@@ -71,8 +72,7 @@ export const doses = {
   tally: { taken: '{{count}} taken', skipped: '{{count}} skipped' },
   ranOut: '{{names}}: none left',
   despiteCount: 'Change the stock too',
-  despiteCountHint:
-    '{{names}} was counted later, so its stock stays as it is unless you tick this.',
+  despiteCountHint: 'Otherwise the later count of {{names}} stands.',
   logOneOff: 'Log one-off dose',
   logDose: 'Log dose',
   oneOff: 'One-off',

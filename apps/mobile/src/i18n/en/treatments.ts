@@ -22,7 +22,8 @@ export const treatments = {
   noNextDose: 'No upcoming dose',
   haltedNote: 'No doses are listed and no reminders are sent.',
   asNeeded: 'As needed',
-  asNeededHint: 'It wants no schedule, and stands at the foot of Today.',
+  asNeededHint: 'Listed on Today with a button to log a dose. No schedule is needed.',
+  asNeededBeside: 'Its schedules go on too, until you end them.',
   recentDoses: 'Recent doses',
   pause: 'Pause',
   resume: 'Resume',
@@ -33,6 +34,7 @@ export const treatments = {
   archive: 'Archive',
   keepArchived: 'Keep history as archived',
   deleteAll: 'Delete everything',
+  paused: '{{name}} paused',
   archived: '{{name}} archived',
   deleted: '{{name}} deleted',
 };
