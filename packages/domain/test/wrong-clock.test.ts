@@ -2,6 +2,7 @@ import {
   correctClock,
   countSupply,
   endSchedule,
+  lastTakenDose,
   onTrueClock,
   pauseTreatment,
   recordOneOff,
@@ -103,6 +104,14 @@ describe('once a clock that was ahead is right', () => {
     a.at(A_YEAR_AHEAD).run(endSchedule(schedule));
     putRight(a);
     expect(a.plan('01-06', '01-08')).toEqual(['01-06 1']);
+  });
+
+  test('a dose saved under it is not the last one taken, and hides no missed dose', () => {
+    const { a } = twoPhones({ pattern: 'weekly' });
+    a.at(A_YEAR_AHEAD).takeOneOff();
+    putRight(a);
+    expect(lastTakenDose(a.records, a.treatmentId, a.now)).toBeUndefined();
+    expect(a.earlier()).toEqual(['01-04 08:00 overdue']);
   });
 
   test('a dose that a later count included is not drawn again by a merge', () => {

@@ -64,7 +64,8 @@ export function carryDoseIndex(
   { add = [], replace = [], remove = [] }: Edits<DoseEntry>,
 ) {
   const previous = indexes.get(before);
-  if (!previous) return;
+  // After a change to most of the list, as by an import, building it anew is quicker.
+  if (!previous || add.length > Math.max(1000, after.length / 2)) return;
 
   const index = new Map(previous);
   const leaving = byTreatment(storedOf(before, [...replace, ...remove]));

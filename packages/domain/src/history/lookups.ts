@@ -1,5 +1,5 @@
 import { DAY_MS, type LocalDate } from '../calendar';
-import { clockOf } from '../entry-time';
+import { clockOf, futureProblem } from '../entry-time';
 import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
 import type { Treatment } from '../model/treatment';
@@ -16,8 +16,11 @@ export const dosesOfTreatment = (records: Doses, treatmentId: string) =>
   dosesOf(records.doses, treatmentId).byTime;
 
 /** One-off doses count too. */
-export const lastTakenDose = (records: Doses, treatmentId: string) =>
-  dosesOfTreatment(records, treatmentId).findLast((dose) => dose.status === 'taken');
+export const lastTakenDose = (records: Doses, treatmentId: string, now?: Date) =>
+  dosesOfTreatment(records, treatmentId).findLast(
+    // One that was saved under a clock that was ahead says nothing of the present.
+    ({ status, at }) => status === 'taken' && !(now && futureProblem(new Date(at), now)),
+  );
 
 /** Newest first. */
 export const recentDoses = (records: Doses, treatmentId: string, count: number) =>
@@ -52,7 +55,7 @@ export function totalsOfLastDay(records: Doses, treatmentId: string, now: Date):
   const since = new Date(now.getTime() - DAY_MS).toISOString();
   const totals: DoseAmount[] = [];
   for (const dose of doses.slice(firstIndexWhere(doses, ({ at }) => at > since))) {
-    if (dose.status !== 'taken') continue;
+    if (dose.status !== 'taken' || futureProblem(new Date(dose.at), now)) continue;
     const inUnitOf = ({ unit }: DoseAmount) => convertDose(dose.amount, dose.unit, unit);
     const total = totals.find((one) => inUnitOf(one) !== null);
     if (total) total.amount = exact(total.amount + (inUnitOf(total) ?? 0));

@@ -17,7 +17,7 @@ function latestIfMissed(history: TreatmentHistory, schedule: Schedule, now: Date
   const latest = occurrencesOn(history, date).findLast((one) => one.scheduleId === schedule.id);
   if (!latest || !isMissed(latest, now)) return [];
 
-  const lastEntry = history.doses.byTime.at(-1);
+  const lastEntry = history.doses.byTime.findLast(({ at }) => dateOf(at) <= today);
   return lastEntry && new Date(lastEntry.at) > latest.at ? [] : [latest];
 }
 

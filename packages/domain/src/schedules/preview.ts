@@ -75,7 +75,7 @@ export function previewSchedule(
 
   const today = dateOf(now);
   const [before, after] = [historyOf(records, treatment), historyOf(saved, treatment)];
-  const lastTakenAt = lastTakenDose(saved, treatment.id)?.at;
+  const lastTakenAt = lastTakenDose(saved, treatment.id, now)?.at;
   const since = new Date(lastTakenAt ?? now);
   const next = nextUnrecorded(after, today, ({ at }) => at > since);
   const nextDates = firstOf(openDatesOf(after, schedule, today), DATES_SHOWN);

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION, type Records } from '@treatment-log/domain';
+import { FORMAT_VERSION, mapInSteps, type Records } from '@treatment-log/domain';
 
 import { pageKey } from './key-names';
 import type { Entry } from './key-value-backend';
@@ -33,7 +33,7 @@ const isTooLong = (text: string) =>
  * Works out the pages to write, still without checksums, and what the root will list. It changes
  * none of its inputs.
  */
-export function draftCommit(
+export function* draftCommit(
   before: CollectionStates,
   values: Partial<Records>,
   takeSerial: () => number,
@@ -57,9 +57,9 @@ export function draftCommit(
     }
 
     const laidOut = list
-      ? (thin && thinOut(list, state.pages)) || paginate(list, state)
+      ? (thin && thinOut(list, state.pages)) || (yield* paginate(list, state))
       : state.pages;
-    const pages = laidOut.map((page) => {
+    const pages = yield* mapInSteps(laidOut, (page) => {
       if (!('seal' in page)) return write(page);
       const { stale, seal, records } = page;
       if (!stale || renewals-- <= 0) return page;

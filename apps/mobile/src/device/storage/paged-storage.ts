@@ -1,5 +1,6 @@
-import type { Records } from '@treatment-log/domain';
+import { mapInSteps, type Records } from '@treatment-log/domain';
 
+import { inSlices } from '../slices';
 import { withChecksum } from './checksum';
 import { draftCommit, type CollectionStates, type DraftOptions } from './draft-commit';
 import type { Entry, KeyValueBackend } from './key-value-backend';
@@ -45,12 +46,13 @@ export function createPagedStorage(backend: KeyValueBackend, folder?: CopyFolder
     { mayUseReserve = false, ...options }: SaveOptions & DraftOptions,
   ) {
     const { takeSerial, commit: write } = openKeeper();
-    const draft = draftCommit(base, values, takeSerial, options);
+    const draft = await inSlices(draftCommit(base, values, takeSerial, options));
     const seal = async ([name, json]: Entry): Promise<Entry> => [
       name,
       await withChecksum(backend, json),
     ];
-    await write(draft.listing, await Promise.all(draft.entries.map(seal)), mayUseReserve);
+    const sealing = await inSlices(mapInSteps(draft.entries, seal, 8));
+    await write(draft.listing, await Promise.all(sealing), mayUseReserve);
     [states, owed] = [draft.states, null];
   }
 

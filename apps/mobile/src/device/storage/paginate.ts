@@ -1,4 +1,4 @@
-import { sharedRunLength, sharedStart } from '@treatment-log/domain';
+import { mapInSteps, sharedRunLength, sharedStart } from '@treatment-log/domain';
 
 import type { CollectionState } from './load-collection';
 import type { Page, StoredRecord } from './page';
@@ -49,7 +49,7 @@ function split(records: readonly StoredRecord[], texts: string[], totalLength: n
   return pages;
 }
 
-function layOut(list: readonly StoredRecord[], oldPages: readonly Page[]) {
+function* layOut(list: readonly StoredRecord[], oldPages: readonly Page[]) {
   const parts = matchPages(list, oldPages);
   const pages: (Page | UnwrittenPage)[] = [];
   for (let part = parts.shift(); part; part = parts.shift()) {
@@ -57,7 +57,7 @@ function layOut(list: readonly StoredRecord[], oldPages: readonly Page[]) {
       pages.push(part);
       continue;
     }
-    const texts = part.map((record) => JSON.stringify(record));
+    const texts = yield* mapInSteps(part, (record) => JSON.stringify(record));
     let length = texts.reduce((sum, text) => sum + text.length + 1, 0);
     if (length > PAGE_LENGTH) {
       pages.push(...split(part, texts, length));
@@ -82,7 +82,7 @@ function layOut(list: readonly StoredRecord[], oldPages: readonly Page[]) {
 }
 
 /** Lays a list out in pages, reusing every old page that it can. */
-export function paginate(list: readonly StoredRecord[], { pages, saved }: CollectionState) {
+export function* paginate(list: readonly StoredRecord[], { pages, saved }: CollectionState) {
   // Pages before the first change need no comparing, but the last of them may take in a short run.
   const unchanged = sharedStart(saved, list);
   let [kept, start, end] = [0, 0, 0];
@@ -91,5 +91,5 @@ export function paginate(list: readonly StoredRecord[], { pages, saved }: Collec
     [kept, start] = [index, end];
     end += records.length;
   }
-  return [...pages.slice(0, kept), ...layOut(list.slice(start), pages.slice(kept))];
+  return [...pages.slice(0, kept), ...(yield* layOut(list.slice(start), pages.slice(kept)))];
 }

@@ -16,6 +16,9 @@ export interface RootKeeper {
   makeRoom(): Promise<void>;
 }
 
+/** Handing a whole import to the backend at once would hold up the screen. */
+const PAGES_PER_WRITE = 32;
+
 /** Tidying that fails is done again after the next commit, or at the next launch. */
 const leaveForLater = () => {};
 
@@ -64,7 +67,9 @@ export function keepRoot(
     for (const pageName of pageNames) existing.add(pageName);
     let takeBack = async () => {};
     try {
-      if (pages.length > 0) await backend.setMany(pages);
+      for (let start = 0; start < pages.length; start += PAGES_PER_WRITE) {
+        await backend.setMany(pages.slice(start, start + PAGES_PER_WRITE));
+      }
       // A root whose write fails may have landed all the same. Reading it back would not tell,
       // because iOS caches it. So the old one is restored, and the pages go only after that.
       takeBack = async () => {

@@ -17,7 +17,7 @@ import { useSnapshot } from '@/hooks/use-records';
 import { useSaving } from '@/hooks/use-saving';
 import { asLines, showDate } from '@/i18n/format';
 
-import { showChangeover } from './preview-words';
+import { showChangeover } from './changeover-words';
 import { showNextDates, showRegimen, showStep, showSteps } from './schedule-words';
 
 interface MoveSheetProps {
@@ -72,7 +72,7 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
           <Notice
             tone="warning"
             icon="calendar-outline"
-            message={showChangeover(preview, takenOn, dateOf(opened))}
+            message={asLines(...showChangeover(preview.after, takenOn, dateOf(opened)))}
           />
         </>
       )}

@@ -20,7 +20,8 @@ import { Typography } from '@/components/Typography';
 import { useNow, useToday } from '@/hooks/use-now';
 import { asLines, dotted, showDate } from '@/i18n/format';
 
-import { showChangeover, showLeftToday, showMissesRemoved } from './preview-words';
+import { showChangeover } from './changeover-words';
+import { showLeftToday, showMissesRemoved } from './preview-words';
 import { showAmounts, showRegimen, showSpan } from './schedule-words';
 
 interface QuestionSheetProps {
@@ -52,7 +53,7 @@ export function QuestionSheet(props: QuestionSheetProps) {
   }
   function outcomeOf(preview: SchedulePreview) {
     return asLines(
-      showChangeover(preview, changeover, today),
+      ...showChangeover(preview.after, changeover, today),
       changeover <= today && showLeftToday(preview),
       showMissesRemoved(preview),
     );

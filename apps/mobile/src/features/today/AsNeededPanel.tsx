@@ -27,7 +27,7 @@ export function AsNeededPanel({ records, date, now }: AsNeededPanelProps) {
   return (
     <Panel variant="rows" heading={t('treatments.asNeeded')}>
       {treatments.map(({ id, name }) => {
-        const last = lastTakenDose(records, id);
+        const last = lastTakenDose(records, id, now);
         const total = totalsOfLastDay(records, id, now).map(showAmount).join(' + ');
         return (
           <ListRow

@@ -73,7 +73,7 @@ function Row({ occurrence, records, now, quiet }: OccurrenceRowProps) {
         <View style={styles.words}>
           <StatusBadge {...doseBadge(status)} />
           <Typography variant="small">
-            {showLastTaken(lastTakenDose(records, treatment.id), now)}
+            {showLastTaken(lastTakenDose(records, treatment.id, now), now)}
           </Typography>
         </View>
         {isRecordable(records, occurrence, now) && (
