@@ -120,7 +120,9 @@ export function showEntryTime(entry: EntryTime, today: LocalDate, dayShown?: Loc
 
 export const showInstant = (at: string, today: LocalDate) => showEntryTime({ at }, today);
 
-export function showDuration(ms: number) {
+export function showDuration(exactMs: number) {
+  // A second short of 36 hours is not 35.
+  const ms = Math.round(exactMs / MINUTE_MS) * MINUTE_MS;
   if (ms < HOUR_MS) return t('common.minutes', { count: Math.floor(ms / MINUTE_MS) });
   if (ms < 2 * DAY_MS) return t('common.hours', { count: Math.floor(ms / HOUR_MS) });
   return t('common.days', { count: Math.round(ms / DAY_MS) });
