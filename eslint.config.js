@@ -19,6 +19,8 @@ const appLayers = [
 
 const domainLayers = [
   'backup',
+  'merge',
+  'clock',
   'reminders',
   'progress',
   'tools',

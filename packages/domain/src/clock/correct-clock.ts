@@ -1,7 +1,7 @@
 import { dateOf, earlierOf, instantOf } from '../calendar';
 import { accept, type Command } from '../change';
 import { changedAt, editsOf } from '../edit-log';
-import { difference } from '../merge/difference';
+import { difference } from '../difference';
 import type { Tracked } from '../model/fields';
 import type { Collections } from '../model/records';
 import { finish } from '../work';

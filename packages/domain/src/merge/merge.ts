@@ -3,7 +3,7 @@ import { withTrueClock } from '../clock/correct-clock';
 import { COLLECTION_NAMES, type Collections, type Records } from '../model/records';
 import { preferencesOf, type Settings } from '../model/settings';
 import { finish, stretch, type Work } from '../work';
-import { difference } from './difference';
+import { difference } from '../difference';
 import { mergeLists } from './merge-lists';
 
 export interface MergeOptions {

@@ -9,7 +9,7 @@ export function VolumeTool() {
   const { drug, diluent } = useVial();
   const entered = useDrugAmount();
   const converts = convertDose(1, entered.unit, drug.unit) !== null;
-  const conflict = converts ? undefined : t('problems.unitsDoNotConvert');
+  const conflict = converts ? undefined : t('tools.unitsDoNotConvert');
   const volume =
     drug.value && diluent.value && entered.value
       ? volumeFor(

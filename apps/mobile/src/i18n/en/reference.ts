@@ -1,4 +1,5 @@
 export const tools = {
+  unitsDoNotConvert: 'IU does not convert to mg or mcg. Enter both amounts in IU, or neither.',
   title: 'Tools',
   label: 'Calculators',
   note: 'This result is based only on your entered values. It is not a recommendation.',

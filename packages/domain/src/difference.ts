@@ -1,8 +1,8 @@
-import type { Change } from '../change';
-import { COLLECTION_NAMES, type CollectionName, type Collections } from '../model/records';
-import { isSame } from '../same';
-import { sharedRunLength } from '../sorted';
-import { mapInSteps, stretch, type Work } from '../work';
+import type { Change } from './change';
+import { COLLECTION_NAMES, type CollectionName, type Collections } from './model/records';
+import { isSame } from './same';
+import { sharedRunLength } from './sorted';
+import { mapInSteps, stretch, type Work } from './work';
 
 type Items = readonly { id: string }[];
 
