@@ -81,6 +81,7 @@ export * from './supplies/recount';
 export * from './supplies/settle-stock';
 export * from './supplies/shortfalls';
 export * from './supplies/stock-rules';
+export * from './supplies/warnings';
 export * from './tools/body-mass';
 export * from './tools/calculators';
 export * from './treatments/commands';

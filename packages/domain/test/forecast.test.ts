@@ -6,6 +6,7 @@ import {
   editTreatment,
   forecastOf,
   lowSupplies,
+  neededNearUseBy,
   pauseTreatment,
   recordMany,
   shiftDate,
@@ -156,6 +157,44 @@ describe('a use-by date', () => {
     expect(['01-28', '01-29', '02-09'].map(stated)).toEqual([[], [day('02-01')], [day('02-01')]]);
     world.takeOneOff();
     expect(stated('01-29')).toEqual([]);
+  });
+});
+
+describe('Today, for a course that ends on 10 January,', () => {
+  const COURSE = { endDate: day('01-10') };
+  const warnings = (world: World) => lowSupplies(world.records, world.today).length;
+
+  test('never warns of 7 for its 7 doses, or of having no spares', () => {
+    const world = planned(7, { lowThreshold: 2 }, COURSE);
+    world.addSupply(0, { perDoseUse: 0 });
+    for (const date of ['04', '05', '06', '07', '08', '09', '10']) {
+      world.takeOnTime(`01-${date} 08:00`);
+      expect(warnings(world)).toBe(0);
+    }
+    expect([warnings(world.at('01-20 09:00')), level(world)]).toEqual([0, 'empty']);
+  });
+
+  test('warns of too few until it is over, paused or not', () => {
+    const world = planned(2, { lowThreshold: 2 }, COURSE);
+    expect(warnings(world)).toBe(1);
+    world.run(pauseTreatment(world.treatmentId));
+    expect([warnings(world), warnings(world.at('01-11 09:00'))]).toEqual([1, 0]);
+  });
+
+  test('warns afterwards if the treatment is taken as needed', () => {
+    const world = planned(0, {}, COURSE).at('01-20 09:00');
+    world.run(editTreatment(world.treatmentId, treatmentDraft({ asNeeded: true })));
+    expect(warnings(world)).toBe(1);
+  });
+
+  test('drops a use-by date afterwards, which the sheet keeps', () => {
+    const world = planned(20, { openedOn: day('01-01'), useWithinDays: 7 }, COURSE);
+    const counts = (today: string) =>
+      [neededNearUseBy, suppliesNearUseBy].map((near) => near(world.records, day(today)).length);
+    expect(['01-09', '01-20'].map(counts)).toEqual([
+      [1, 1],
+      [0, 1],
+    ]);
   });
 });
 

@@ -161,3 +161,30 @@ describe('when two sides each took the last one', () => {
     expect(merged(phone, b, '01-04 23:00').stock()).toBe(35);
   });
 });
+
+describe("between a supply's deletion and its undo", () => {
+  test.each([
+    ['recorded', (a: World) => a.takeOnTime('01-04 20:00'), 8],
+    ['deleted', (a: World, dose) => a.deleteDose(dose), 10],
+    ['skipped', (a: World, dose) => a.editDose(dose, { status: 'skipped' }), 10],
+    ['annotated', (a: World, dose) => a.editDose(dose, { note: 'Sore' }), 9],
+  ])('a dose %s counts the same before and after a merge', (_, meanwhile, stock) => {
+    const { a, b, supply } = twoCopies();
+    const dose = a.takeOnTime('01-04 08:00');
+    const { undo } = a.run(deleteSupply(supply));
+    meanwhile(a, dose);
+    a.run(undo);
+    b.at('01-04 22:00').run(restockSupply(supply, 100));
+    expect([a.stock(), merged(a, b, '01-04 23:00').stock()]).toEqual([stock, stock + 100]);
+  });
+
+  test('a dose deleted draws again if it is put back afterwards', () => {
+    const { a, supply } = twoCopies();
+    const dose = a.takeOnTime('01-04 08:00');
+    const { undo } = a.run(deleteSupply(supply));
+    const putBack = a.deleteDose(dose);
+    a.run(undo);
+    a.run(putBack);
+    expect(a.stock()).toBe(9);
+  });
+});

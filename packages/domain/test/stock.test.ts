@@ -2,6 +2,8 @@ import {
   addSupply,
   countSupply,
   deleteDose,
+  dosesThatFellShort,
+  editDose,
   editSupply,
   recordOneOff,
   restockSupply,
@@ -215,5 +217,59 @@ describe('a count', () => {
     expect(held(adding(yesterday))).toEqual([id]);
     expect(held(deleteDose(dose, { despiteCount: true }))).toEqual([id]);
     expect(held(adding())).toEqual([]);
+  });
+});
+
+describe('a supply of 29 entered at 10:00, after the 08:00 dose', () => {
+  function enteredAfterDose(takenAt = '08:00') {
+    const world = new World('01-04 07:00');
+    world.addSchedule({ times: ['08:00', '09:00'] });
+    const dose = world.at(`01-04 ${takenAt}`).take('01-04 08:00', { amount: 1 });
+    world.at('01-04 10:00').addSupply(29, { perAmount: { amount: 1, unit: 'mg' } });
+    world.at('01-04 10:30');
+    return { world, dose };
+  }
+
+  test.each(['07:55', '08:00', '08:20'])('taken at %s, stays when that is entered anew', (at) => {
+    const { world, dose } = enteredAfterDose(at);
+    world.deleteDose(dose);
+    world.take('01-04 08:00', { amount: 1, at: local('01-04 08:00') });
+    expect(world.stock()).toBe(29);
+  });
+
+  test('is drawn on by a dose of that morning that was not yet recorded', () => {
+    const { world } = enteredAfterDose();
+    world.take('01-04 09:00', { amount: 1, at: local('01-04 09:00') });
+    expect(world.stock()).toBe(28);
+  });
+
+  test('stays when its time is corrected, unless to after 10:00', () => {
+    const { world, dose } = enteredAfterDose();
+    const stocks = ['08:30', '09:45', '10:15', '08:30'].map((time) => {
+      world.editDose(dose, { at: local(`01-04 ${time}`) });
+      return world.stock();
+    });
+    expect(stocks).toEqual([29, 29, 28, 29]);
+  });
+
+  test('is drawn on by a skip of that morning that is changed to taken', () => {
+    const { world } = enteredAfterDose();
+    const skipped = world.skip('01-04 09:00');
+    const second = world.at('01-04 11:00').addSupply(10);
+    const stocks = ['01-04 09:00', '01-03 09:00'].map((moment) => {
+      world.editDose(skipped, { status: 'taken', at: local(moment) });
+      return world.stock(second);
+    });
+    expect(stocks).toEqual([9, 10]);
+  });
+
+  test('offers the box for a changed amount, and gives back what that took', () => {
+    const { world, dose } = enteredAfterDose();
+    const doubling = editDose(dose, doseInput({ amount: 2, despiteCount: true }));
+    expect(suppliesHeldByCount(world.records, doubling, world.now)).toHaveLength(1);
+    world.run(doubling);
+    expect([world.stock(), dosesThatFellShort(world.records, world.supply())]).toEqual([28, []]);
+    world.editDose(dose, { amount: 1 });
+    expect(world.stock()).toBe(29);
   });
 });

@@ -4,7 +4,9 @@ import {
   impliedRate,
   rateCorrection,
   readBackup,
+  stockLevel,
   supplyUnitsFor,
+  usualThreshold,
   writeBackup,
 } from '../src';
 import { day, World } from './support/world';
@@ -86,6 +88,23 @@ test.each([
   world.addSchedule(schedule);
   addUsual(world, quantity);
   expect(world.supply().lowThreshold).toBe(threshold);
+});
+
+test.each([
+  [0.333333, 'weekly', 1, 0.67, 1],
+  [0.333333, 'daily', 3, 2.34, 2],
+  [0.142857, 'daily', 2, 1, 7],
+  [0.166667, 'weekly', 1.002, 0.334, 5],
+  [0.000333, 'weekly', 0.001665, 0.0007, 3],
+  [0.125, 'daily', 1, 0.875, 1],
+])('%d %s from %d is low at %d, after %i doses', (perDoseUse, pattern, quantity, tidy, doses) => {
+  const world = treating({});
+  world.addSchedule({ pattern });
+  const rate = { perDoseUse, perAmount: null };
+  const lowThreshold = usualThreshold(world.history, rate, quantity, world.today);
+  world.addSupply(quantity, { ...rate, lowThreshold });
+  while (stockLevel(world.records, world.supply(), world.today) === 'enough') world.takeOneOff();
+  expect([lowThreshold, world.records.doses.length]).toEqual([tidy, doses]);
 });
 
 test('an injection is offered the units that fit it', () => {

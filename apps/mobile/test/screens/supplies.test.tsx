@@ -115,6 +115,27 @@ describe('the form', () => {
     expect(stock()).toBe(9.75);
   });
 
+  it('says that a dose would use up a whole vial, and offers to count spares', async () => {
+    await treating(AT_200, { amount: 50 });
+    await stocked(10, { unit: 'mL' });
+    await openForm();
+    sees('Choose a unit to see what each dose uses.');
+    await press('vials', 'checkbox');
+    sees(/^Each dose will use up a whole vial/);
+    await press('Count them as spares');
+    lacks(/^Each dose will use up/);
+    await fill('Quantity on hand', '2');
+    await press('Save');
+    await took(50);
+    expect(records().supplies[1]).toMatchObject({ name: 'Spare vials', quantity: 2 });
+  });
+
+  it('says plainly what a dose of tablets uses before there is a schedule', async () => {
+    await treating(TABLETS);
+    await openForm();
+    sees('Each dose takes its own amount from this supply.');
+  });
+
   it('shows each wrong field, and saves nothing', async () => {
     await treating();
     await openForm();
@@ -195,6 +216,9 @@ describe('the forecast', () => {
 it.each([
   [1, 'patches', '1 patch left'],
   [2, 'Pen', '2 pens left'],
+  [0.333334, 'pens', '0.333 pens left'],
+  [1.000001, 'pens', '1 pen left'],
+  [0.000004, 'mg', '0.000004 mg left'],
   [1, 'sachets', '1 sachet left'],
   [1, 'suppositories', '1 suppository left'],
 ])('%d of "%s" reads "%s"', async (quantity, unit, text) => {
@@ -219,6 +243,21 @@ describe('Adjust', () => {
     await choose('Yes, 27 tablets left');
     await press('Save');
     expect(stock()).toBe(27);
+  });
+
+  it.each([
+    [false, 7],
+    [true, 0],
+  ])('offers a threshold that the opening stock was too small for', async (declines, threshold) => {
+    await treating(TABLETS, { amount: 1, unit: 'tablet' });
+    await addUntouched('2');
+    await openSupply();
+    await press('Adjust');
+    await fill('Quantity added', '30');
+    sees('Warn me at 7 tablets');
+    if (declines) await press('Warn me at 7 tablets', 'checkbox');
+    await press('Save');
+    expect(records().supplies).toMatchObject([{ quantity: 32, lowThreshold: threshold }]);
   });
 
   it('shows the quantity before and after, and logs the note', async () => {
@@ -254,10 +293,9 @@ it('names the dose in the ledger, and opens it', async () => {
 
 it('opens a new vial from the spares, which doses leave alone', async () => {
   await treating({}, WEEKLY);
-  await stocked(5, { ...BY_THE_MG, openedOn: '2027-01-01', useWithinDays: 28 });
+  await stocked(5, { ...BY_THE_MG, name: 'Mixed', openedOn: '2027-01-01', useWithinDays: 28 });
   await openSupply();
   await press('Add spares');
-  await press('vials', 'checkbox');
   await fill('Quantity on hand', '2');
   await press('Save');
   await took();
@@ -289,6 +327,9 @@ describe('Today', () => {
     await stocked(1, { perAmount: { amount: 0.9, unit: 'mg' } });
     for (let dose = 0; dose < 3; dose++) await took(0.3);
     sees('Low supply: Pens (Medicine), none left');
+    await openSupply();
+    sees(/· 0.667 left$/);
+    lacks(/\.\d{4}/);
   });
 
   it('gives the forecast of one low supply, and one line for several', async () => {

@@ -50,7 +50,7 @@ export const supplySchema = z.object({
   treatmentId: idSchema.nullable(),
   ...supplyDraftSchema.shape,
   quantity: quantitySchema,
-  /** The start of the day on which it was added. The opening stock is a count as of then. */
+  /** The opening stock is a count as of this: its day's start, or just after that day's doses. */
   stockedFrom: instantSchema,
   /** When the user last counted what is there. */
   countedAt: instantSchema.nullable(),

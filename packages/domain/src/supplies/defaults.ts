@@ -1,5 +1,5 @@
-import { shiftDate, type LocalDate } from '../calendar';
-import type { Command } from '../change';
+import { dateOf, shiftDate, type LocalDate } from '../calendar';
+import { accept, type Command } from '../change';
 import { concentrationIn, volumeOf } from '../concentration';
 import { historyOf, type TreatmentHistory } from '../history/history';
 import type { DoseUnit } from '../model/fields';
@@ -11,8 +11,10 @@ import { amountAtTime, fromDate } from '../patterns/amounts';
 import { datesFrom, firstOf, hasEnded } from '../patterns/versions';
 import { refuse } from '../problems';
 import { exact, sum, type DoseAmount } from '../units';
-import { addSupply } from './commands';
-import { impliedRate, rateCorrection, stockNeeded } from './rate';
+import { addSupply, editSupply } from './commands';
+import { suppliesOf } from './levels';
+import { impliedRate, rateCorrection, spellsUnit, stockNeeded } from './rate';
+import { isEnoughFor } from './stock-rules';
 
 /** The amounts that the schedules ask for from today on, the present one first. */
 const plannedDoses = ({ schedules }: TreatmentHistory, today: LocalDate): DoseAmount[] =>
@@ -65,6 +67,17 @@ const UNITS_BY_FORM: Record<Treatment['form'], string[]> = {
 
 export const SPARE_UNITS = ['vials', 'pens', 'bottles', 'boxes'];
 
+/** Whether it names something that may well hold several doses. */
+export const isPackUnit = (unit: string) =>
+  ['vial', 'pen', 'bottle', 'box'].some((name) => spellsUnit(unit, name));
+
+/** What a treatment's spares are likeliest to be. */
+export function spareUnitFor(records: Records, { id, form }: Treatment) {
+  if (form !== 'injection') return form === 'liquid' ? 'bottles' : 'boxes';
+  const words = suppliesOf(records, id).flatMap(({ name, unit }) => [unit, ...name.split(' ')]);
+  return words.some((word) => spellsUnit(word, 'pen')) ? 'pens' : 'vials';
+}
+
 /** The units in which a treatment's supply could be counted, the likeliest first. */
 export function supplyUnitsFor(treatment: Treatment | undefined, doseUnit = treatment?.unit) {
   if (!treatment || !doseUnit) return ['needles', 'syringes', 'vials', 'patches', 'mL'];
@@ -77,6 +90,16 @@ export function supplyUnitsFor(treatment: Treatment | undefined, doseUnit = trea
   return [
     ...new Set([...(likeliest ? [likeliest] : []), ...UNITS_BY_FORM[treatment.form], asDosed]),
   ];
+}
+
+/** Rounds a threshold such as 0.666666 up, as far as the stock still reaches it at the same dose. */
+function tidied(threshold: number, quantity: number, oneDose: number): number {
+  if (threshold === Number(threshold.toFixed(3))) return threshold;
+  const remainder = (quantity - threshold) % oneDose;
+  // How far above it the stock stands one dose before it is low.
+  const room = remainder > oneDose / 100 ? remainder : oneDose;
+  const roundedUp = [100, 1000, 10_000].map((scale) => Math.ceil(threshold * scale - 0.05) / scale);
+  return roundedUp.find((tidy) => tidy > 0 && !isEnoughFor(threshold + room, tidy)) ?? threshold;
 }
 
 /** A week's use, and at least two doses' worth, where that is under the quantity. */
@@ -92,8 +115,26 @@ export function usualThreshold(
   const oneDose = usual ? stockNeeded(rate, usual) : rate.perDoseUse;
   const weeksUse = exact(sum(week.map((dose) => stockNeeded(rate, dose))));
   const twoDoses = exact(2 * oneDose);
-  return [Math.max(weeksUse, twoDoses), twoDoses].find((threshold) => threshold < quantity) ?? 0;
+  const fitting = [Math.max(weeksUse, twoDoses), twoDoses].find(
+    (threshold) => !isEnoughFor(quantity, threshold),
+  );
+  return tidied(fitting ?? 0, quantity, oneDose);
 }
+
+/** The threshold to offer a supply that has none, once it holds enough for one. Otherwise 0. */
+export function offeredThreshold(records: Records, supply: SupplyItem, today: LocalDate) {
+  const treatment = findById(records.treatments, supply.treatmentId);
+  if (!treatment || supply.lowThreshold > 0) return 0;
+  return usualThreshold(historyOf(records, treatment), supply, supply.quantity, today);
+}
+
+export const takeOfferedThreshold =
+  (id: string): Command =>
+  (records, context) => {
+    const supply = findById(records.supplies, id);
+    const lowThreshold = supply && offeredThreshold(records, supply, dateOf(context.now));
+    return lowThreshold ? editSupply(id, { lowThreshold })(records, context) : accept({});
+  };
 
 /** The unit and rate that a treatment's own entries imply for its supply. */
 export function usualUse(treatment: Treatment, usual: DoseAmount | null) {

@@ -1,4 +1,4 @@
-import { daysBetween, shiftDate, type LocalDate } from '../calendar';
+import { shiftDate, type LocalDate } from '../calendar';
 import type { Command } from '../change';
 import { historyOf } from '../history/history';
 import { lastTakenDose } from '../history/lookups';
@@ -9,8 +9,6 @@ import { tryOut } from '../sequence';
 import { exact, sum, type DoseAmount } from '../units';
 import { doseUnitNamed, spellsUnit, stockNeeded } from './rate';
 import { isEnoughFor } from './stock-rules';
-
-const USE_BY_NOTICE_DAYS = 3;
 
 export const suppliesOf = (records: Pick<Records, 'supplies'>, treatmentId: string | null) =>
   records.supplies.filter((supply) => supply.treatmentId === treatmentId);
@@ -47,7 +45,8 @@ export type StockLevel = 'enough' | 'low' | 'empty';
 /** Too little for the next dose is low, whatever the threshold. */
 export function stockLevel(records: Records, supply: SupplyItem, today: LocalDate): StockLevel {
   if (supply.quantity === 0) return 'empty';
-  if (supply.quantity <= supply.lowThreshold) return 'low';
+  // At the threshold, but for what rounding left.
+  if (isEnoughFor(supply.quantity, supply.lowThreshold)) return 'low';
   const treatment = findById(records.treatments, supply.treatmentId);
   if (!treatment) return 'enough';
   const history = historyOf(records, treatment);
@@ -57,28 +56,12 @@ export function stockLevel(records: Records, supply: SupplyItem, today: LocalDat
   return next && isTooLittleFor(next, supply) ? 'low' : 'enough';
 }
 
-/** An archived treatment needs no supplies. */
-const suppliesInUse = (records: Records) =>
-  records.supplies.filter(
-    ({ treatmentId }) => findById(records.treatments, treatmentId)?.status !== 'archived',
-  );
-
-export const lowSupplies = (records: Records, today: LocalDate) =>
-  suppliesInUse(records).filter((supply) => stockLevel(records, supply, today) !== 'enough');
-
 /** The last day of the period on the user's label. */
 export const lastUsableDay = ({
   openedOn,
   useWithinDays,
 }: Pick<SupplyItem, 'openedOn' | 'useWithinDays'>): LocalDate | null =>
   openedOn && useWithinDays ? shiftDate(openedOn, useWithinDays) : null;
-
-/** The supplies with stock left whose use-by date is at most three days off, or has passed. */
-export const suppliesNearUseBy = (records: Records, today: LocalDate) =>
-  suppliesInUse(records).flatMap((supply) => {
-    const useBy = supply.quantity > 0 && lastUsableDay(supply);
-    return useBy && daysBetween(today, useBy) <= USE_BY_NOTICE_DAYS ? [{ supply, useBy }] : [];
-  });
 
 /** The supplies that a command moves only if told to, because a count stands in the way. */
 export const suppliesHeldByCount = (records: Records, despiteCount: Command, now: Date) =>

@@ -1,10 +1,11 @@
-import type { Change, Context } from '../change';
+import { accept, edited, type Change, type Command, type Context } from '../change';
 import { clockOf } from '../entry-time';
 import type { DoseEntry, StockDraw } from '../model/dose';
 import { findById } from '../model/records';
 import type { DoseEvent, SupplyItem } from '../model/supply';
+import { isSame } from '../same';
 import { moveStock, type Movement } from './ledger';
-import { redraw, settleSupply, type Settlement } from './stock-rules';
+import { isReflectedInCount, redraw, settleSupply, type Settlement } from './stock-rules';
 
 /** The ledger line for a dose. With no event, the dose is new. */
 export function doseMovement(
@@ -62,6 +63,18 @@ export function settleStock(
   return { draws, change: moveStock(movements, context) };
 }
 
+/** Does to one supply what a dose's change would have done, had the supply been there. */
+export const settleLate =
+  (supplyId: string, before: DoseEntry | null, after: DoseEntry | null): Command =>
+  (records, context) => {
+    const supplies = records.supplies.filter(({ id }) => id === supplyId);
+    const settled = settleStock(supplies, before, after, false, context);
+    if (!after) return accept(settled.change);
+    const draws = [...after.draws.filter((draw) => draw.supplyId !== supplyId), ...settled.draws];
+    const replace = isSame(draws, after.draws) ? [] : [edited(after, { draws }, context)];
+    return accept({ ...settled.change, doses: { replace } });
+  };
+
 /** The stock side of undoing a delete: takes back what it returned, as far as that is there. */
 export function redrawStock(
   supplies: readonly SupplyItem[],
@@ -73,12 +86,13 @@ export function redrawStock(
   const draws = dose.draws.map((old) => {
     const supply = findById(supplies, old.supplyId);
     const refund = returned.adjustments?.add?.find(({ supplyId }) => supplyId === old.supplyId);
-    if (!refund) return old;
+    // With no refund, it may still have been returned since, when a deleted supply came back.
+    if (!refund && (!supply || isReflectedInCount(dose, supply))) return old;
     const then = findById(returned.supplies?.replace ?? [], old.supplyId);
-    if (!supply || supply.countedAt !== then?.countedAt) return { ...old, used: 0 };
+    if (!supply || (refund && supply.countedAt !== then?.countedAt)) return { ...old, used: 0 };
 
     const { draw, delta } = redraw(supply, old);
-    const despiteCount = refund.detail === 'beforeCount';
+    const despiteCount = refund?.detail === 'beforeCount';
     if (delta !== 0) {
       movements.push(doseMovement(supply, dose, 'restored', { draw, delta, despiteCount }));
     }

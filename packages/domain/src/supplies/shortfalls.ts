@@ -6,7 +6,7 @@ import type { SupplyItem } from '../model/supply';
 import { exact } from '../units';
 import { moveStock, type Movement } from './ledger';
 import { doseMovement } from './settle-stock';
-import { drawOn, isReflectedInCount, shortfallOf, takenFrom } from './stock-rules';
+import { drawOn, isBeforeOpening, isReflectedInCount, shortfallOf, takenFrom } from './stock-rules';
 
 interface ShortDose {
   dose: DoseEntry;
@@ -23,7 +23,7 @@ export function dosesThatFellShort(records: Records, supply: SupplyItem): ShortD
   return dosesOfTreatment(records, supply.treatmentId ?? '').flatMap((dose) => {
     const isRecent =
       (dose.createdAt >= since || dose.at >= since) && !isReflectedInCount(dose, supply);
-    const draw = isRecent && drawOn(supply, dose);
+    const draw = isRecent && !isBeforeOpening(dose, supply) && drawOn(supply, dose);
     return draw && shortfallOf(dose, draw) > 0 ? [{ dose, draw }] : [];
   });
 }

@@ -4,17 +4,22 @@ import type { SupplyItem } from '../model/supply';
 import { exact } from '../units';
 import { stockNeeded } from './rate';
 
-/** The opening stock is a count too, as of the start of its day. */
-const latestCountOf = ({ countedAt, stockedFrom }: SupplyItem) => countedAt ?? stockedFrom;
+/** The opening stock is a count too. For a dose already taken, it is one as of its entry. */
+const openingFor = ({ createdAt, stockedFrom }: SupplyItem, taken: DoseEntry | null) =>
+  taken && taken.createdAt < createdAt ? createdAt : stockedFrom;
 
-const isBeforeCount = (dose: DoseEntry, supply: SupplyItem) => dose.at < latestCountOf(supply);
+const latestCountFor = (supply: SupplyItem, taken: DoseEntry | null) =>
+  supply.countedAt ?? openingFor(supply, taken);
+
+export const isBeforeOpening = (dose: DoseEntry, supply: SupplyItem) =>
+  dose.at < openingFor(supply, dose);
 
 export const drawOn = ({ id }: SupplyItem, dose: DoseEntry | null) =>
   dose?.draws.find(({ supplyId }) => supplyId === id);
 
 /** A count reflects every dose from before it, except one that has drawn on top of it. */
 export function isReflectedInCount(dose: DoseEntry, supply: SupplyItem): boolean {
-  if (!isBeforeCount(dose, supply)) return false;
+  if (dose.at >= latestCountFor(supply, dose)) return false;
   const draw = drawOn(supply, dose);
   // Nothing can have been drawn before the opening stock was there.
   return supply.countedAt ? draw?.despiteCount !== supply.countedAt : !draw?.used;
@@ -60,8 +65,9 @@ export function settleSupply(
   const { id: supplyId, quantity, countedAt } = supply;
   const { perDoseUse, perAmount } = old ?? supply;
   const undrawn: StockDraw = { supplyId, used: 0, perDoseUse, perAmount };
-  const isBefore = isBeforeCount(is, supply);
-  if (was && isBefore && !isBeforeCount(was, supply)) {
+  const isBefore = is.at < latestCountFor(supply, was);
+  const counts = [latestCountFor(supply, was), latestCountFor(supply, null)];
+  if (was && counts.some((count) => is.at < count && count <= was.at)) {
     return { draw: undrawn, delta: old?.used ?? 0 };
   }
   const isCounted = isBefore && (!was || wasCounted);
@@ -75,13 +81,15 @@ export function settleSupply(
   }
 
   // The supply is newer than the dose, which therefore never drew on it.
-  if (!old) return { delta: 0 };
-  const difference = exact(needed - stockNeeded(old, was));
+  if (!old && !isCounted) return { delta: 0 };
+  const { used } = old ?? undrawn;
+  const difference = exact(needed - stockNeeded(undrawn, was));
+  // What a dose from before the count did not draw is in that count, and is no shortfall.
+  const returnable = isBefore ? used : Math.max(0, exact(used - needed));
   const delta =
-    difference > 0
-      ? -takenFrom(quantity, difference)
-      : Math.min(-difference, Math.max(0, exact(old.used - needed)));
-  return { draw: { ...old, used: exact(old.used - delta) }, delta, despiteCount: isCounted };
+    difference > 0 ? -takenFrom(quantity, difference) : Math.min(-difference, returnable);
+  const draw = { ...(old ?? undrawn), used: exact(used - delta) };
+  return { draw, delta, despiteCount: isCounted };
 }
 
 /** Draws again what a dose remembers having taken, as far as that is there. */

@@ -7,6 +7,7 @@ import {
   typedQuantitySchema,
   type SupplyItem,
 } from '@treatment-log/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -19,7 +20,7 @@ import { NoteField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRecords } from '@/hooks/use-records';
 
-import { shortfallField, StockOutcome } from './StockOutcome';
+import { shortfallField, StockOutcome, withThreshold } from './StockOutcome';
 import { inUnitOf } from './supply-words';
 
 const KINDS = ['restock', 'correction'] as const;
@@ -44,6 +45,7 @@ export function AdjustSheet({ supply, onClose }: AdjustSheetProps) {
     }),
   );
   const { control, values } = form;
+  const [warns, setWarns] = useState(true);
   const counting = values.kind === 'correction';
   const commandFor = (quantity: number, coversShortfall: boolean, note = '') =>
     counting
@@ -51,7 +53,7 @@ export function AdjustSheet({ supply, onClose }: AdjustSheetProps) {
       : restockSupply(supply.id, quantity, { note, coversShortfall });
   const typed = quantityField(values.kind).safeParse(values.quantity).data;
   const save = form.handleSubmit(({ quantity, covers, note }) =>
-    form.save(commandFor(quantity, covers, note)),
+    form.save(withThreshold(commandFor(quantity, covers, note), supply, warns)),
   );
 
   return (
@@ -80,6 +82,8 @@ export function AdjustSheet({ supply, onClose }: AdjustSheetProps) {
         supply={supply}
         shortDoses={counting ? 0 : shortDoses}
         answer={values.covers}
+        warns={warns}
+        onWarns={setWarns}
         commandFor={typed === undefined ? undefined : (covers) => commandFor(typed, covers)}
       />
       <NoteField control={control} name="note" />

@@ -8,7 +8,9 @@ import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { dotted, showDate, showDayTime, showNumber, showSigned, showTime } from '@/i18n/format';
+import { dotted, showDate, showDayTime, showSigned, showTime } from '@/i18n/format';
+
+import { readable, showQuantity } from './supply-words';
 
 const LINES_AT_FIRST = 10;
 
@@ -29,10 +31,10 @@ function LedgerRow({ adjustment, balance, dose, doseAt }: LedgerLine) {
             date: showDate(doseAt.date, 'short'),
             time: showTime(doseAt.time),
           }),
-        dotted(showDayTime(logged, today), t('supplies.left', { quantity: showNumber(balance) })),
+        dotted(showDayTime(logged, today), t('supplies.left', { quantity: showQuantity(balance) })),
         note,
       ]}
-      value={showSigned(delta)}
+      value={showSigned(readable(delta))}
       onPress={dose && (() => router.navigate(`/doses/${dose.id}`))}
     />
   );

@@ -7,6 +7,7 @@ import {
   sparesFor,
   type SupplyItem,
 } from '@treatment-log/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -18,12 +19,12 @@ import { numberField } from '@/hooks/field-schemas';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { numberText, showNumber } from '@/i18n/format';
+import { numberText } from '@/i18n/format';
 
 import { describeUseBy } from './forecast-words';
-import { shortfallField, StockOutcome } from './StockOutcome';
+import { shortfallField, StockOutcome, withThreshold } from './StockOutcome';
 import { openedOnField } from './supply-values';
-import { inUnitOf, showStock } from './supply-words';
+import { inUnitOf, showQuantity, showStock } from './supply-words';
 
 const quantityField = numberField(positiveQuantitySchema);
 
@@ -54,8 +55,11 @@ export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
       }),
   );
   const { control, values } = form;
+  const [warns, setWarns] = useState(true);
   const save = form.handleSubmit(({ covers, ...newOne }) =>
-    form.save(openNewOne(supply.id, { ...newOne, coversShortfall: covers })),
+    form.save(
+      withThreshold(openNewOne(supply.id, { ...newOne, coversShortfall: covers }), supply, warns),
+    ),
   );
   const quantity = quantityField.safeParse(values.quantity).data;
   const openedOn = openedOnField(today).safeParse(values.openedOn).data ?? null;
@@ -90,7 +94,7 @@ export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
               value: spare.id,
               label: t('supplies.spareChoice', {
                 name: spare.name,
-                quantity: showNumber(spare.quantity),
+                quantity: showQuantity(spare.quantity),
               }),
             })),
             { value: '', label: t('supplies.notASpare') },
@@ -103,6 +107,8 @@ export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
         supply={supply}
         shortDoses={shortDoses}
         answer={values.covers}
+        warns={warns}
+        onWarns={setWarns}
         commandFor={
           quantity === undefined
             ? undefined

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { showAmount } from '@/i18n/format';
 
-import { showStock } from './supply-words';
+import { readable, showExactStock, showStock } from './supply-words';
 
 interface RateOfferProps {
   supply: UseRate & Pick<SupplyItem, 'unit'>;
@@ -16,8 +16,9 @@ interface RateOfferProps {
 export function RateOffer({ supply, offered, onAccept }: RateOfferProps) {
   const { t } = useTranslation();
   if (!offered?.perAmount) return null;
-  const implied = showStock(offered.perDoseUse, supply);
-  const stored = showStock(stockNeeded(supply, offered.perAmount), supply);
+  const taken = stockNeeded(supply, offered.perAmount);
+  const show = readable(taken) === readable(offered.perDoseUse) ? showExactStock : showStock;
+  const [implied, stored] = [show(offered.perDoseUse, supply), show(taken, supply)];
   return (
     <Notice
       message={t('supplies.disagrees', { amount: showAmount(offered.perAmount), implied, stored })}

@@ -24,14 +24,13 @@ import { DeleteButton } from '@/features/common/DeleteButton';
 import { dispatchOrTell } from '@/features/common/feedback';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { showNumber } from '@/i18n/format';
 
 import { AdjustSheet } from './AdjustSheet';
 import { describeDaysLeft, describeReach, stockBadges } from './forecast-words';
 import { Ledger } from './Ledger';
 import { NewOneSheet } from './NewOneSheet';
 import { RateOffer } from './RateOffer';
-import { fullNameOf, showStockUnit } from './supply-words';
+import { fullNameOf, readable, showQuantity, showStockUnit } from './supply-words';
 import { SupplyFacts } from './SupplyFacts';
 import { SupplyRow } from './SupplyRow';
 
@@ -71,7 +70,10 @@ export function SupplyDetail({ supply }: SupplyDetailProps) {
         <VStack gap="xs">
           <Typography variant="caption">{t('supplies.quantity')}</Typography>
           <HStack>
-            <BigFigure value={showNumber(quantity)} unit={showStockUnit(quantity, supply)} />
+            <BigFigure
+              value={showQuantity(quantity)}
+              unit={showStockUnit(readable(quantity), supply)}
+            />
             {stockBadges(records, supply, today).map((badge) => (
               <StatusBadge key={badge.label} {...badge} />
             ))}

@@ -3,9 +3,11 @@ import {
   countSupply,
   editSupply,
   historyOf,
+  isPackUnit,
   lastUsableDay,
   sequence,
   SPARE_UNITS,
+  spareUnitFor,
   suppliesOf,
   supplyUnitsFor,
   usualDose,
@@ -21,6 +23,7 @@ import { TickBox } from '@/components/fields/TickBox';
 import { FormDate } from '@/components/form/FormDate';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
+import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { PillButton } from '@/components/PillButton';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -56,9 +59,10 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
   const [hasOthers] = useState(!treatment || suppliesOf(records, treatment.id).length > 0);
   const context = { history, stored: supply, hasOthers, today };
   const units = supplyUnitsFor(treatment, (history && usualDose(history, today))?.unit);
-  const form = useCheckedForm(
-    startingValues(context, hasOthers ? '' : (units[0] ?? ''), forSpares),
-    (values) => supplyFormSchema(values, context),
+  const spareUnit = treatment ? spareUnitFor(records, treatment) : '';
+  const firstUnit = forSpares ? spareUnit : hasOthers ? '' : (units[0] ?? '');
+  const form = useCheckedForm(startingValues(context, firstUnit, forSpares), (values) =>
+    supplyFormSchema(values, context),
   );
   const { control, values } = form;
   const { suggestions } = readValues(values, context);
@@ -71,6 +75,10 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
     }
   }
   const setUnit = (unit: string) => set(valuesInUnit(unit, values, context));
+  const setSpare = (isSpare: boolean) =>
+    set({ isSpare, ...(isSpare && values.unit === '' && { unit: spareUnit }) });
+  const presumesWholePack =
+    history && !values.isSpare && values.perDoseUse === null && isPackUnit(values.unit);
   function commandFor({ draft, quantity }: SupplyOutput) {
     if (!supply) return addSupply(treatment?.id ?? null, draft, quantity ?? 0);
     const counting = quantity === null ? [] : [countSupply(supply.id, quantity)];
@@ -106,6 +114,18 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
           chosen={[values.unit]}
           onToggle={setUnit}
         />
+        {presumesWholePack && (
+          <Notice
+            tone="warning"
+            icon="cube-outline"
+            message={t('supplies.wholePack', { unit: showStockUnit(1, values) })}
+            action={
+              hasOthers
+                ? { title: t('supplies.keepAsSpares'), onPress: () => setSpare(true) }
+                : undefined
+            }
+          />
+        )}
         {asksForQuantity(values, context) && (
           <FormText
             control={control}
@@ -125,7 +145,7 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
             label={t('supplies.areSpares')}
             hint={t('supplies.areSparesHint')}
             value={values.isSpare}
-            onChange={(isSpare) => set({ isSpare })}
+            onChange={setSpare}
           />
         )}
         {history && !values.isSpare && (

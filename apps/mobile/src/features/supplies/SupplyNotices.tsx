@@ -1,4 +1,4 @@
-import { forecastOf, lowSupplies, suppliesNearUseBy, type SupplyItem } from '@treatment-log/domain';
+import { forecastOf, lowSupplies, neededNearUseBy, type SupplyItem } from '@treatment-log/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export function SupplyNotices() {
   const today = useToday();
   const [listing, setListing] = useState(false);
   const low = lowSupplies(records, today);
-  const nearUseBy = suppliesNearUseBy(records, today);
+  const nearUseBy = neededNearUseBy(records, today);
   const concerned = [...new Set([...low, ...nearUseBy.map(({ supply }) => supply)])];
   const [first] = concerned;
   // The list must not open by itself the next time that there are several.

@@ -28,8 +28,17 @@ export function showStockUnit(count: number, { unit }: Counted) {
   return unit.replace(/ies$/, 'y').replace(/(ch|sh|ss|x)es$|([^su])s$/, '$1$2');
 }
 
-export const showStock = (quantity: number, supply: Counted) =>
+/** A quantity as it is shown: to three decimals, or three digits if that is finer. */
+export const readable = (quantity: number) =>
+  Number(Math.abs(quantity) < 0.1 ? quantity.toPrecision(3) : quantity.toFixed(3));
+
+export const showQuantity = (quantity: number) => showNumber(readable(quantity));
+
+export const showExactStock = (quantity: number, supply: Counted) =>
   `${showNumber(quantity)} ${showStockUnit(quantity, supply)}`;
+
+export const showStock = (quantity: number, supply: Counted) =>
+  showExactStock(readable(quantity), supply);
 
 export const showStockLeft = (supply: SupplyItem) =>
   t('supplies.left', { quantity: showStock(supply.quantity, supply) });
@@ -53,10 +62,15 @@ const MEASURES: readonly DoseUnit[] = ['mg', 'mcg', 'g', 'mL', 'IU'];
 /** What a dose uses, in a sentence or two. `usual` is the treatment's dose, if it has one yet. */
 export function describeUse(supply: UseRate & Counted, usual: DoseAmount | null) {
   const { perDoseUse, perAmount } = supply;
-  const use = showStock(usual ? stockNeeded(supply, usual) : perDoseUse, supply).trim();
+  const use = showStock(usual ? stockNeeded(supply, usual) : perDoseUse, supply);
   if (perDoseUse === 0) return t('supplies.use.none');
-  if (perAmount && !usual)
+  if (supply.unit.trim() === '') return t('supplies.use.needsUnit');
+  if (perAmount && !usual) {
+    const unit = doseUnitNamed(supply.unit);
+    const isOwnAmount = unit && convertDose(perAmount.amount, perAmount.unit, unit) === perDoseUse;
+    if (isOwnAmount) return t('supplies.use.ownAmount');
     return t('supplies.use.byAmount', { use, amount: showAmount(perAmount) });
+  }
   if (!perAmount || !usual || convertDose(1, usual.unit, perAmount.unit) === null) {
     return t('supplies.use.flat', { use });
   }

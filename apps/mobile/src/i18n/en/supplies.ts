@@ -30,6 +30,8 @@ export const supplies = {
   ofTreatment: '{{name}} ({{treatment}})',
   lowThreshold: 'Low threshold',
   lowThresholdHint: 'Today shows a banner at or below this quantity.',
+  warnAt: 'Warn me at {{quantity}}',
+  warnAtHint: 'This supply has no low threshold yet.',
 
   perDoseUse: 'Used per dose',
   laterDosesOnly: 'A change applies to later doses only.',
@@ -45,7 +47,12 @@ export const supplies = {
     counted: 'Each dose of {{amount}} uses {{use}}.',
     inProportion: 'Other amounts use more or less in proportion.',
     byAmount: 'Use follows each dose’s amount: {{use}} for {{amount}}.',
+    ownAmount: 'Each dose takes its own amount from this supply.',
+    needsUnit: 'Choose a unit to see what each dose uses.',
   },
+  wholePack:
+    'Each dose will use up a whole {{unit}}. If one holds several doses, change “Used per dose”: 0.25 is a quarter of one.',
+  keepAsSpares: 'Count them as spares',
   disagrees: 'A dose of {{amount}} comes to {{implied}}, but takes {{stored}} from this supply.',
   correct: 'Count {{implied}} instead',
   checkUse: 'Check use per dose',
