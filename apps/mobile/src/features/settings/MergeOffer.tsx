@@ -13,9 +13,10 @@ import { PillButton } from '@/components/PillButton';
 import { VStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 import { inSlices } from '@/device/slices';
+import { showStock } from '@/features/supplies/supply-words';
 import { showDate } from '@/i18n/format';
 
-import { showCounts, showStock } from './effect-words';
+import { showCounts } from './effect-words';
 import { EffectList } from './EffectList';
 import { mergeWork, type Examined } from './examine-file';
 import { useJob, type Job } from './use-job';

@@ -13,10 +13,9 @@ import {
 } from '@treatment-log/domain';
 
 import { showAmounts, showRegimen, showSpan, showSteps } from '@/features/schedules/schedule-words';
+import { showStock } from '@/features/supplies/supply-words';
 import { t } from '@/i18n';
 import { asLines, dotted, showAmount, showDate, showNumber, showTime } from '@/i18n/format';
-
-import { showStock } from './effect-words';
 
 /** Everything about a schedule that decides a dose from today on. */
 export function showPlan(schedule: Schedule, today: LocalDate) {

@@ -1,13 +1,7 @@
-import {
-  SHOWN_KINDS,
-  type ImportEffect,
-  type ShownKind,
-  type SupplyItem,
-} from '@treatment-log/domain';
+import { SHOWN_KINDS, type ImportEffect, type ShownKind } from '@treatment-log/domain';
 
-import { showStockUnit } from '@/features/supplies/supply-words';
 import { t } from '@/i18n';
-import { showNumber, spoken } from '@/i18n/format';
+import { spoken } from '@/i18n/format';
 
 export const showCounts = (counts: Partial<Record<ShownKind, number>>) =>
   spoken(
@@ -27,6 +21,3 @@ export const summarise = (effect: ImportEffect) =>
     );
     return list ? [t(`backup.effect.${how}`, { list })] : [];
   });
-
-export const showStock = (quantity: number, supply: SupplyItem) =>
-  `${showNumber(quantity)} ${showStockUnit(quantity, supply)}`;
