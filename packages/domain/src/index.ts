@@ -12,7 +12,6 @@ export * from './calendar';
 export * from './change';
 export * from './clock/correct-clock';
 export * from './clock/on-true-clock';
-export * from './clock/stamps';
 export * from './concentration';
 export * from './cover/cover';
 export * from './doses/assign-dose';

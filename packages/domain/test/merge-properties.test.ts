@@ -1,5 +1,5 @@
 import { correctClock, findById, idsOfRecord, replaceRecords } from '../src';
-import { afterMerging, forThreeDevices, ORDERS } from './support/devices';
+import { afterMerging, forThreeDevices, ORDERS, sharedPartOf } from './support/devices';
 import {
   CHANGES_TO_SUPPLIES,
   expectEachDoseDrawnOnce,
@@ -21,7 +21,7 @@ test('three devices reach the same records in any order', () => {
       const files = order.map((at) => devices[at]);
       const once = all(files);
       // A deletion keeps nothing, so what a later file overrules needs the earlier files again.
-      return (overrulesDeletion(once) ? afterMerging(once, files) : once).records;
+      return sharedPartOf(overrulesDeletion(once) ? afterMerging(once, files) : once);
     });
     const [first, ...others] = results;
     for (const records of others) expect(records).toEqual(first);
@@ -31,14 +31,14 @@ test('three devices reach the same records in any order', () => {
 test('merging your own export changes nothing', () => {
   forThreeDevices(([ours]) => {
     ours.run(correctClock);
-    expect(afterMerging(ours, [ours]).records).toEqual(ours.records);
+    expect(sharedPartOf(afterMerging(ours, [ours]))).toEqual(sharedPartOf(ours));
   });
 });
 
 test('merging a file twice changes nothing', () => {
   forThreeDevices(([ours, theirs]) => {
     const [once, twice] = [[theirs], [theirs, theirs]].map((files) => afterMerging(ours, files));
-    expect(twice.records).toEqual(once.records);
+    expect(sharedPartOf(twice)).toEqual(sharedPartOf(once));
   });
 });
 
@@ -76,7 +76,7 @@ test('no dose is lost but a deleted one, and none that was recorded is asked for
     // Where a dose goes whose day was removed depends on the merged plan, as on one device.
     const recorded = devices
       .flatMap(occurrencesInPlay)
-      .filter(({ dose, date }) => isWanted(dose) && dose.occurrence.date === date);
+      .filter(({ dose, date }) => isWanted(dose));
     const open = new Set(occurrencesInPlay(merged).flatMap(({ dose, key }) => (dose ? [] : key)));
     // Where another side moved its time, a dose follows that side's plan.
     const covering = new Set(
@@ -92,7 +92,7 @@ test('replacing shows what the other phone shows, and its undo what ours did', (
     theirs.run(correctClock);
     const before = ours.records;
     const { undo } = ours.run(replaceRecords(theirs.exported()));
-    expect(ours.records).toEqual(theirs.records);
+    expect(sharedPartOf(ours)).toEqual(sharedPartOf(theirs));
     expect(viewOf(ours)).toEqual(viewOf(theirs));
     ours.run(undo);
     expect(ours.records).toEqual(before);

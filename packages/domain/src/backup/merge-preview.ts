@@ -1,7 +1,6 @@
 import { applyChange } from '../apply-change';
 import { dateOf } from '../calendar';
 import { accept, type Change, type Command } from '../change';
-import { withTrueClock } from '../clock/correct-clock';
 import { idsOfRecord } from '../edit-log';
 import { deletionTimes, keptDespite } from '../merge/deletions';
 import { workOutMerge, type MergeOptions } from '../merge/merge';
@@ -70,10 +69,13 @@ function* mergeAsChosen(
   now: Date,
   choices: MergeChoices,
 ): Work<Change> {
-  const theirs = choices.bringBack ? broughtBack(withTrueClock(file, now), ours) : file;
-  const repeats = choices.restocksOnce ? findRepeatedRestocks(ours, theirs) : [];
-  const deletions = [...theirs.deletions, ...repeats.map(({ id, at }) => ({ id, at }))];
-  return yield* workOutMerge(ours, { ...theirs, deletions }, now, choices);
+  const amend = (arriving: Collections) => {
+    const theirs = choices.bringBack ? broughtBack({ ...file, ...arriving }, ours) : arriving;
+    const repeats = choices.restocksOnce ? findRepeatedRestocks(ours, theirs) : [];
+    const deletions = [...theirs.deletions, ...repeats.map(({ id, at }) => ({ id, at }))];
+    return { ...theirs, deletions };
+  };
+  return yield* workOutMerge(ours, file, now, { ...choices, amend });
 }
 
 /** What merging a file would do, found by doing it. */

@@ -1,6 +1,7 @@
 import { applyChange } from '../apply-change';
 import { accept, type Change, type Command } from '../change';
-import { withTrueClock } from '../clock/correct-clock';
+import { pullBack } from '../clock/pull-back';
+import { withSetBack } from '../clock/set-back';
 import { mergeRecords } from '../merge/merge';
 import { COLLECTION_NAMES, EMPTY_RECORDS, type Collections, type Records } from '../model/records';
 import { preferencesOf } from '../model/settings';
@@ -8,7 +9,7 @@ import { preferencesOf } from '../model/settings';
 function replacing(ours: Records, theirs: Records): Change {
   const lists = COLLECTION_NAMES.map((name) => [name, { remove: ours[name], add: theirs[name] }]);
   const settings = { ...ours.settings, ...preferencesOf(theirs.settings) };
-  return { ...Object.fromEntries(lists), settings };
+  return { ...Object.fromEntries(lists), settings: withSetBack(settings, theirs.settings.setBack) };
 }
 
 /** What was recorded or edited since a replace, as far as it has a place among the old records. */
@@ -30,7 +31,8 @@ function madeSince(old: Records, replaced: Records, now: Records): Collections {
 export const replaceRecords =
   (file: Records): Command =>
   (ours, { now }) => {
-    const theirs = withTrueClock(file, now);
+    const { lists, setBack } = pullBack(file, now);
+    const theirs = { ...lists, settings: withSetBack(file.settings, setBack) };
     const undo: Command = (records, context) => {
       const since = {
         ...EMPTY_RECORDS,

@@ -8,9 +8,11 @@ export type Stamped = Collections & { settings?: Settings };
 /** Two devices' clocks can differ by this much and both be right. */
 const TOLERANCE_MS = 5 * MINUTE_MS;
 /** No clock that is behind explains a stamp from here on. */
-const NEVER_RIGHT = '2200';
+export const NEVER_RIGHT = '2200';
+/** Before the app existed, so a clock that shows it has been reset. */
+const RESET_BEFORE = new Date('2026-01-01');
 
-const limitOf = (now: Date) => new Date(now.getTime() + TOLERANCE_MS).toISOString();
+export const limitOf = (now: Date) => new Date(now.getTime() + TOLERANCE_MS).toISOString();
 
 /** Looks at no history, only at what governs the present and at the end of each list. */
 export function latestStampOf(records: Collections): string {
@@ -25,7 +27,7 @@ export function latestStampOf(records: Collections): string {
 export const mayBeAhead = (records: Collections, now: Date) =>
   latestStampOf(records) > limitOf(now);
 
-function eachStamp(records: Collections, visit: (stamp: string) => void) {
+export function eachStamp(records: Collections, visit: (stamp: string) => void) {
   const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
   const visitRecord = ({ createdAt, updatedAt, edits, mergedFrom }: Tracked) => {
     visit(createdAt);
@@ -39,7 +41,7 @@ function eachStamp(records: Collections, visit: (stamp: string) => void) {
   for (const list of [records.adjustments, records.deletions]) list.forEach(({ at }) => visit(at));
 }
 
-/** Records that begin in the future tell of a clock that is behind now, not of one that was ahead. */
+/** Days of records that all lie in the future tell of a clock that is behind now. */
 function beganInThePast({ treatments, supplies, settings }: Stamped, limit: string) {
   const first = [treatments[0], supplies[0]].some((one) => one && one.createdAt <= limit);
   return first && (settings?.acceptedAt ?? '') <= limit;
@@ -64,12 +66,13 @@ export function findIsland(records: Stamped, now: Date) {
   const [first = limit, last = limit] = [possible[0], possible.at(-1)];
   const gap = Date.parse(first) - now.getTime();
   const span = Date.parse(last) - Date.parse(first);
-  const isIsland = beganInThePast(records, limit) && span <= Math.max(DAY_MS, gap);
-  if (possible.length > 0 && !isIsland) {
-    return { stamps: stamps.slice(possible.length), after: Date.parse(last) };
+  const longest = beganInThePast(records, limit) ? Math.max(DAY_MS, gap) : DAY_MS;
+  if (possible.length > 0 && (now < RESET_BEFORE || span > longest)) {
+    return { stamps: stamps.slice(possible.length), after: Date.parse(last), isBehind: true };
   }
   // What is only hours ahead was made just now. Anything else may be as old as the last true stamp.
   const justNow = now.getTime() - stamps.length - 1;
   const earliest = lastTrue ? Date.parse(lastTrue) : justNow;
-  return { stamps, after: gap < DAY_MS ? Math.max(earliest, justNow) : earliest };
+  const after = gap < DAY_MS ? Math.max(earliest, justNow) : earliest;
+  return { stamps, after, isBehind: false };
 }

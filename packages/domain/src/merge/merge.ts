@@ -1,7 +1,9 @@
 import { accept, type Change, type Command } from '../change';
-import { withTrueClock } from '../clock/correct-clock';
+import { onOneClock } from '../clock/one-clock';
+import { withSetBack } from '../clock/set-back';
 import { COLLECTION_NAMES, type Collections, type Records } from '../model/records';
 import { preferencesOf, type Settings } from '../model/settings';
+import { isSame } from '../same';
 import { finish, stretch, type Work } from '../work';
 import { difference } from '../difference';
 import { mergeLists } from './merge-lists';
@@ -9,6 +11,8 @@ import { mergeLists } from './merge-lists';
 export interface MergeOptions {
   /** Off while part of our ledger cannot be read, as stock could not be worked out from it. */
   replay?: boolean;
+  /** Changes what arrives, once its clock has been corrected. */
+  amend?: (theirs: Collections) => Collections;
 }
 
 type Arriving = Collections & { settings?: Settings };
@@ -21,14 +25,15 @@ export function* workOutMerge(
   ours: Records,
   theirs: Arriving,
   now: Date,
-  { replay = true }: MergeOptions = {},
+  { replay = true, amend = (side) => side }: MergeOptions = {},
 ): Work<Change> {
-  const own = withTrueClock(ours, now);
+  const { own, other, setBack } = onOneClock(ours, theirs, now);
   yield 0.05;
-  const merged = yield* stretch(0.1, 0.9, mergeLists([own, withTrueClock(theirs, now)], replay));
+  const merged = yield* stretch(0.1, 0.9, mergeLists([own, amend(other)], replay));
   const change = yield* stretch(0.9, 1, difference(ours, merged));
-  if (!theirs.settings || !hasNoRecords(ours)) return change;
-  return { ...change, settings: { ...ours.settings, ...preferencesOf(theirs.settings) } };
+  const preferences = theirs.settings && hasNoRecords(ours) && preferencesOf(theirs.settings);
+  const settings = withSetBack({ ...ours.settings, ...preferences }, setBack);
+  return isSame(settings, ours.settings) ? change : { ...change, settings };
 }
 
 /** Merging the same records again changes nothing. */

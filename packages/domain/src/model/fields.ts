@@ -62,6 +62,18 @@ export const identity = {
 /** Any record that can change. */
 export type Tracked = z.infer<z.ZodObject<typeof identity>> & { mergedFrom?: readonly object[] };
 
+/**
+ * A record that a merge put together keeps the copies that it was made from, until it is next
+ * edited. A later merge starts from those, so the order of merges does not matter.
+ */
+export function mergeable<Schema extends z.ZodObject>(schema: Schema) {
+  type Item = z.infer<Schema>;
+  const extended = (schema as z.ZodObject).safeExtend({
+    mergedFrom: z.array(schema).min(1).optional(),
+  });
+  return extended as z.ZodType as z.ZodType<Item & { mergedFrom?: Item[] }>;
+}
+
 export const entryTimeShape = {
   at: instantSchema,
   /** Minutes east of UTC where the entry was made. Without it, the entry shows the local time. */

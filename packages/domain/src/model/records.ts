@@ -1,25 +1,13 @@
 import { z } from 'zod';
 
 import { doseSchema } from './dose';
-import { idSchema, instantSchema } from './fields';
+import { idSchema, instantSchema, mergeable } from './fields';
 import { metricSchema } from './metric';
 import { scheduleSchema } from './schedule';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { adjustmentSchema, supplySchema } from './supply';
 import { symptomSchema } from './symptom';
 import { treatmentSchema } from './treatment';
-
-/**
- * A record that a merge put together keeps the copies that it was made from, until it is next
- * edited. A later merge starts from those, so the order of merges does not matter.
- */
-function mergeable<Schema extends z.ZodObject>(schema: Schema) {
-  type Item = z.infer<Schema>;
-  const extended = (schema as z.ZodObject).safeExtend({
-    mergedFrom: z.array(schema).min(1).optional(),
-  });
-  return extended as z.ZodType as z.ZodType<Item & { mergedFrom?: Item[] }>;
-}
 
 export const RECORD_SCHEMAS = {
   treatments: mergeable(treatmentSchema),

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, nameSchema, wallClockSchema } from './fields';
+import { idSchema, instantSchema, mergeable, nameSchema, wallClockSchema } from './fields';
+import { scheduleSchema } from './schedule';
+import { treatmentSchema } from './treatment';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -9,6 +11,20 @@ export const REMINDER_INTERVALS = [10, 15, 30, 60] as const;
 
 /** An occurrence, and when its reminder comes again. */
 const snoozeSchema = wallClockSchema.extend({ scheduleId: idSchema, until: instantSchema });
+
+/** What a correction of the clock changed, in case it is the earlier time that proves wrong. */
+const setBackSchema = z.object({
+  /** What the clock showed, and the latest stamp that lay ahead of it. */
+  at: instantSchema,
+  until: instantSchema,
+  /** Each stamp as it was, by its record's id and what it became. */
+  stamps: z.record(z.string(), instantSchema),
+  treatments: z.array(mergeable(treatmentSchema)),
+  schedules: z.array(mergeable(scheduleSchema)),
+  /** A merge has worked stock out from the corrected stamps. */
+  merged: z.boolean(),
+});
+export type SetBack = z.infer<typeof setBackSchema>;
 
 export const settingsSchema = z.object({
   acceptedWelcome: z.boolean(),
@@ -34,6 +50,7 @@ export const settingsSchema = z.object({
   leftUnrecorded: z.array(z.string()),
   /** The schedules whose end the user last acknowledged. */
   endsSeen: z.array(z.string()),
+  setBack: setBackSchema.optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

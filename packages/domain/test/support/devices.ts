@@ -74,6 +74,12 @@ export function forThreeDevices(
   fc.assert(property, fuzzing(runs));
 }
 
+/** The records without what one device notes about its own clock. */
+export function sharedPartOf({ records }: World): Records {
+  const { setBack, ...settings } = records.settings;
+  return { ...records, settings };
+}
+
 /** A copy of a device after it has merged some files, all at the same instant. */
 export function afterMerging(device: World, files: (World | Records)[]): World {
   const world = device.copy('merged');

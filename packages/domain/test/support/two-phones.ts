@@ -1,5 +1,5 @@
 import type { ScheduleDraft } from '../../src';
-import { afterMerging } from './devices';
+import { afterMerging, sharedPartOf } from './devices';
 import { expectStockToAddUp } from './invariants';
 import { local, World } from './world';
 
@@ -14,7 +14,7 @@ export function twoPhones(fields: Partial<ScheduleDraft> = {}, stock = 10) {
 export function merged(a: World, b: World, moment: string) {
   a.now = b.now = local(moment);
   const [one, other] = [afterMerging(a, [b]), afterMerging(b, [a])];
-  expect(other.records).toEqual(one.records);
+  expect(sharedPartOf(other)).toEqual(sharedPartOf(one));
   expectStockToAddUp(one);
   expect(one.exported()).toEqual(one.records);
   return one;
