@@ -1,4 +1,5 @@
 import { correctClock, findById, idsOfRecord, replaceRecords } from '../src';
+import { slotCoveredBy } from '../src/cover/cover';
 import { afterMerging, forThreeDevices, ORDERS, sharedPartOf } from './support/devices';
 import {
   CHANGES_TO_SUPPLIES,
@@ -73,16 +74,17 @@ test('no dose is lost but a deleted one, and none that was recorded is asked for
     const doses = devices.flatMap(({ records }) => records.doses).filter(isWanted);
     expect(doses.filter(({ id }) => !kept.has(id))).toEqual([]);
 
-    // Where a dose goes whose day was removed depends on the merged plan, as on one device.
-    const recorded = devices
-      .flatMap(occurrencesInPlay)
-      .filter(({ dose, date }) => isWanted(dose));
+    const recorded = devices.flatMap(occurrencesInPlay).filter(({ dose }) => isWanted(dose));
     const open = new Set(occurrencesInPlay(merged).flatMap(({ dose, key }) => (dose ? [] : key)));
-    // Where another side moved its time, a dose follows that side's plan.
-    const covering = new Set(
-      occurrencesInPlay(merged).flatMap(({ dose }) => (dose ? idsOfRecord(dose) : [])),
-    );
-    const reopened = recorded.filter(({ key, dose }) => open.has(key) && !covering.has(dose.id));
+    const reopened = recorded.filter(({ key, date, dose }) => {
+      if (!open.has(key)) return false;
+      const entry = merged.records.doses.find((one) => idsOfRecord(one).includes(dose.id));
+      // Corrected to a skip, or to its own day, it is no early dose any more.
+      if (dose.occurrence.date !== date && !merged.history.doses.takenEarly.includes(entry))
+        return false;
+      // Where another side moved its time or its day, a dose follows that side's plan.
+      return !slotCoveredBy(merged.history, entry);
+    });
     expect(reopened.map(({ key }) => key)).toEqual([]);
   });
 });

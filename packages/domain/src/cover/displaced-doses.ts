@@ -1,4 +1,5 @@
-import type { LocalDate } from '../calendar';
+import { shiftDate, type LocalDate } from '../calendar';
+import { clockOf } from '../entry-time';
 import type { TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
 import { findById } from '../model/records';
@@ -33,24 +34,38 @@ export interface Home {
   from: LocalDate | null;
 }
 
-/** Where an early dose can go if its day has gone: its edited schedule, then the replacement. */
+/** The last day, since a dose was taken, whose plan lacked the dose's date. */
+function lastDayWithout(schedule: Schedule, dose: ScheduledDose): LocalDate | null {
+  const { date } = dose.occurrence;
+  for (let day = date; ; ) {
+    const version = versionOn(schedule, day);
+    if (!fallsOn(version, date)) return day;
+    if (!version.effectiveFrom || version.effectiveFrom <= clockOf(dose).date) return null;
+    if (version.effectiveFrom > day) return null;
+    day = shiftDate(version.effectiveFrom, -1);
+  }
+}
+
+/**
+ * Where an early dose can go that covers nothing on its day: its edited schedule, then those that
+ * replace it. Another device's edit may have brought the day back, with no place for the dose.
+ */
 function newHomes(schedules: readonly Schedule[], dose: ScheduledDose): Home[] {
   const { date } = dose.occurrence;
-  const homes: Home[] = [];
   const own = findById(schedules, dose.scheduleId);
-  if (own && !fallsOn(versionOn(own, date), date)) {
-    homes.push({ schedule: own, from: removedOn(own, date) });
-  }
-  if (own && !hasEnded(own, date)) return homes;
+  const lastDay = own && lastDayWithout(own, dose);
+  const homes = lastDay ? [{ schedule: own, from: removedOn(asOf(own, lastDay), date) }] : [];
+  if (own && !own.endDate) return homes;
 
-  const successor = schedules.find(
+  const successors = schedules.filter(
     (schedule) =>
-      schedule !== own && schedule.createdAt >= dose.createdAt && addedOn(schedule) <= date,
+      schedule !== own &&
+      (!own || hasEnded(own, date) || hasEnded(own, schedule.startDate)) &&
+      schedule.createdAt >= dose.createdAt &&
+      addedOn(schedule) <= date &&
+      !isScheduledOn(schedule, date),
   );
-  if (successor && !isScheduledOn(successor, date)) {
-    homes.push({ schedule: successor, from: addedOn(successor) });
-  }
-  return homes;
+  return [...homes, ...successors.map((schedule) => ({ schedule, from: addedOn(schedule) }))];
 }
 
 interface Search {

@@ -1,3 +1,4 @@
+import { earlierOf } from '../calendar';
 import { changedAt, editsOf, PLAN } from '../edit-log';
 import { LIMITS, type Tracked } from '../model/fields';
 import type { Amounts, Regimen, Schedule, ScheduleVersion, Step } from '../model/schedule';
@@ -13,6 +14,12 @@ const LAST_DATE = '9999-12-31';
 const planEditsOf = (copy: Tracked) => editsOf(copy).filter(({ fields }) => fields?.includes(PLAN));
 const partChangedAt = (copy: Schedule, part: string) => changedAt(copy, (field) => field === part);
 
+/** An edit can move the first version's start date back, which does not save that version anew. */
+function backdated(first: ScheduleVersion, others: readonly ScheduleVersion[]): ScheduleVersion {
+  const alike = others.filter((one) => isSame({ ...one, startDate: first.startDate }, first));
+  return { ...first, startDate: alike.map((one) => one.startDate).reduce(earlierOf) };
+}
+
 /** Every side's versions. Of two for one day, the later saved stands. */
 function allVersions(copies: readonly Schedule[]): ScheduleVersion[] {
   const versions = copies.flatMap((copy) =>
@@ -20,12 +27,14 @@ function allVersions(copies: readonly Schedule[]): ScheduleVersion[] {
   );
   return [...groupBy(versions, ({ version }) => version.effectiveFrom ?? '')]
     .sort(([a], [b]) => compareText(a, b))
-    .map(([, sameDay]) =>
-      best(sameDay, ({ version: { saved }, copy }) =>
+    .map(([from, sameDay]) => {
+      const { version } = best(sameDay, ({ version: { saved }, copy }) =>
         rank(saved.date, saved.time, partChangedAt(copy, PLAN)),
-      ),
-    )
-    .map(({ version }) => version);
+      );
+      // One that is still current was replaced outright, and then its later start date stands.
+      const past = sameDay.filter(({ copy }) => copy.earlierVersions.length > 0);
+      return from ? version : backdated(version, [version, ...past.map((one) => one.version)]);
+    });
 }
 
 /** The amounts of a day's first, second and further doses, moved to other times of day. */
@@ -76,7 +85,9 @@ export function combinePlans(copies: readonly Schedule[]) {
   const earlierVersions = versions.slice(0, -1);
   if (contenders.length === 1) return { ...current, earlierVersions };
 
-  const { waivedOn } = best(contenders, (copy) => copy.waivedOn ?? '');
+  const { waivedOn, countsFrom } = best(contenders, (copy) =>
+    rank(copy.waivedOn ?? '', copy.countsFrom ?? ''),
+  );
   const regimen = combineRegimens(contenders, current.effectiveFrom);
-  return { ...current, ...regimen, waivedOn, earlierVersions };
+  return { ...current, ...regimen, waivedOn, ...(countsFrom && { countsFrom }), earlierVersions };
 }

@@ -60,11 +60,38 @@ const inTrueTime = (dose: DoseEntry) =>
     ? { ...dose, at: dose.createdAt }
     : dose;
 
+const withExtra = (ledger: readonly SupplyAdjustment[], { id }: SupplyItem, delta: number) => [
+  ...ledger,
+  { id: '', supplyId: id, at: '', reason: 'correction', delta } as const,
+];
+
+/**
+ * How much more one side has than a recount of its own records gives. Version 1 kept too little to
+ * explain every movement, and the user has lived with the quantity since, so a merge keeps it.
+ */
+export function unexplainedStock(
+  supply: SupplyItem,
+  ledger: readonly SupplyAdjustment[],
+  doses: readonly DoseEntry[],
+  isKnownDose: (id: string) => boolean,
+): number {
+  const drawn = doses.filter((dose) => drawOn(supply, dose)).map(inTrueTime);
+  // With ample stock nothing stops at zero, which would hide a part of the difference.
+  const ample = sum([
+    ...ledger.map(({ delta }) => Math.abs(delta)),
+    ...drawn.map((dose) => drawOn(supply, dose)?.used ?? 0),
+  ]);
+  const extra = ample + drawnByLostDoses(ledger, isKnownDose);
+  const recount = recountStock(supply, withExtra(ledger, supply, extra), drawn);
+  return recount ? exact(supply.quantity + ample - recount.quantity) : 0;
+}
+
 export function replayStock(
   supply: SupplyItem,
   ledger: readonly SupplyAdjustment[],
   doses: readonly DoseEntry[],
   isKnownDose: (id: string) => boolean,
+  carried: number,
 ): Recount | null {
   const countedAt = ledger.findLast(({ counted }) => counted !== undefined)?.at ?? null;
   const inTime = doses.map(inTrueTime);
@@ -73,8 +100,7 @@ export function replayStock(
     const draw = topUps.get(dose.id);
     return draw ? { ...dose, draws: withDraw(dose, draw) } : dose;
   });
-  const delta = drawnByLostDoses(ledger, isKnownDose);
-  const lost = { id: '', supplyId: supply.id, at: '', reason: 'correction', delta } as const;
-  const recount = recountStock(supply, [...ledger, lost], drawing);
+  const extra = carried + drawnByLostDoses(ledger, isKnownDose);
+  const recount = recountStock(supply, withExtra(ledger, supply, extra), drawing);
   return recount && { ...recount, draws: new Map([...topUps, ...recount.draws]) };
 }

@@ -8,7 +8,9 @@ import { areBothMeant, twinFinder, type Listing } from './twins';
 
 function combineSchedules(schedules: readonly Schedule[]): Schedule {
   const copies = schedules.flatMap(copiesOf).sort(inFixedOrder);
-  return { ...combineFields(copies, [['endDate', 'uncut']]), ...combinePlans(copies) };
+  // That is part of a version, and only some versions have it.
+  const { countsFrom, ...fields } = combineFields(copies, [['endDate', 'uncut']]);
+  return { ...fields, ...combinePlans(copies) };
 }
 
 /** The first plan counts too, so that a later edit on one side does not part twins again. */

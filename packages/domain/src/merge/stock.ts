@@ -6,10 +6,10 @@ import { isSame } from '../same';
 import { compareText, groupBy } from '../sorted';
 import type { Recount } from '../supplies/recount';
 import { drawOn } from '../supplies/stock-rules';
-import { exact } from '../units';
+import { exact, sum } from '../units';
 import { mapInSteps, type Work } from '../work';
-import { copiesOf, shownAs } from './copies';
-import { replayStock, withDraw } from './replay';
+import { copiesOf, LONG_AGO, shownAs } from './copies';
+import { replayStock, unexplainedStock, withDraw } from './replay';
 
 const balancingIdOf = (supplyId: string) => `merge-${supplyId}`.slice(0, 100);
 
@@ -20,14 +20,18 @@ export const isBalancing = ({ id, supplyId, detail }: SupplyAdjustment) =>
 export function balancingLines(
   { id, quantity, createdAt }: SupplyItem,
   ledger: readonly SupplyAdjustment[],
+  carried = 0,
 ): SupplyAdjustment[] {
   const delta = ledger.reduce((left, line) => exact(left - line.delta), quantity);
   const at = ledger.at(-1)?.at ?? createdAt;
-  const line = { id: balancingIdOf(id), supplyId: id, delta, at };
+  const line = { id: balancingIdOf(id), supplyId: id, delta, at, ...(carried !== 0 && { carried }) };
   return delta === 0 ? [] : [{ ...line, reason: 'correction', detail: 'merge' }];
 }
 
-function stockView({ supplies, adjustments, doses }: Collections) {
+function stockView({ supplies, adjustments, doses, deletions }: Collections) {
+  let known: Set<string> | undefined;
+  const isKnownDose = (id: string) =>
+    (known ??= new Set([...doses, ...deletions].flatMap(idsOfRecord))).has(id);
   const ledgers = groupBy(adjustments, ({ supplyId }) => supplyId);
   const taken = groupBy(doses, ({ treatmentId }) => treatmentId);
   return ({ id, treatmentId }: SupplyItem) => ({
@@ -35,6 +39,7 @@ function stockView({ supplies, adjustments, doses }: Collections) {
     ledger: ledgers.get(id)?.filter((line) => !isBalancing(line)) ?? [],
     balancing: ledgers.get(id)?.filter(isBalancing) ?? [],
     doses: taken.get(treatmentId ?? '') ?? [],
+    isKnownDose,
   });
 }
 
@@ -45,6 +50,32 @@ const holdsAll = (side: Stock, merged: Stock) =>
   side.doses.length === merged.doses.length &&
   isSame(side.ledger, merged.ledger) &&
   isSame(side.doses.map(copiesOf), merged.doses.map(copiesOf));
+
+const latestCountIn = ({ ledger }: Stock) => ledger.findLast(({ counted }) => counted !== undefined);
+
+function carriedBy(side: Stock): number {
+  const { supply, ledger, balancing, doses, isKnownDose } = side;
+  const [line] = balancing;
+  if (line) return line.at < (latestCountIn(side)?.at ?? '') ? 0 : (line.carried ?? 0);
+  // A ledger that does not add up has lost lines, which the other side may bring.
+  if (supply?.quantity !== sum(ledger.map(({ delta }) => delta))) return 0;
+  return unexplainedStock(supply, ledger, doses, isKnownDose);
+}
+
+/** Sides share their past, so it is carried once. A later count ends it. */
+const carriedInto = (merged: Stock, sides: readonly Stock[]) =>
+  sides
+    .filter((side) => latestCountIn(side)?.id === latestCountIn(merged)?.id)
+    .map(carriedBy)
+    .sort((a, b) => Math.abs(b) - Math.abs(a) || b - a)[0] ?? 0;
+
+/** A taken dose that left a supply alone on a side that had both goes on doing so. */
+function dosesToReplay(merged: Stock, sides: readonly Stock[], supply: SupplyItem) {
+  const isUndrawn = (dose: DoseEntry) => dose.status === 'taken' && !drawOn(supply, dose);
+  const real = sides.filter((side) => side.supply?.createdAt !== LONG_AGO);
+  const leftAlone = new Set(real.flatMap(({ doses }) => doses.filter(isUndrawn).map(({ id }) => id)));
+  return merged.doses.filter((dose) => !(leftAlone.has(dose.id) && isUndrawn(dose)));
+}
 
 /** The stock as one side has it. */
 function asOn({ doses }: Stock, supply: SupplyItem): Recount {
@@ -66,7 +97,6 @@ export function* mergeStock(
 ): Work<Collections> {
   const [view, sideViews] = [stockView(merged), sides.map(stockView)];
   yield 0;
-  const known = new Set([...merged.doses, ...merged.deletions].flatMap(idsOfRecord));
   const doses = new Map(merged.doses.map((dose) => [dose.id, dose]));
   const lines: SupplyAdjustment[] = [];
 
@@ -74,10 +104,9 @@ export function* mergeStock(
     const stock = view(supply);
     const holders = sideViews.map((side) => side(supply)).filter((side) => side.supply);
     const whole = holders.find((side) => holdsAll(side, stock));
-    const replayed =
-      whole || !replay
-        ? null
-        : replayStock(supply, stock.ledger, stock.doses, (id) => known.has(id));
+    const stands = whole || !replay;
+    const carried = stands ? 0 : carriedInto(stock, holders);
+    const replayed = stands ? null : replayStock(supply, stock.ledger, dosesToReplay(stock, holders, supply), stock.isKnownDose, carried);
     const side = whole ?? holders[0] ?? stock;
     const { draws, ...level } = replayed ?? asOn(side, side.supply ?? supply);
 
@@ -87,7 +116,7 @@ export function* mergeStock(
       doses.set(id, shownAs(dose, { draws: withDraw(dose, draw) }));
     }
     const settled = { ...supply, ...level };
-    lines.push(...(replayed ? balancingLines(settled, stock.ledger) : side.balancing));
+    lines.push(...(replayed ? balancingLines(settled, stock.ledger, carried) : side.balancing));
     return settled;
   }
 

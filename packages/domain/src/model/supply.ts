@@ -84,6 +84,8 @@ export const adjustmentSchema = z.object({
   detail: z
     .enum(['opening', 'merge', 'beforeCount', 'discarded', 'opened', 'spareTaken'])
     .optional(),
+  /** On a merge's balancing line: stock that no recount explains, which later merges keep too. */
+  carried: z.number().min(-LIMITS.storedQuantity).max(LIMITS.storedQuantity).optional(),
   /** On a dose edit: the dose's time, which outlives the dose, and what it has drawn since. */
   edit: z
     .object({ event: doseEventSchema, doseAt: wallClockSchema, used: quantitySchema })

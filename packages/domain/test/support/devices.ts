@@ -13,6 +13,8 @@ const TOPICS: Kind[][] = [
   ['take', 'take', 'addSchedule', 'addSchedule', 'deleteSchedule', 'stepUp', 'undo'],
   ['take', 'recordAll', 'restock', 'count', 'openNewOne', 'deleteDose', 'editRate', 'wait'],
   ['take', 'pause', 'resume', 'undo', 'wait'],
+  ['takeEarlyOrLate', 'takeEarlyOrLate', 'editPattern', 'editStart', 'countFromDose', 'wait'],
+  ['takeEarlyOrLate', 'editPattern', 'editPattern', 'addSchedule', 'editEndDate', 'wait'],
   [],
 ];
 
