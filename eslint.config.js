@@ -19,8 +19,8 @@ const appLayers = [
 
 const domainLayers = [
   'backup',
-  'merge',
   'clock',
+  'merge',
   'reminders',
   'progress',
   'tools',

@@ -31,7 +31,7 @@ export * from './history/lookups';
 export * from './journal/commands';
 export * from './journal/metric-units';
 export * from './journal/symptom-names';
-export * from './merge/merge';
+export * from './backup/merge-records';
 export * from './model/dose';
 export * from './model/fields';
 export * from './model/metric';

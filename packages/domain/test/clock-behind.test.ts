@@ -1,4 +1,8 @@
+import * as fc from 'fast-check';
+
 import * as domain from '../src';
+import { latestStampOf } from '../src/clock/stamps';
+import { actions, fuzzing, perform, startingWorld } from './support/actions';
 import { afterMerging } from './support/devices';
 import { expectStockToAddUp } from './support/invariants';
 import { local, World } from './support/world';
@@ -144,4 +148,18 @@ test('a first day under a clock that was ahead is put right', () => {
   phone.addSchedule();
   open(phone, '01-04 07:00').takeOnTime('01-04 08:00');
   expect(phone.stock()).toBe(9);
+});
+
+test('any history is as it was after the clock has been days behind', () => {
+  const property = fc.property(actions(20), fc.constantFrom(2, 9, 30, 180), (run, days) => {
+    const phone = startingWorld();
+    run.forEach((action) => perform(phone, action));
+    const { records } = phone;
+    for (const behind of [days, 0]) {
+      phone.now = new Date(Date.parse(latestStampOf(records)) - behind * domain.DAY_MS);
+      phone.run(domain.correctClock);
+    }
+    expect(phone.records).toEqual(records);
+  });
+  fc.assert(property, fuzzing(100));
 });

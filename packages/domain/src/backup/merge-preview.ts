@@ -3,7 +3,7 @@ import { dateOf } from '../calendar';
 import { accept, type Change, type Command } from '../change';
 import { idsOfRecord } from '../edit-log';
 import { deletionTimes, keptDespite } from '../merge/deletions';
-import { workOutMerge, type MergeOptions } from '../merge/merge';
+import { workOutMerge, type MergeOptions } from './merge-records';
 import type { Tracked } from '../model/fields';
 import { COLLECTION_NAMES, type Collections, type Records } from '../model/records';
 import type { SupplyAdjustment } from '../model/supply';

@@ -2,7 +2,7 @@ import { applyChange } from '../apply-change';
 import { accept, type Change, type Command } from '../change';
 import { pullBack } from '../clock/pull-back';
 import { withSetBack } from '../clock/set-back';
-import { mergeRecords } from '../merge/merge';
+import { mergeRecords } from './merge-records';
 import { COLLECTION_NAMES, EMPTY_RECORDS, type Collections, type Records } from '../model/records';
 import { preferencesOf } from '../model/settings';
 

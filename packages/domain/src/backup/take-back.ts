@@ -1,4 +1,4 @@
-import { mergeRecords } from '../merge/merge';
+import { mergeRecords } from './merge-records';
 import { accept, type Command } from '../change';
 import type { DoseEntry } from '../model/dose';
 import { findById, type Collections } from '../model/records';

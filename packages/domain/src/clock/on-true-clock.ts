@@ -1,7 +1,12 @@
 import { applyChange } from '../apply-change';
-import { followedBy, stampAfter, type Command } from '../change';
+import { followedBy, stampAfter, type Change, type Command } from '../change';
 import { correctClock } from './correct-clock';
 import { latestStampOf, mayBeAhead } from './stamps';
+
+/** A new entry keeps the time that the user saw, and a snooze has to come by this clock. */
+const goesByTheClock = ({ settings, ...lists }: Change) =>
+  Object.keys(lists).length === 0 ||
+  [lists.doses, lists.symptoms, lists.metrics].some((edits) => edits?.add?.length);
 
 /** Under a clock that is behind, a pause, an edit or a count would reach back over true history. */
 const afterHistory =
@@ -10,8 +15,7 @@ const afterHistory =
     if (!mayBeAhead(records, context.now)) return command(records, context);
     const now = new Date(stampAfter(latestStampOf(records), context.now));
     const outcome = command(records, { ...context, now });
-    // That is no time for a dose, which gets the one that the user saw, or is refused.
-    return outcome.ok && outcome.change.doses?.add?.length ? command(records, context) : outcome;
+    return outcome.ok && goesByTheClock(outcome.change) ? command(records, context) : outcome;
   };
 
 /** Runs a command as if the clock had always been right, and saves any correction with it. */

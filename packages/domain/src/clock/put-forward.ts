@@ -32,15 +32,17 @@ function withPlanAsOf(until: Date, schedule: Schedule, old?: Schedule): Schedule
   if (!old) return { ...schedule, ...newVersion(schedule, null, until), earlierVersions: [] };
   const startDate = changedAfter(until, schedule, 'days') ? schedule.startDate : old.startDate;
   const steps = schedule.steps.filter(({ from }) => from > startDate);
-  const endDate =
-    changedAfter(until, schedule, 'endDate') ?
-      schedule.endDate && laterOf(schedule.endDate, laterOf(startDate, dateOf(until)))
+  const endDate = changedAfter(until, schedule, 'endDate')
+    ? schedule.endDate && laterOf(schedule.endDate, laterOf(startDate, dateOf(until)))
     : old.endDate;
   const revised =
     changedAfter(until, schedule, PLAN) &&
     reviseVersions(old, { ...schedule, startDate, steps, endDate }, until);
   const { countsFrom, ...rest } = schedule;
-  const unrevised = { ...versionsBy(old, '9999-12-31').at(-1), earlierVersions: old.earlierVersions };
+  const unrevised = {
+    ...versionsBy(old, '9999-12-31').at(-1),
+    earlierVersions: old.earlierVersions,
+  };
   return { ...rest, ...(revised || unrevised), endDate };
 }
 

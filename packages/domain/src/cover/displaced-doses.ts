@@ -37,7 +37,7 @@ export interface Home {
 /** The last day, since a dose was taken, whose plan lacked the dose's date. */
 function lastDayWithout(schedule: Schedule, dose: ScheduledDose): LocalDate | null {
   const { date } = dose.occurrence;
-  for (let day = date; ; ) {
+  for (let day = date; ;) {
     const version = versionOn(schedule, day);
     if (!fallsOn(version, date)) return day;
     if (!version.effectiveFrom || version.effectiveFrom <= clockOf(dose).date) return null;

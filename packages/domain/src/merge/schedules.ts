@@ -8,9 +8,7 @@ import { areBothMeant, twinFinder, type Listing } from './twins';
 
 function combineSchedules(schedules: readonly Schedule[]): Schedule {
   const copies = schedules.flatMap(copiesOf).sort(inFixedOrder);
-  // That is part of a version, and only some versions have it.
-  const { countsFrom, ...fields } = combineFields(copies, [['endDate', 'uncut']]);
-  return { ...fields, ...combinePlans(copies) };
+  return { ...combineFields(copies, [['endDate', 'uncut']]), ...combinePlans(copies) };
 }
 
 /** The first plan counts too, so that a later edit on one side does not part twins again. */

@@ -24,7 +24,13 @@ export function balancingLines(
 ): SupplyAdjustment[] {
   const delta = ledger.reduce((left, line) => exact(left - line.delta), quantity);
   const at = ledger.at(-1)?.at ?? createdAt;
-  const line = { id: balancingIdOf(id), supplyId: id, delta, at, ...(carried !== 0 && { carried }) };
+  const line = {
+    id: balancingIdOf(id),
+    supplyId: id,
+    delta,
+    at,
+    ...(carried !== 0 && { carried }),
+  };
   return delta === 0 ? [] : [{ ...line, reason: 'correction', detail: 'merge' }];
 }
 
@@ -51,7 +57,8 @@ const holdsAll = (side: Stock, merged: Stock) =>
   isSame(side.ledger, merged.ledger) &&
   isSame(side.doses.map(copiesOf), merged.doses.map(copiesOf));
 
-const latestCountIn = ({ ledger }: Stock) => ledger.findLast(({ counted }) => counted !== undefined);
+const latestCountIn = ({ ledger }: Stock) =>
+  ledger.findLast(({ counted }) => counted !== undefined);
 
 function carriedBy(side: Stock): number {
   const { supply, ledger, balancing, doses, isKnownDose } = side;
@@ -73,7 +80,9 @@ const carriedInto = (merged: Stock, sides: readonly Stock[]) =>
 function dosesToReplay(merged: Stock, sides: readonly Stock[], supply: SupplyItem) {
   const isUndrawn = (dose: DoseEntry) => dose.status === 'taken' && !drawOn(supply, dose);
   const real = sides.filter((side) => side.supply?.createdAt !== LONG_AGO);
-  const leftAlone = new Set(real.flatMap(({ doses }) => doses.filter(isUndrawn).map(({ id }) => id)));
+  const leftAlone = new Set(
+    real.flatMap(({ doses }) => doses.filter(isUndrawn).map(({ id }) => id)),
+  );
   return merged.doses.filter((dose) => !(leftAlone.has(dose.id) && isUndrawn(dose)));
 }
 
@@ -106,7 +115,15 @@ export function* mergeStock(
     const whole = holders.find((side) => holdsAll(side, stock));
     const stands = whole || !replay;
     const carried = stands ? 0 : carriedInto(stock, holders);
-    const replayed = stands ? null : replayStock(supply, stock.ledger, dosesToReplay(stock, holders, supply), stock.isKnownDose, carried);
+    const replayed = stands
+      ? null
+      : replayStock(
+          supply,
+          stock.ledger,
+          dosesToReplay(stock, holders, supply),
+          stock.isKnownDose,
+          carried,
+        );
     const side = whole ?? holders[0] ?? stock;
     const { draws, ...level } = replayed ?? asOn(side, side.supply ?? supply);
 

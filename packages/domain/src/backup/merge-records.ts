@@ -6,7 +6,7 @@ import { preferencesOf, type Settings } from '../model/settings';
 import { isSame } from '../same';
 import { finish, stretch, type Work } from '../work';
 import { difference } from '../difference';
-import { mergeLists } from './merge-lists';
+import { mergeLists } from '../merge/merge-lists';
 
 export interface MergeOptions {
   /** Off while part of our ledger cannot be read, as stock could not be worked out from it. */
