@@ -156,6 +156,14 @@ describe('with later schedules planned', () => {
   });
 });
 
+test('an edit on the day of a move adds no dose, though another schedule has one that day', () => {
+  const { world, id, dose } = takenAt('01-27 19:00');
+  world.addSchedule({ times: ['21:00'] });
+  world.run(countFromDose(dose));
+  world.editSchedule(id, { times: ['09:00'] });
+  expect(world.unrecorded()).toEqual(['21:00']);
+});
+
 test('on a schedule entered today, a correction after moving keeps the past as it is', () => {
   const world = new World('01-07 12:00');
   const id = world.addSchedule({ pattern: 'weekly', startDate: day('01-04') });

@@ -7,6 +7,7 @@ import {
   saveSchedule,
   shiftDate,
   slotsOf,
+  versionsOf,
 } from '../src';
 import { scheduleFormOf } from './support/actions';
 import { daysInPlay, viewOf } from './support/invariants';
@@ -97,7 +98,10 @@ test('an edit leaves the times of earlier days, unless it sets an end or the sch
   afterEachForm(({ before, after, action, form }) => {
     if (!form.id || action.kind === 'editEndDate') return;
     if (addedOn(before.schedule(form.id)) >= before.today) return;
-    const past = daysInPlay(before).filter((date) => date < before.today);
+    // An earlier start date may add days before the first.
+    const { startDate } = versionsOf(before.schedule(form.id))[0];
+    const isAdded = (date: string) => form.draft.startDate <= date && date < startDate;
+    const past = daysInPlay(before).filter((date) => date < before.today && !isAdded(date));
     expect(timesOn(past, after.records.schedules)).toEqual(timesOn(past, before.records.schedules));
   });
 });

@@ -132,6 +132,7 @@ export function reviseVersions(schedule: Schedule, draft: ScheduleDraft, now: Da
   return {
     ...newVersion(draft, outright ? null : today, now),
     inherited,
+    waivedOn: schedule.waivedOn === today ? today : null,
     earlierVersions: outright ? [] : pastVersions(schedule, draft, now),
   };
 }
