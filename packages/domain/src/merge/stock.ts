@@ -79,10 +79,11 @@ const carriedInto = (merged: Stock, sides: readonly Stock[]) =>
 /** A taken dose that left a supply alone on a side that had both goes on doing so. */
 function dosesToReplay(merged: Stock, sides: readonly Stock[], supply: SupplyItem) {
   const isUndrawn = (dose: DoseEntry) => dose.status === 'taken' && !drawOn(supply, dose);
-  const real = sides.filter((side) => side.supply?.createdAt !== LONG_AGO);
-  const leftAlone = new Set(
-    real.flatMap(({ doses }) => doses.filter(isUndrawn).map(({ id }) => id)),
-  );
+  const undrawnOn = ({ doses, supply: { createdAt } = supply }: Stock) =>
+    createdAt === LONG_AGO
+      ? []
+      : doses.filter((one) => one.createdAt > createdAt && isUndrawn(one));
+  const leftAlone = new Set(sides.flatMap(undrawnOn).map(({ id }) => id));
   return merged.doses.filter((dose) => !(leftAlone.has(dose.id) && isUndrawn(dose)));
 }
 
