@@ -1,6 +1,6 @@
 import type { Trend } from '@treatment-log/domain';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
+import Svg, { G, Path, Polyline, Text } from 'react-native-svg';
 
 import { showNumber } from '@/i18n/format';
 import { usePalette } from '@/theme/palette';
@@ -17,6 +17,9 @@ const WIDTH_FOR_THREE_DATES = 280;
 const DIGIT_WIDTH = 8;
 /** With more points than this, dots would hide the line. */
 const MOST_DOTS = 45;
+
+/** A circle of radius 3.5, as two arcs. One path then draws all of a line's dots. */
+const dotAt = (spot: number[]) => `M${spot}m-3.5 0a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0 -7 0`;
 
 interface TrendChartProps {
   trend: Trend;
@@ -44,13 +47,20 @@ export function TrendChart({ trend, name }: TrendChartProps) {
   return (
     <View accessible role="img" aria-label={describeTrend(trend, name)}>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
+        <Path
+          d={ticks.map((tick) => `M${left} ${y(tick)}H${right}`).join('')}
+          stroke={palette.line}
+        />
         {ticks.map((tick) => (
-          <G key={tick}>
-            <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={palette.line} />
-            <Text {...lettering} x={left - SPACE.sm} y={y(tick) + SPACE.xs} textAnchor="end">
-              {showNumber(tick)}
-            </Text>
-          </G>
+          <Text
+            key={tick}
+            {...lettering}
+            x={left - SPACE.sm}
+            y={y(tick) + SPACE.xs}
+            textAnchor="end"
+          >
+            {showNumber(tick)}
+          </Text>
         ))}
         {anchors.map((at) => (
           <Text key={at} {...lettering} x={x(dates[at])} y={HEIGHT - SPACE.sm} textAnchor={at}>
@@ -63,10 +73,9 @@ export function TrendChart({ trend, name }: TrendChartProps) {
           return (
             <G key={line.name}>
               <Polyline {...look} points={spots.join(' ')} fill="none" strokeLinejoin="round" />
-              {spots.length <= MOST_DOTS &&
-                spots.map(([cx, cy], index) => (
-                  <Circle key={index} cx={cx} cy={cy} r={3.5} fill={look.stroke} />
-                ))}
+              {spots.length <= MOST_DOTS && (
+                <Path d={spots.map(dotAt).join('')} fill={look.stroke} />
+              )}
             </G>
           );
         })}
