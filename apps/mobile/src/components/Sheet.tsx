@@ -13,7 +13,7 @@ import { KEYBOARD_SCROLLABLE } from './Page';
 import { RoundButton } from './RoundButton';
 import { claimTap } from './second-tap';
 
-const SLIDE = { toValue: 0, duration: 180, useNativeDriver: Platform.OS !== 'web' };
+const SLIDE = { toValue: 0, duration: 180, useNativeDriver: true };
 // A browser slides it on the main thread, where a stutter would make a quick tap miss.
 const SLIDE_FROM = Platform.OS === 'web' ? 0 : SIZE.dock;
 
@@ -33,7 +33,9 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const shown = useIsFocused();
   useAsOpenSheet(shown, onClose);
   const [translateY] = useState(() => new Animated.Value(SLIDE_FROM));
-  useEffect(() => Animated.timing(translateY, SLIDE).start(), [translateY]);
+  useEffect(() => {
+    if (SLIDE_FROM) Animated.timing(translateY, SLIDE).start();
+  }, [translateY]);
 
   const paddingBottom = Math.max(insets.bottom, SPACE.lg);
   return (

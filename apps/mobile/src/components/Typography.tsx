@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { usePalette } from '@/theme/palette';
-import { inkOf, TYPE, type Ink } from '@/theme/tokens';
+import { useInkStyles } from '@/theme/palette';
+import { TYPE, type Ink } from '@/theme/tokens';
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -12,11 +12,11 @@ interface TypographyProps extends TextProps {
 /** All text. Captions and small print are grey unless given a tone. */
 export function Typography({ variant = 'body', tone, centered, style, ...props }: TypographyProps) {
   const shade = tone ?? (variant === 'caption' || variant === 'small' ? 'neutral' : 'plain');
-  const color = inkOf(usePalette(), shade);
+  const ink = useInkStyles()[shade];
   return (
     <Text
       {...props}
-      style={[styles.text, styles[variant], centered && styles.centered, { color }, style]}
+      style={[styles.text, styles[variant], centered && styles.centered, ink, style]}
     />
   );
 }

@@ -14,6 +14,9 @@ import { describeIssue } from '@/i18n/problems';
 
 import { useSaving } from './use-saving';
 
+/** Compiling a schema costs more than it saves when the schema checks one value. */
+const USED_ONCE = { jitless: true };
+
 /** What a page or sheet needs to know about the form in it. */
 export interface FormStatus {
   dirty: boolean;
@@ -64,6 +67,6 @@ export function useCheckedForm<Values extends FieldValues, Output>(
         finish();
       }),
     /** The checked values, or undefined while any field is wrong. */
-    output: schemaFor(values).safeParse(values).data,
+    output: schemaFor(values).safeParse(values, USED_ONCE).data,
   };
 }

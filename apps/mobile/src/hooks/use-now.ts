@@ -1,8 +1,9 @@
 import { dateOf, MINUTE_MS } from '@treatment-log/domain';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { currentZone } from '@/device/zone';
+
+import { useWhileShown } from './use-while-shown';
 
 // Polling, unlike a timer to the next minute, also notices a clock that was set or slept.
 const POLL_MS = 1000;
@@ -38,9 +39,9 @@ function watchClock(onChange: () => void) {
 }
 
 /** The time, renewed each minute, on a zone change and on return from the background. */
-export const useNow = () => useSyncExternalStore(watchClock, () => readClock().now);
+export const useNow = () => useWhileShown(watchClock, () => readClock().now);
 
 /** For what changes with the date alone. */
-export const useToday = () => useSyncExternalStore(watchClock, () => readClock().today);
+export const useToday = () => useWhileShown(watchClock, () => readClock().today);
 
-export const useZone = () => useSyncExternalStore(watchClock, () => readClock().zone);
+export const useZone = () => useWhileShown(watchClock, () => readClock().zone);

@@ -1,16 +1,13 @@
 import { findById, type CollectionName, type RecordOf } from '@treatment-log/domain';
-import { useIsFocused } from 'expo-router';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 
 import { recordsStore } from '@/store/records-store';
 
-const readRecords = () => recordsStore.getState().records;
-const ignoreChanges = () => () => undefined;
+import { useWhileShown } from './use-while-shown';
 
-/** A screen in the background sits out each save, and catches up when it is shown again. */
-export function useRecords() {
-  return useSyncExternalStore(useIsFocused() ? recordsStore.subscribe : ignoreChanges, readRecords);
-}
+const readRecords = () => recordsStore.getState().records;
+
+export const useRecords = () => useWhileShown(recordsStore.subscribe, readRecords);
 
 /** A screen that deletes its record keeps showing it while it closes, not "Not found". */
 export function useRecord<Name extends CollectionName>(name: Name, id: string | undefined) {

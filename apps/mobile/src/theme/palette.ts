@@ -1,18 +1,31 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DARK, LIGHT, type Palette } from './tokens';
+import { LIGHT, type Palette } from './tokens';
 
 export const PaletteContext = createContext(LIGHT);
 
 export const usePalette = () => useContext(PaletteContext);
 
-/** Builds a style sheet once for each theme, and returns the hook that picks between them. */
+/** Builds a style sheet once for each theme, when it is first needed, and returns the hook that picks between them. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(LIGHT)), dark: StyleSheet.create(build(DARK)) };
+  const sheets: Partial<Record<Palette['scheme'], Styles>> = {};
+  const sheetFor = (palette: Palette) =>
+    (sheets[palette.scheme] ??= StyleSheet.create(build(palette)));
   return function useStyles() {
-    return sheets[usePalette().scheme];
+    return sheetFor(usePalette());
   };
 }
+
+/** A style for each colour of text. Ready-made styles are much cheaper to apply than inline ones. */
+export const useInkStyles = themedStyles(({ text, onFilled, tones }) => ({
+  plain: { color: text },
+  onFilled: { color: onFilled },
+  neutral: { color: tones.neutral.ink },
+  accent: { color: tones.accent.ink },
+  success: { color: tones.success.ink },
+  warning: { color: tones.warning.ink },
+  danger: { color: tones.danger.ink },
+}));

@@ -1,11 +1,11 @@
 import { weekdayOf, type DayMark, type LocalDate } from '@treatment-log/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Typography } from '@/components/Typography';
+import { t } from '@/i18n';
 import { showDate, showWeekday, spoken } from '@/i18n/format';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, type Tone } from '@/theme/tokens';
@@ -34,7 +34,6 @@ interface DayButtonProps {
 }
 
 export const DayButton = memo(function DayButton(props: DayButtonProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { date, mark, recorded, total, chosen } = props;
   const tally =

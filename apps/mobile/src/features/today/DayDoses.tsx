@@ -1,4 +1,5 @@
 import { byTimeOfDay, type Occurrence, type Records } from '@treatment-log/domain';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -10,6 +11,7 @@ import { TimeGroup } from './TimeGroup';
 
 /** Roughly, in points: all that stands above and below the doses, a time's heading, and a row. */
 const HEIGHTS = { frame: 360, time: 56, row: 96 };
+const SECTIONS_ON_A_SCREEN = 4;
 
 interface Section {
   folded: boolean;
@@ -43,12 +45,15 @@ export function DayDoses({ occurrences, earlier, crowded, ...rows }: DayDosesPro
   const { height, fontScale } = useWindowDimensions();
   const times = byTimeOfDay(occurrences);
   const needed = HEIGHTS.frame + times.length * HEIGHTS.time + occurrences.length * HEIGHTS.row;
+  // At launch, what lies below the screen's edge follows in the background.
+  const drawn = useDeferredValue(Infinity, SECTIONS_ON_A_SCREEN);
+  const sections = sectionsOf(times, needed * fontScale > height).slice(0, drawn);
   return (
     <>
       {earlier.length > 0 && (
         <TimeGroup title={t('today.earlier')} occurrences={earlier} {...rows} />
       )}
-      {sectionsOf(times, needed * fontScale > height).map(({ folded, times: section }) => {
+      {sections.map(({ folded, times: section }) => {
         const doses = section.flat();
         const { date = today, time = '' } = doses[0] ?? {};
         const title = earlier.length > 0 ? showDayTime({ date, time }, today) : showTime(time);

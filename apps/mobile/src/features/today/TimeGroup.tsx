@@ -6,6 +6,7 @@ import {
   type Occurrence,
   type Records,
 } from '@treatment-log/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,8 +27,7 @@ interface TimeGroupProps {
   now: Date;
 }
 
-/** The doses of one time, or of all earlier ones. */
-export function TimeGroup({ title, occurrences, records, now }: TimeGroupProps) {
+function Group({ title, occurrences, records, now }: TimeGroupProps) {
   const { t } = useTranslation();
   const open = occurrences.filter((one) => isOpen(one) && isRecordable(records, one, now));
   const times = byTimeOfDay(open);
@@ -68,6 +68,15 @@ export function TimeGroup({ title, occurrences, records, now }: TimeGroupProps) 
     </VStack>
   );
 }
+
+const isUnchanged = (a: TimeGroupProps, b: TimeGroupProps) =>
+  a.title === b.title &&
+  a.now === b.now &&
+  a.occurrences.length === b.occurrences.length &&
+  a.occurrences.every((occurrence, place) => occurrence === b.occurrences[place]);
+
+/** The doses of one time, or of all earlier ones. Only their own treatments' records matter. */
+export const TimeGroup = memo(Group, isUnchanged);
 
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between', paddingBottom: SPACE.xs, paddingLeft: SPACE.xs },
