@@ -25,6 +25,7 @@ export function FormSheet({ title, onClose, children, ...bar }: FormSheetProps) 
     if (status.dirty) setAsking(true);
     else onClose();
   }
+  if (status.finished) return null;
   if (asking) return <Sheet {...question} />;
   return (
     <Sheet title={title} footer={<SaveBar {...bar} />} onClose={requestClose}>

@@ -6,7 +6,7 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { Pills } from '@/components/fields/Pills';
 import { FormText } from '@/components/form/FormText';
 import { useNow } from '@/hooks/use-now';
-import { useRecords } from '@/hooks/use-records';
+import { useSnapshot } from '@/hooks/use-records';
 import { showAgo } from '@/i18n/format';
 
 import type { DoseControl } from './dose-values';
@@ -23,7 +23,7 @@ interface UsualSitesProps {
 function UsualSites({ control, form }: UsualSitesProps) {
   const { t } = useTranslation();
   const now = useNow();
-  const used = sitesLastUsed(useRecords(), form);
+  const used = sitesLastUsed(useSnapshot().records, form);
   const { field } = useController({ control, name: 'site' });
   const usual: string[] = Object.values(t(`doses.sites.${form}`, { returnObjects: true }));
   const own = used
