@@ -31,7 +31,7 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <HStack gap="xs" style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, !icon && badges.length > 0 && styles.besideBadge]}>
           <Typography variant="strong">{title}</Typography>
           {captions.filter(Boolean).map((caption, index) => (
             <Typography key={index} variant="caption">
@@ -67,4 +67,6 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACE.md, paddingVertical: SPACE.md },
   middle: { flex: 1 },
   words: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  // Room for a long name. Captions wrap within it, so that a list's badges line up.
+  besideBadge: { flexBasis: 170 },
 });

@@ -15,6 +15,8 @@ export interface Snack {
   action?: SnackAction;
   /** A second thing to do, on a line of its own. */
   offer?: SnackAction;
+  /** The ids of what it is about. */
+  about?: string[];
 }
 
 export const snacks = createStore<{ shown: (Snack & { id: number })[] }>(() => ({ shown: [] }));
@@ -23,6 +25,9 @@ let lastId = 0;
 
 export const hideSnack = (id: number) =>
   snacks.setState(({ shown }) => ({ shown: shown.filter((snack) => snack.id !== id) }));
+
+export const hideSnacksAbout = (id: string) =>
+  snacks.setState(({ shown }) => ({ shown: shown.filter(({ about }) => !about?.includes(id)) }));
 
 /** A plain message gives way to the next. One with an action keeps its five seconds. */
 export function showSnack(snack: Snack) {

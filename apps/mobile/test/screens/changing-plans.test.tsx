@@ -130,6 +130,8 @@ it('takes an amount for each time, with its stock, and keeps them apart through 
   await press('A different amount for each time', 'checkbox');
   await fill('Amount at 20:00', '3');
   await fill('Amount at 12:00', '1');
+  await press('A different amount for each time', 'checkbox');
+  await press('A different amount for each time', 'checkbox');
   await press('Remove time 2');
   await fill('Quantity on hand', '60');
   await press('Save');
@@ -194,14 +196,21 @@ describe('steps', () => {
   it('follow a postponed start if the user asks', async () => {
     await edit();
     await pick('Start date', '2027-01-06T12:00');
-    await press('Move them with the start date');
-    lacks('Move them with the start date');
+    await press('Move them by 2 days too');
+    lacks('Move them by 2 days too');
     await press('Save');
     await press('No doses until then');
     expect(records().schedules[0].steps.map(({ from }) => from)).toEqual([
       '2027-02-03',
       '2027-03-03',
     ]);
+  });
+
+  it('are not offered to follow a start that has passed', async () => {
+    await moveClockTo('2027-01-12T09:00');
+    await edit();
+    await pick('Start date', '2027-01-14T12:00');
+    lacks(/^Move them/);
   });
 
   it('cannot be dated in the past by an edit', async () => {

@@ -313,3 +313,13 @@ it('points to a nearer unrecorded dose when a later row is tapped', async () => 
   await press('Taken, Semaglutide, 20:00');
   sees('Another unrecorded dose is nearer to this time: Today 08:00.');
 });
+
+it('withdraws a recording’s Undo once that dose is edited', async () => {
+  await launchWithRoutine();
+  await take();
+  await press(/^Semaglutide, .*Taken/);
+  await fill('Amount', '0.5');
+  sees('Undo');
+  await press('Save');
+  lacks('Undo');
+});

@@ -1,6 +1,6 @@
 import type { Accepted, Command } from '@treatment-log/domain';
 
-import { showSnack, type SnackAction } from '@/components/snackbar-queue';
+import { showSnack, type Snack } from '@/components/snackbar-queue';
 import { t } from '@/i18n';
 import { describeProblem } from '@/i18n/problems';
 import { dispatch } from '@/store/records-store';
@@ -13,7 +13,11 @@ export async function dispatchOrTell(command: Command, done?: string) {
 }
 
 /** An undo that fails to save is offered again, since it holds the only copy. */
-export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>, offer?: SnackAction) {
+export function offerUndo(
+  message: string,
+  { undo }: Pick<Accepted, 'undo'>,
+  more?: Pick<Snack, 'offer' | 'about'>,
+) {
   if (!undo) return;
   const onPress = async () => {
     const saved = await dispatch(undo);
@@ -22,5 +26,5 @@ export function offerUndo(message: string, { undo }: Pick<Accepted, 'undo'>, off
       offerUndo(describeProblem(saved.problem), { undo });
     else showSnack({ message: describeProblem(saved.problem) });
   };
-  showSnack({ message, action: { title: t('common.undo'), onPress }, offer });
+  showSnack({ message, action: { title: t('common.undo'), onPress }, ...more });
 }

@@ -4,7 +4,7 @@ import {
   wallClockOf,
   type WallClock,
 } from '@treatment-log/domain';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EntryTimeField } from '@/components/fields/EntryTimeField';
@@ -33,6 +33,7 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
   const [now, today] = [useNow(), useToday()];
   const { scheduled, rival, stored } = props;
   const { value, errorOf, pick } = useBinding<Values, TimeChoice, Output>(props);
+  const { submitCount } = useFormState({ control: props.control });
   const own = scheduled && { date: scheduled.date, time: scheduled.time };
   // A stored time is corrected, not chosen.
   const toChoose = stored ? null : own;
@@ -67,7 +68,11 @@ export function TimeChoiceField<Values extends FieldValues, Output>(
         <EntryTimeField value={value.clock} stored={stored} error={error} onChange={change} />
       )}
       {own && rival && (
-        <FieldFrame label={t('doses.which')} error={errorOf('doseDate') && t('doses.whichNeeded')}>
+        <FieldFrame
+          label={t('doses.which')}
+          hint={t('doses.whichNeeded')}
+          error={submitCount > 0 && errorOf('doseDate') ? t('doses.whichNeeded') : undefined}
+        >
           <Segments
             label={t('doses.which')}
             columns={2}

@@ -9,6 +9,7 @@ import {
 } from '@treatment-log/domain';
 import { router } from 'expo-router';
 
+import { hideSnacksAbout } from '@/components/snackbar-queue';
 import { offerUndo } from '@/features/common/feedback';
 import { t } from '@/i18n';
 import { recordsStore } from '@/store/records-store';
@@ -31,6 +32,8 @@ export function announceRecorded(saved: Accepted) {
   const { add = [], replace = [] } = saved.change.doses ?? {};
   const doses = add.length > 0 ? add : replace.filter(({ id }) => id === saved.id);
   const [first] = doses;
+  // Once a dose is edited, the Undo of its recording would pass for that of the edit.
+  if (first && add.length === 0) hideSnacksAbout(first.id);
   if (!first || !saved.undo) return;
 
   const name = findById(records.treatments, first.treatmentId)?.name ?? '';
@@ -40,9 +43,8 @@ export function announceRecorded(saved: Accepted) {
       : t(`doses.saved.${first.status}`, { name });
   const drawnOn = new Set(doses.flatMap(({ draws }) => draws.map(({ supplyId }) => supplyId)));
   const names = namesOf(records.supplies.filter((one) => drawnOn.has(one.id) && !one.quantity));
-  offerUndo(
-    names ? `${done}. ${t('doses.ranOut', { names })}` : done,
-    saved,
-    doses.length === 1 ? offerToMove(records, first) : undefined,
-  );
+  offerUndo(names ? `${done}. ${t('doses.ranOut', { names })}` : done, saved, {
+    about: doses.map(({ id }) => id),
+    offer: doses.length === 1 ? offerToMove(records, first) : undefined,
+  });
 }

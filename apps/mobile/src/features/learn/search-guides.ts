@@ -34,7 +34,8 @@ function buildIndex() {
     processTerm: (word) => [word, inAmericanSpelling(word)],
     searchOptions: {
       processTerm: (word) => word,
-      prefix: true,
+      // The "b" of "b12" is no beginning of a word.
+      prefix: (word, place, words) => word.length > 1 || place === words.length - 1,
       combineWith: 'AND',
       boost: { title: 10, labels: 5 },
     },

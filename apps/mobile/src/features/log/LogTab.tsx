@@ -74,7 +74,9 @@ export function LogTab() {
           icon="add"
           variant="filled"
           label={t(`log.add.${segment}`)}
-          onPress={() => router.navigate(`/${segment}/new`)}
+          onPress={() =>
+            router.navigate(only ? `/doses/new?treatmentId=${only.id}` : `/${segment}/new`)
+          }
         />
       }
     >

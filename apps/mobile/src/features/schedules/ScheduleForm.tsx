@@ -59,7 +59,10 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
   const preview = draft && previewSchedule(records, saveSchedule(id, draft), now);
   const { schedules, doses } = historyOf(records, treatment);
   const isFirst = schedules.length + suppliesOf(records, treatment.id).length === 0;
-  const unbegun = schedule && !doses.byOccurrence.some(({ scheduleId }) => scheduleId === id);
+  const unbegun =
+    schedule &&
+    schedule.startDate >= today &&
+    !doses.byOccurrence.some(({ scheduleId }) => scheduleId === id);
 
   return (
     <FormPage

@@ -44,7 +44,10 @@ export function StartDateField({ control, values, setValue, plannedStart }: Star
       {days !== 0 && hasLaterDates && (
         <Notice
           message={t('schedules.stepsStay')}
-          action={{ title: t('schedules.moveSteps'), onPress: moveLaterDates }}
+          action={{
+            title: t('schedules.moveSteps', { count: Math.abs(days) }),
+            onPress: moveLaterDates,
+          }}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import { LIMITS } from '@treatment-log/domain';
+import { useState } from 'react';
 import type { UseFormSetValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,12 +27,22 @@ export function TimesFields({ control, values, setValue }: TimesFieldsProps) {
   const binding = useBinding<ScheduleValues, string[], CheckedSchedule>({ control, name: 'times' });
   const { value: times, error, pick } = binding;
   const perTime = values.amounts.length > 1;
+  // Ticking the box again brings back what unticking it took.
+  const [putAway, setPutAway] = useState<string[][]>([]);
   const unused = SUGGESTED_TIMES.find((time) => !times.includes(time));
 
   /** Keeps the amounts of the schedule and of each step in line with the times. */
-  function reshape(change: (amounts: string[]) => string[]) {
-    setValue('amounts', change(values.amounts), { shouldDirty: true });
-    values.steps.forEach(({ amounts }, step) => setValue(`steps.${step}.amounts`, change(amounts)));
+  function reshape(change: (amounts: string[], place: number) => string[]) {
+    setValue('amounts', change(values.amounts, 0), { shouldDirty: true });
+    values.steps.forEach(({ amounts }, step) =>
+      setValue(`steps.${step}.amounts`, change(amounts, step + 1)),
+    );
+  }
+  function setPerTime(on: boolean) {
+    if (!on) setPutAway([values.amounts, ...values.steps.map(({ amounts }) => amounts)]);
+    reshape(([first = ''], place) =>
+      on ? times.map((_, at) => (at > 0 && putAway[place]?.[at]) || first) : [first],
+    );
   }
   function add(time: string) {
     if (perTime) reshape((amounts) => [...amounts, '']);
@@ -40,6 +51,7 @@ export function TimesFields({ control, values, setValue }: TimesFieldsProps) {
   function remove(place: number) {
     const without = (list: string[]) => list.filter((_, at) => at !== place);
     if (perTime) reshape(without);
+    setPutAway([]);
     pick(without(times));
   }
   return (
@@ -71,11 +83,7 @@ export function TimesFields({ control, values, setValue }: TimesFieldsProps) {
         />
       )}
       {times.length > 1 && (
-        <TickBox
-          label={t('schedules.perTime')}
-          value={perTime}
-          onChange={(on) => reshape(([first = '']) => (on ? times.map(() => first) : [first]))}
-        />
+        <TickBox label={t('schedules.perTime')} value={perTime} onChange={setPerTime} />
       )}
       {perTime && <AmountsFields control={control} values={values} />}
     </VStack>

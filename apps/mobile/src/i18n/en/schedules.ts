@@ -100,7 +100,8 @@ export const schedules = {
   movesEarlier_other: 'The coming doses, steps and end date would move {{count}} days earlier.',
   othersStay: 'Its other schedule keeps its own days. Together they would give:',
   stepsStay: 'The steps and the end date keep their dates.',
-  moveSteps: 'Move them with the start date',
+  moveSteps_one: 'Move them by {{count}} day too',
+  moveSteps_other: 'Move them by {{count}} days too',
   leaveAsIs: 'Leave the schedule as it is',
   deleteReplacing:
     'The schedule before it ends on {{date}}. Unless that one runs on, doses stop there.',
