@@ -45,7 +45,10 @@ test('a snackbar lies over no button, and shows all of its words', async ({ page
   await expect(words).toBeInViewport({ ratio: 1 });
   expect(await words.evaluate((node) => node.scrollHeight - node.clientHeight)).toBe(0);
 
-  const [list, top] = [await page.locator('[tabindex="0"]:has([role="radiogroup"])').boundingBox(), (await bar.boundingBox()).y];
+  const [list, top] = [
+    await page.locator('[tabindex="0"]:has([role="radiogroup"])').boundingBox(),
+    (await bar.boundingBox()).y,
+  ];
   expect(list.y + list.height).toBeLessThanOrEqual(top);
   const undo = await user.control('Undo').boundingBox();
   expect(undo.y + undo.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);

@@ -2,7 +2,9 @@ import { expect, test } from './user';
 
 const NOTE = 'Reminders need the phone app';
 
-test('the note on reminders stays dismissed from Today, and stays in Settings', async ({ user }) => {
+test('the note on reminders stays dismissed from Today, and stays in Settings', async ({
+  user,
+}) => {
   await user.start();
   await user.addTreatment('Semaglutide');
   await user.addSchedule('0.25');

@@ -80,14 +80,17 @@ describe('a close dose', () => {
     ]);
   });
 
-  test.each(['08:00', '09:00'])("is not the dose of the treatment's other schedule, at %s", (time) => {
-    const world = new World();
-    world.addSchedule();
-    world.addSchedule({ times: [time] });
-    world.takeOnTime('01-04 08:00');
-    const [, second] = world.agenda().occurrences;
-    expect(closeDoseTo(world.records, second, second.at)).toBeNull();
-  });
+  test.each(['08:00', '09:00'])(
+    "is not the dose of the treatment's other schedule, at %s",
+    (time) => {
+      const world = new World();
+      world.addSchedule();
+      world.addSchedule({ times: [time] });
+      world.takeOnTime('01-04 08:00');
+      const [, second] = world.agenda().occurrences;
+      expect(closeDoseTo(world.records, second, second.at)).toBeNull();
+    },
+  );
 
   test("of a replacement's first dose goes by the gap after it", () => {
     const world = new World();
@@ -173,7 +176,9 @@ describe('a one-off dose starts with', () => {
   });
 
   test('the day that Today is showing, unless that is today or ahead', () => {
-    const starts = ['01-08', '01-12', '01-13'].map((date) => oneOffTime(day(date), local('01-12 08:55')));
+    const starts = ['01-08', '01-12', '01-13'].map((date) =>
+      oneOffTime(day(date), local('01-12 08:55')),
+    );
     expect(starts).toEqual([{ date: day('01-08'), time: '08:55' }, null, null]);
   });
 });

@@ -1,4 +1,10 @@
-import { archiveTreatment, pauseTreatment, restoreTreatment, resumeTreatment, tallyOf } from '../src';
+import {
+  archiveTreatment,
+  pauseTreatment,
+  restoreTreatment,
+  resumeTreatment,
+  tallyOf,
+} from '../src';
 import { World } from './support/world';
 import { inEveryZone } from './support/zones';
 

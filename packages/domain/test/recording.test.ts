@@ -165,7 +165,9 @@ describe('an entry made at 21:05 in New York', () => {
 
   test("is corrected on New York's clock", () => {
     const { world, id } = readInTokyo();
-    world.editDose(id, { at: instantOnClock({ date: day('01-04'), time: '20:00' }, world.dose(id)) });
+    world.editDose(id, {
+      at: instantOnClock({ date: day('01-04'), time: '20:00' }, world.dose(id)),
+    });
     expect(world.dose(id).takenAt).toBe('2027-01-05T01:00:00.000Z');
     expect(clockOf(world.dose(id)).time).toBe('20:00');
   });

@@ -119,7 +119,13 @@ describe('weekly 2.5 mg, 5 mg from 1 February and 7.5 mg from 1 March', () => {
     const before = ['01-04', '01-25', '02-01', '02-08', '03-01'].map((date) =>
       amountBefore(world.history, world.occurrence(`${date} 08:00`)),
     );
-    expect(before).toEqual([null, null, { amount: 2.5, unit: 'mg' }, null, { amount: 5, unit: 'mg' }]);
+    expect(before).toEqual([
+      null,
+      null,
+      { amount: 2.5, unit: 'mg' },
+      null,
+      { amount: 5, unit: 'mg' },
+    ]);
   });
 });
 
