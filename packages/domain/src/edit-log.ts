@@ -93,7 +93,7 @@ export const isMerged = ({ mergedFrom }: Tracked) => mergedFrom !== undefined;
 export const KEPT = 'kept';
 
 /** The app changes these by itself, which says nothing of whether the user wants the record. */
-const KEPT_UP_BY_THE_APP = ['draws', 'occurrence', 'scheduleId'];
+const KEPT_UP_BY_THE_APP = ['apartFrom', 'draws', 'occurrence', 'scheduleId'];
 
 export const lastChangeOf = (copy: Tracked) =>
   editsOf(copy).findLast(({ fields }) => !fields?.every((one) => KEPT_UP_BY_THE_APP.includes(one)))

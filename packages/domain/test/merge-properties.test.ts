@@ -89,6 +89,21 @@ test('no dose is lost but a deleted one, and none that was recorded is asked for
   });
 });
 
+test('two doses that one device recorded for different occurrences stay two', () => {
+  forThreeDevices((devices) => {
+    const joined = all(devices).records.doses.filter(({ mergedIds }) => mergedIds);
+    for (const entry of joined) {
+      for (const [at, { records }] of devices.entries()) {
+        const own = records.doses.filter(
+          ({ id, occurrence }) =>
+            occurrence && id[0] === 'abc'[at] && entry.mergedIds.concat(entry.id).includes(id),
+        );
+        expect(own.length).toBeLessThan(2);
+      }
+    }
+  });
+});
+
 test('replacing shows what the other phone shows, and its undo what ours did', () => {
   forThreeDevices(([ours, theirs]) => {
     theirs.run(correctClock);

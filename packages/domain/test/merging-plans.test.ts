@@ -1,4 +1,5 @@
 import { countFromDose, deleteSchedule } from '../src';
+import { afterMerging, ORDERS } from './support/devices';
 import { merged, twoPhones } from './support/two-phones';
 
 describe('a dose taken early', () => {
@@ -20,6 +21,61 @@ describe('a dose taken early', () => {
     b.at('01-11 07:00').editSchedule(schedule, { pattern: 'daily', times: ['20:00'] });
     expect(a.unrecorded('01-10')).toEqual(['20:00']);
     expect(merged(a, b, '01-11 08:00').unrecorded('01-10')).toEqual(['20:00']);
+  });
+
+  test('is not asked for again when the winning plan keeps its day with fewer times', () => {
+    const { a, b, schedule } = twoPhones({ startDate: '2027-01-05', times: ['08:00', '20:00'] });
+    a.editSchedule(schedule, { times: ['00:00', '08:00', '09:00'] });
+    a.at('01-04 14:00').take('01-05 00:00');
+    a.editSchedule(schedule, { startDate: '2027-01-07' });
+    expect(a.unrecorded('01-07')).toEqual(['08:00', '09:00']);
+    b.at('01-04 15:00').editSchedule(schedule, { pattern: 'weekly' });
+    const phone = merged(a, b, '01-04 16:00');
+    const [first] = phone.plan('01-04', '01-12');
+    expect(phone.unrecorded(first.slice(0, 5))).toEqual(['20:00']);
+  });
+});
+
+describe('two doses to which a later plan gives one place', () => {
+  function threePhones() {
+    const { a, b, schedule } = twoPhones({ times: ['08:00', '20:00'] });
+    const c = a.copy('c');
+    c.at('01-04 07:10').take('01-04 20:00');
+    a.at('01-04 07:20').editSchedule(schedule, { times: ['09:00'] });
+    a.take('01-04 09:00');
+    b.at('01-04 07:30').editSchedule(schedule, { times: ['21:00'] });
+    return { phones: [a, b, c].map((phone) => phone.at('01-04 07:40')), schedule };
+  }
+
+  test.each(ORDERS)('are one, drawn once, if two phones recorded them: %i %i %i', (...order) => {
+    const { phones } = threePhones();
+    const [first, ...files] = order.map((at) => phones[at]);
+    const phone = afterMerging(first, files);
+    expect([phone.records.doses.length, phone.rows(), phone.stock()]).toEqual([
+      1,
+      ['21:00 taken'],
+      9,
+    ]);
+  });
+
+  test('stay as they are shown when nothing new is merged', () => {
+    const {
+      phones: [a, , c],
+      schedule,
+    } = threePhones();
+    a.merge(c);
+    a.editSchedule(schedule, { times: ['21:00'] });
+    expect(afterMerging(a, [a]).records).toEqual(a.records);
+  });
+
+  test('stay two if one phone recorded them', () => {
+    const { a, b, schedule } = twoPhones({ pattern: 'weekly' });
+    a.takeOnTime('01-04 08:00');
+    a.at('01-09 07:00').take('01-11 08:00');
+    a.take('01-18 08:00');
+    b.at('01-09 08:00').editSchedule(schedule, { startDate: '2027-01-10' });
+    const phone = merged(a, b, '01-09 09:00');
+    expect([phone.records.doses.length, phone.stock()]).toEqual([3, 7]);
   });
 });
 

@@ -1,6 +1,7 @@
 import {
   correctClock,
   countSupply,
+  editSupply,
   endSchedule,
   lastTakenDose,
   onTrueClock,
@@ -13,7 +14,7 @@ import {
 } from '../src';
 import { doseInput, step } from './support/drafts';
 import { merged, twoPhones } from './support/two-phones';
-import type { World } from './support/world';
+import { local, type World } from './support/world';
 
 const A_YEAR_AHEAD = '2028-01-06 07:00';
 
@@ -75,6 +76,21 @@ describe('once a clock that was ahead is right', () => {
     putRight(a);
     a.takeOnTime('01-06 08:00');
     expect(a.stock(supply)).toBe(19);
+  });
+
+  test('a supply that was only edited under it keeps its opening count after a dose', () => {
+    const { a } = twoPhones();
+    const dose = a.takeOnTime('01-04 08:00');
+    const supply = a.at('01-04 09:00').addSupply(20);
+    const { stockedFrom } = a.supply(supply);
+    expect(stockedFrom > a.dose(dose).at).toBe(true);
+    a.at(A_YEAR_AHEAD).run(editSupply(supply, { name: 'Spare' }));
+    putRight(a, '01-04 10:00');
+    expect(a.supply(supply).updatedAt < a.now.toISOString()).toBe(true);
+    expect(a.supply(supply).stockedFrom).toBe(stockedFrom);
+    a.deleteDose(dose);
+    a.take('01-04 08:00', { at: local('01-04 08:00') });
+    expect(a.stock(supply)).toBe(20);
   });
 
   test('a count made two hours ahead does not swallow the next dose', () => {

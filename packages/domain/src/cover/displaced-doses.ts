@@ -1,4 +1,5 @@
-import { shiftDate, type LocalDate } from '../calendar';
+import { dateOf, shiftDate, type LocalDate } from '../calendar';
+import { editsOf } from '../edit-log';
 import { clockOf } from '../entry-time';
 import type { TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
@@ -47,14 +48,35 @@ function lastDayWithout(schedule: Schedule, dose: ScheduledDose): LocalDate | nu
 }
 
 /**
+ * The day of an edit of the dates, since a dose was taken, that another edit overruled by the dose's
+ * day. Its version may be gone, so only the log tells that the dose can have lost its day to it.
+ */
+function overruledOn(schedule: Schedule, dose: ScheduledDose): LocalDate | null {
+  const since = editsOf(schedule).filter(({ at }) => at > dose.createdAt);
+  const moved = since.find(({ fields }) => fields?.includes('dates'));
+  if (!moved) return null;
+  const next = since.find(
+    ({ at, fields }) => at > moved.at && fields?.some((one) => one === 'dates' || one === 'dosage'),
+  );
+  return next && dateOf(next.at) <= dose.occurrence.date ? dateOf(moved.at) : null;
+}
+
+function ownHome(schedule: Schedule, dose: ScheduledDose): Home[] {
+  const lastDay = lastDayWithout(schedule, dose);
+  if (lastDay)
+    return [{ schedule, from: removedOn(asOf(schedule, lastDay), dose.occurrence.date) }];
+  const from = overruledOn(schedule, dose);
+  return from ? [{ schedule, from }] : [];
+}
+
+/**
  * Where an early dose can go that covers nothing on its day: its edited schedule, then those that
  * replace it. Another device's edit may have brought the day back, with no place for the dose.
  */
 function newHomes(schedules: readonly Schedule[], dose: ScheduledDose): Home[] {
   const { date } = dose.occurrence;
   const own = findById(schedules, dose.scheduleId);
-  const lastDay = own && lastDayWithout(own, dose);
-  const homes = lastDay ? [{ schedule: own, from: removedOn(asOf(own, lastDay), date) }] : [];
+  const homes = own ? ownHome(own, dose) : [];
   if (own && !own.endDate) return homes;
 
   const successors = schedules.filter(

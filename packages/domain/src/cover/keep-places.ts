@@ -1,6 +1,7 @@
 import { applyChange } from '../apply-change';
 import { edited, followedBy, type Change, type Context } from '../change';
 import { dosesRecordedFor, historyOf, type TreatmentHistory } from '../history/history';
+import { keepingApart } from './keep-apart';
 import { isScheduled, type ScheduledDose } from '../model/dose';
 import { findById, type Records } from '../model/records';
 import { recordedKeyOf, type Slot } from '../patterns/slots';
@@ -56,5 +57,6 @@ export function keepingPlaces(before: Records, change: Change, context: Context)
       ties.push(edited(dose, tiedTo(was, dose, slot), context));
     }
   }
-  return ties.length === 0 ? change : followedBy(change, { doses: { replace: ties } });
+  const tied = ties.length === 0 ? change : followedBy(change, { doses: { replace: ties } });
+  return keepingApart(before, tied, context);
 }

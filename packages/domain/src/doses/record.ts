@@ -20,6 +20,7 @@ export const forOccurrence = (records: Records, occurrence: Occurrence, now: Dat
   scheduledFor: occurrence.at.toISOString(),
   occurrence: describeDay(historyOf(records, occurrence.treatment), occurrence, dateOf(now)),
   oneOff: false,
+  apartFrom: [],
 });
 
 function writeFor(records: Records, occurrence: Occurrence, input: DoseInput, context: Context) {

@@ -34,7 +34,10 @@ export function historyOf(
 export const historiesOf = (records: Records) =>
   records.treatments.map((treatment) => historyOf(records, treatment));
 
-export function dosesRecordedFor({ doses: { byOccurrence } }: TreatmentHistory, date: LocalDate) {
+export function dosesRecordedFor(
+  { doses: { byOccurrence } }: Pick<TreatmentHistory, 'doses'>,
+  date: LocalDate,
+) {
   if (date > (byOccurrence.at(-1)?.occurrence.date ?? '')) return [];
   return byOccurrence.slice(
     firstIndexWhere(byOccurrence, (dose) => dose.occurrence.date >= date),

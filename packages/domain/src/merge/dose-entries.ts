@@ -2,6 +2,7 @@ import { laterOf } from '../calendar';
 import { changedAt, vaguelyChangedAt } from '../edit-log';
 import type { DoseEntry } from '../model/dose';
 import { byEntryTime, compareText } from '../sorted';
+import { apartFromAll } from '../cover/keep-apart';
 import { combineFields, jointIdentity, lastToChange } from './combine';
 import { best, rank } from './copies';
 
@@ -19,6 +20,7 @@ export function combineDoseCopies(copies: readonly DoseEntry[]): DoseEntry {
   const fitting = copies.filter((copy) => DRAWS_DEPEND_ON.every((key) => copy[key] === dose[key]));
   return {
     ...dose,
+    ...apartFromAll(copies),
     at,
     takenAt,
     utcOffset,
@@ -53,6 +55,7 @@ export function combineDoseTwins(twins: readonly DoseEntry[]): DoseEntry {
     );
   return {
     ...kept,
+    ...apartFromAll(twins),
     ...jointIdentity(twins, kept),
     createdAt: kept.createdAt,
     note: sourceOf('note').note,

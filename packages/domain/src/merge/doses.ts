@@ -1,6 +1,5 @@
 import { coveredKeyOf } from '../cover/cover';
 import { idsOfRecord } from '../edit-log';
-import { clockOf } from '../entry-time';
 import { dosesOf } from '../history/dose-index';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import type { Collections } from '../model/records';
@@ -9,10 +8,11 @@ import { recordedKeyOf, slotsOf } from '../patterns/slots';
 import { isSame } from '../same';
 import { groupBy } from '../sorted';
 import { mapInSteps, stretch, type Work } from '../work';
+import { areKeptApart } from '../cover/keep-apart';
 import { combineById, combineGroups } from './combine';
 import { shownAs } from './copies';
 import { combineDoseCopies, combineDoseTwins } from './dose-entries';
-import { areBothMeant, twinFinder, type Listing } from './twins';
+import { areBothMeant, holdsJust, twinFinder, type Listing } from './twins';
 
 type SchedulesById = ReadonlyMap<string, Schedule>;
 
@@ -33,17 +33,6 @@ function followingSchedule(dose: DoseEntry, schedules: SchedulesById): DoseEntry
     isSame(alongside, dose.occurrence.alongside);
   if (isInPlace) return dose;
   return shownAs(dose, { scheduleId, treatmentId, occurrence: { ...dose.occurrence, alongside } });
-}
-
-/** Whether a dose is for another occurrence than the other, though an edit gives both one place. */
-function isForAnother(dose: DoseEntry, other: DoseEntry) {
-  if (!isScheduled(dose) || !isScheduled(other)) return false;
-  const { date, dayTimes, alongside } = dose.occurrence;
-  if (date !== other.occurrence.date) return clockOf(dose).date !== clockOf(other).date;
-  const seen = [...dayTimes.map((time) => ({ scheduleId: dose.scheduleId, time })), ...alongside];
-  return seen.some(
-    ({ scheduleId, time }) => scheduleId === other.scheduleId && time === other.occurrence.time,
-  );
 }
 
 type Plans = Pick<Collections, 'treatments' | 'schedules'>;
@@ -73,6 +62,7 @@ export function* mergeDoses(
   copies: readonly DoseEntry[],
   plans: Plans,
   sides: readonly Listing<DoseEntry>[],
+  sidePlans: readonly Listing<Schedule>[],
 ): Work<DoseEntry[]> {
   const schedules = new Map(
     plans.schedules.flatMap((one) => idsOfRecord(one).map((id) => [id, one] as const)),
@@ -87,14 +77,22 @@ export function* mergeDoses(
   yield 0.4;
   twins.uniteBy((dose) => (isScheduled(dose) ? [recordedKeyOf(dose)] : []));
 
+  // Nothing is new to such a side, so what it shows as one dose or two stays so.
+  const whole = sides.filter(
+    (side, at) => holdsJust(sidePlans[at], plans.schedules) && holdsJust(side, doses),
+  );
+  for (const side of whole) twins.uniteBy(({ id }) => [side.get(id)?.record.id ?? id]);
+  if (whole.length > 0) return combineGroups(twins.groups(), combineDoseTwins);
+
   const placeOf = placeFinder(plans, schedules);
   const placed = mapInSteps(doses, (dose) => [dose, placeOf(dose)] as const, 20);
   const places = new Map(yield* stretch(0.5, 0.9, placed));
+  // Scheduled doses say themselves that both were meant, unless version 1 recorded them.
   const lookAlike = (a: DoseEntry, b: DoseEntry) =>
-    (isScheduled(a) && isScheduled(b)) || placeOf(a) === placeOf(b);
+    isScheduled(a) && isScheduled(b) ? !a.apartFrom || !b.apartFrom : placeOf(a) === placeOf(b);
   twins.uniteAlike(
     (dose) => [places.get(dose) ?? dose.id],
-    (a, b) => isForAnother(a, b) || isForAnother(b, a) || areBothMeant(sides, [a, b], lookAlike),
+    (a, b) => areKeptApart(a, b) || areBothMeant(sides, [a, b], lookAlike),
   );
   yield 1;
   return combineGroups(twins.groups(), combineDoseTwins);

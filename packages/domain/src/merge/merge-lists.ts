@@ -18,7 +18,7 @@ import { inListOrder } from './order';
 import { mergeSchedules } from './schedules';
 import { isBalancing, mergeStock } from './stock';
 import { combineTreatments } from './treatments';
-import { listingOf } from './twins';
+import { holdsJust, listingOf } from './twins';
 
 /** Stock follows from the ledger, so it is no part of a supply's copies. */
 const withoutStock = (supply: SupplyItem) => ({ ...supply, quantity: 0, countedAt: null });
@@ -68,7 +68,12 @@ export function* mergeLists(sides: readonly Collections[], replay: boolean): Wor
     mergeSchedules(copies.schedules, listings('schedules')),
     listings('schedules'),
   );
-  const doses = mergeDoses(copies.doses, { treatments, schedules }, listings('doses'));
+  const doses = mergeDoses(
+    copies.doses,
+    { treatments, schedules },
+    listings('doses'),
+    listings('schedules'),
+  );
   const combined: Collections = {
     ...copies,
     treatments,
@@ -79,9 +84,11 @@ export function* mergeLists(sides: readonly Collections[], replay: boolean): Wor
     metrics: combineById(copies.metrics, (same) => combineFields(same, [TIME, READING])),
   };
 
+  // Doses of one instant lose their order while one has a twin, so only a whole side's stands.
+  const wholeSides = listings('doses').filter((side) => holdsJust(side, combined.doses));
   const sort = (name: CollectionName) => [
     name,
-    inListOrder<{ id: string }>(combined[name], listings(name)),
+    inListOrder<{ id: string }>(combined[name], name === 'doses' ? wholeSides : listings(name)),
   ];
   const sorted = yield* stretch(0.8, 0.9, mapInSteps(COLLECTION_NAMES, sort, 1));
   return yield* stretch(0.9, 1, mergeStock(Object.fromEntries(sorted), sides, replay));

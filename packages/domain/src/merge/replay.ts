@@ -14,7 +14,8 @@ export const withDraw = (dose: DoseEntry, draw: StockDraw): StockDraw[] =>
     : [...dose.draws, draw];
 
 const isAsRecorded = (dose: DoseEntry) =>
-  !changedAt(dose, (field) => !['note', 'site'].includes(field)) && !vaguelyChangedAt(dose);
+  !changedAt(dose, (field) => !['note', 'site', 'apartFrom'].includes(field)) &&
+  !vaguelyChangedAt(dose);
 
 /** A dose that found too little on its side draws the rest, if the other side had it by then. */
 function toppedUp(

@@ -56,6 +56,8 @@ export const doseSchema = z
     scheduledFor: instantSchema.nullable(),
     occurrence: doseOccurrenceSchema.nullable(),
     oneOff: z.boolean(),
+    /** The doses beside which it was saved that a merge could take it for. Version 1 kept none. */
+    apartFrom: z.array(idSchema).optional(),
     /** The entry's place in time. A skipped dose has one too. */
     ...entryTimeShape,
     takenAt: instantSchema.nullable(),

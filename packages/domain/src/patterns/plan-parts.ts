@@ -27,6 +27,15 @@ export function partsOfPlan(plan: Regimen): Record<string, unknown> {
     dosage: [amountsInOrder(plan, plan), frequencyAndUnitOf(plan)],
     times: plan.times,
     days: [plan.startDate, plan.weekdays],
+    // No side supplies this one. It is logged for the doses that were taken early.
+    dates: [
+      plan.startDate,
+      plan.pattern,
+      plan.weekdays,
+      plan.intervalDays,
+      plan.intervalMonths,
+      plan.cycle,
+    ],
     ...Object.fromEntries(steps),
   };
 }

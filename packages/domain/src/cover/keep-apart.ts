@@ -1,0 +1,69 @@
+// An edit can give two doses one place. Whether they are then one must follow from the doses alone,
+// since a side may hold both only because an earlier merge brought them together.
+import { DAY_MS } from '../calendar';
+import { edited, type Change, type Context } from '../change';
+import { idsOfRecord } from '../edit-log';
+import { clockOf } from '../entry-time';
+import { dosesOf } from '../history/dose-index';
+import { dosesRecordedFor } from '../history/history';
+import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
+import type { Records } from '../model/records';
+import { byEntryTime, entriesFrom } from '../sorted';
+
+function sawTimeOf({ scheduleId, occurrence }: ScheduledDose, other: ScheduledDose) {
+  const own = occurrence.dayTimes.map((time) => ({ scheduleId, time }));
+  return [...own, ...occurrence.alongside].some(
+    (seen) => seen.scheduleId === other.scheduleId && seen.time === other.occurrence.time,
+  );
+}
+
+/** Whether their occurrences and times leave open that two doses are one. */
+function couldBeOne(a: ScheduledDose, b: ScheduledDose) {
+  const dates = [a.occurrence.date, b.occurrence.date];
+  if (dates[0] === dates[1]) return !sawTimeOf(a, b) && !sawTimeOf(b, a);
+  // Only an early dose can move to another day.
+  const takenOn = clockOf(a).date;
+  return dates.some((date) => date > takenOn) && takenOn === clockOf(b).date;
+}
+
+const names = ({ apartFrom = [] }: DoseEntry, other: DoseEntry) =>
+  idsOfRecord(other).some((id) => apartFrom.includes(id));
+
+export const areKeptApart = (a: DoseEntry, b: DoseEntry) =>
+  isScheduled(a) && isScheduled(b) && (!couldBeOne(a, b) || names(a, b) || names(b, a));
+
+/** What one entry for several copies or twins is apart from. */
+export function apartFromAll(doses: readonly DoseEntry[]) {
+  const lists = doses.flatMap(({ apartFrom }) => (apartFrom ? [apartFrom] : []));
+  return lists.length > 0 ? { apartFrom: [...new Set(lists.flat())].sort() } : {};
+}
+
+function dosesNear(dose: ScheduledDose, among: readonly DoseEntry[]) {
+  const [doses, at] = [dosesOf(among, dose.treatmentId), Date.parse(dose.at)];
+  return [
+    ...dosesRecordedFor({ doses }, dose.occurrence.date),
+    ...entriesFrom(doses.byTime, new Date(at - 2 * DAY_MS), new Date(at + 2 * DAY_MS)),
+  ].filter(isScheduled);
+}
+
+/** Has each dose that a change saves name those beside it that a merge could take it for. */
+export function keepingApart(before: Records, change: Change, context: Context): Change {
+  const { add = [], replace = [], remove = [] } = change.doses ?? {};
+  const saved = [...add, ...replace].sort(byEntryTime);
+  const outdated = new Set([...replace, ...remove].map(({ id }) => id));
+
+  function withNames(dose: DoseEntry): DoseEntry {
+    if (!isScheduled(dose) || !dose.apartFrom) return dose;
+    const stored = dosesNear(dose, before.doses).filter(({ id }) => !outdated.has(id));
+    const ids = [...stored, ...dosesNear(dose, saved)]
+      .filter((other) => other !== dose && !areKeptApart(dose, other))
+      .flatMap(idsOfRecord);
+    if (ids.length === 0) return dose;
+    const apartFrom = [...new Set([...dose.apartFrom, ...ids])].sort();
+    const isNew = dose.createdAt === context.now.toISOString();
+    return isNew ? { ...dose, apartFrom } : edited<DoseEntry>(dose, { apartFrom }, context);
+  }
+
+  if (saved.length === 0) return change;
+  return { ...change, doses: { add: add.map(withNames), replace: replace.map(withNames), remove } };
+}
