@@ -108,6 +108,16 @@ describe('once a clock that was ahead is right', () => {
     expect([a.unrecorded(), a.plan('01-07', '01-08')]).toEqual([['09:00'], ['01-07 1', '01-08 5']]);
   });
 
+  test('so is a step that a merge under it took from the other side', () => {
+    const { a, b, schedule } = twoPhones();
+    b.at('01-05 07:00').editSchedule(schedule, { steps: [step('01-08', 5)] });
+    a.at(A_YEAR_AHEAD).editSchedule(schedule, { times: ['09:00'] });
+    a.merge(b);
+    putRight(a);
+    expect([a.unrecorded(), a.plan('01-07', '01-08')]).toEqual([['09:00'], ['01-07 1', '01-08 5']]);
+    expect(merged(a, a.copy(), '01-06 08:00').records.schedules).toEqual(a.records.schedules);
+  });
+
   test('a schedule that replaced another from "today" does so from today', () => {
     const { a } = twoPhones();
     a.at(A_YEAR_AHEAD).addSchedule({ amount: 2 }, { endEarlier: true });

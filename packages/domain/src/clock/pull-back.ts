@@ -1,5 +1,6 @@
 import { dateOf, DAY_MS, instantOf } from '../calendar';
 import { changedAt } from '../edit-log';
+import { combineSchedules } from '../merge/schedules';
 import type { Collections } from '../model/records';
 import type { SetBack } from '../model/settings';
 import { pullPauses, pullVersions } from './pull-dates';
@@ -34,7 +35,7 @@ export function pullBack(records: Stamped, now: Date): Pulled {
   }
   const pull: Restamp = (stamp, id) => noted(id, stamp, pulled.get(stamp) ?? stamp);
 
-  const lists = restamped(records, pull, {
+  const moved = restamped(records, pull, {
     treatments: (treatment, move) => ({ pauses: pullPauses(treatment, move, now) }),
     schedules: (schedule, move) => {
       const endSetAt = changedAt(schedule, (field) => field === 'endDate');
@@ -46,6 +47,12 @@ export function pullBack(records: Stamped, now: Date): Pulled {
       return dayStart < stockedFrom ? { stockedFrom: noted(id, stockedFrom, dayStart) } : {};
     },
   });
+
+  // A merged plan follows from its copies, in which a step may no longer have passed.
+  const schedules = moved.schedules.map((one, at) =>
+    one.mergedFrom && one !== records.schedules[at] ? combineSchedules([one]) : one,
+  );
+  const lists = { ...moved, schedules };
 
   const until = stamps.findLast((stamp) => stamp < NEVER_RIGHT);
   if (!until || Date.parse(until) - now.getTime() <= DAY_MS) return { lists, isBehind };

@@ -6,7 +6,7 @@ import { copiesOf, inFixedOrder } from './copies';
 import { combinePlans } from './plans';
 import { areBothMeant, twinFinder, type Listing } from './twins';
 
-function combineSchedules(schedules: readonly Schedule[]): Schedule {
+export function combineSchedules(schedules: readonly Schedule[]): Schedule {
   const copies = schedules.flatMap(copiesOf).sort(inFixedOrder);
   return { ...combineFields(copies, [['endDate', 'uncut']]), ...combinePlans(copies) };
 }
