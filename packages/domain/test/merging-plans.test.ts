@@ -34,6 +34,15 @@ describe('a dose taken early', () => {
     const [first] = phone.plan('01-04', '01-12');
     expect(phone.unrecorded(first.slice(0, 5))).toEqual(['20:00']);
   });
+
+  test('covers a dose whichever of the two edits changed the dates', () => {
+    const { a, b, schedule } = twoPhones({ startDate: '2027-01-05', times: ['00:00', '21:00'] });
+    a.at('01-04 14:00').take('01-05 00:00');
+    a.editSchedule(schedule, { times: ['14:00'] });
+    b.at('01-04 15:00').editSchedule(schedule, { startDate: '2027-01-03' });
+    const phone = merged(a, b, '01-04 16:00');
+    expect([...phone.unrecorded('01-04'), ...phone.unrecorded('01-05')]).toEqual(['14:00']);
+  });
 });
 
 describe('two doses to which a later plan gives one place', () => {

@@ -1,4 +1,4 @@
-import { dateOf, shiftDate, type LocalDate } from '../calendar';
+import { dateOf, laterOf, shiftDate, type LocalDate } from '../calendar';
 import { editsOf } from '../edit-log';
 import { clockOf } from '../entry-time';
 import type { TreatmentHistory } from '../history/history';
@@ -48,17 +48,18 @@ function lastDayWithout(schedule: Schedule, dose: ScheduledDose): LocalDate | nu
 }
 
 /**
- * The day of an edit of the dates, since a dose was taken, that another edit overruled by the dose's
- * day. Its version may be gone, so only the log tells that the dose can have lost its day to it.
+ * The day of an edit of the dates, between a dose and its day, that met another edit of the plan.
+ * A version may be gone since, so only the log tells that the dose can have lost its day to it.
  */
 function overruledOn(schedule: Schedule, dose: ScheduledDose): LocalDate | null {
-  const since = editsOf(schedule).filter(({ at }) => at > dose.createdAt);
-  const moved = since.find(({ fields }) => fields?.includes('dates'));
-  if (!moved) return null;
-  const next = since.find(
-    ({ at, fields }) => at > moved.at && fields?.some((one) => one === 'dates' || one === 'dosage'),
+  const since = editsOf(schedule).filter(
+    ({ at, fields }) =>
+      at > dose.createdAt && fields?.some((one) => one === 'dates' || one === 'dosage'),
   );
-  return next && dateOf(next.at) <= dose.occurrence.date ? dateOf(moved.at) : null;
+  const moved = since.find(({ fields }) => fields?.includes('dates'));
+  const other = since.find((edit) => edit !== moved);
+  if (!moved || !other || dateOf(laterOf(moved.at, other.at)) > dose.occurrence.date) return null;
+  return dateOf(moved.at);
 }
 
 function ownHome(schedule: Schedule, dose: ScheduledDose): Home[] {
