@@ -1,11 +1,15 @@
 import { applyChange } from '../apply-change';
 import { dateOf } from '../calendar';
 import { accept, type Change, type Command } from '../change';
+import { coveredKeyOf } from '../cover/cover';
 import { idsOfRecord } from '../edit-log';
+import { dosesOf } from '../history/dose-index';
+import { isScheduled, type DoseEntry } from '../model/dose';
+import { recordedKeyOf } from '../patterns/slots';
 import { deletionTimes, keptDespite } from '../merge/deletions';
 import { workOutMerge, type MergeOptions } from './merge-records';
 import type { Tracked } from '../model/fields';
-import { COLLECTION_NAMES, type Collections, type Records } from '../model/records';
+import { COLLECTION_NAMES, findById, type Collections, type Records } from '../model/records';
 import type { SupplyAdjustment } from '../model/supply';
 import { groupBy, withoutIds } from '../sorted';
 import { finish, stretch, type Work } from '../work';
@@ -25,6 +29,8 @@ export interface MergePreview {
   effect: ImportEffect;
   /** How many of the file's records we have deleted, and so leave out. */
   stayDeleted: Partial<Record<ShownKind, number>>;
+  /** Names of the treatments that we deleted, which return as the other side has used them since. */
+  returning: string[];
   /** The later of each two restocks that look like the same one. */
   repeatedRestocks: SupplyAdjustment[];
 }
@@ -36,13 +42,41 @@ function leftOut(theirs: Collections, merged: Collections, kind: (typeof DELETAB
   return theirs[kind].filter(({ id }) => !kept.has(id)).length;
 }
 
+/** The file's doses, less those that we deleted and whose occurrence we have recorded anew. */
+function withoutSuperseded(theirs: Collections, ours: Collections) {
+  const deleted = deletionTimes(ours.deletions);
+  const held = new Set(ours.doses.flatMap(idsOfRecord));
+  const plans = [...ours.schedules, ...withoutIds(theirs.schedules, ours.schedules)];
+  const plansOf = groupBy(plans, ({ treatmentId }) => treatmentId);
+  const keysOf = (dose: DoseEntry) => {
+    if (!isScheduled(dose)) return [];
+    const treatment = findById(ours.treatments, dose.treatmentId);
+    if (!treatment) return [];
+    const schedules = plansOf.get(treatment.id) ?? [];
+    const alone = { treatment, schedules, doses: dosesOf([dose], treatment.id) };
+    return [recordedKeyOf(dose), coveredKeyOf(alone, dose)];
+  };
+  const recorded = new Set(withoutIds(ours.doses, theirs.doses).flatMap(keysOf));
+  return theirs.doses.filter(
+    (dose) =>
+      held.has(dose.id) || !deleted.has(dose.id) || !keysOf(dose).some((key) => recorded.has(key)),
+  );
+}
+
+function returningNames(ours: Collections, merged: Collections) {
+  const deleted = deletionTimes(ours.deletions);
+  const arriving = withoutIds(merged.treatments, ours.treatments);
+  return arriving.filter(({ id }) => deleted.has(id)).map(({ name }) => name);
+}
+
 function broughtBack(theirs: Records, ours: Collections): Records {
   const deleted = deletionTimes(ours.deletions);
   const keep = ({ mergedFrom, ...record }: Tracked) => {
     const times = idsOfRecord(record).flatMap((id) => deleted.get(id) ?? []);
     return times.length > 0 && keptDespite(record, times.sort().at(-1) ?? '');
   };
-  const lists = DELETABLE.map((kind) => [kind, theirs[kind].map((one) => keep(one) || one)]);
+  const wanted = { ...theirs, doses: withoutSuperseded(theirs, ours) };
+  const lists = DELETABLE.map((kind) => [kind, wanted[kind].map((one) => keep(one) || one)]);
   return { ...theirs, ...Object.fromEntries(lists) };
 }
 
@@ -104,6 +138,7 @@ export function* previewMerge(
     merged,
     effect,
     stayDeleted: Object.fromEntries(counts.filter(([, count]) => count)),
+    returning: choices.bringBack ? [] : returningNames(ours, merged),
     repeatedRestocks: findRepeatedRestocks(ours, file),
   };
 }

@@ -57,6 +57,9 @@ export function MergeOffer({ file: { ours, backup, merge }, busy, onMerge }: Mer
       ) : (
         <WorkMeter label={t('backup.comparing')} share={share} />
       )}
+      {merge.returning.map((name, at) => (
+        <Typography key={at}>{t('backup.returning', { name })}</Typography>
+      ))}
       {deleted !== '' && (
         <TickBox
           label={t('backup.bringBack')}

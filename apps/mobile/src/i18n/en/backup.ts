@@ -32,6 +32,7 @@ export const backup = {
     lost: 'Would go: {{state}}',
     more: 'Show {{count}} more',
   },
+  returning: '{{name}} returns. It was deleted here, and has been used since on the other device.',
   bringBack: 'Bring back deleted records',
   stayDeleted: 'Otherwise they stay deleted: {{list}}',
   restocksOnce: 'Count repeated restocks once',
