@@ -143,8 +143,8 @@ test('a vial is drawn on in proportion, and a replacement schedule does not ask 
   await user.choose('Weekly');
   await user.fill('Time 1', '20:00');
   await user.press('Save');
-  await user.press('End the other');
-  await user.sees('Ended Sun 3 Jan');
+  await user.press('Replace the other');
+  await user.sees('Every Monday · 20:00');
   await user.reopen();
   await expect(user.rows).toHaveText([/20:00.*Taken/]);
 });
