@@ -6,7 +6,7 @@ import { mapInSteps, stretch, type Work } from './work';
 
 type Items = readonly { id: string }[];
 
-export const byId = <Item extends { id: string }>(list: readonly Item[]) =>
+const byId = <Item extends { id: string }>(list: readonly Item[]) =>
   new Map(list.map((item) => [item.id, item]));
 
 /**

@@ -1,4 +1,4 @@
-import { datesBetween, shiftDate } from '../src';
+import { datesBetween, shiftDate } from './support/domain';
 import { day, World } from './support/world';
 import { inEveryZone } from './support/zones';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import * as domain from '../src';
+import * as domain from './support/domain';
 import { fuzzing } from './support/actions';
 import { editedFile, EXTREME_FILES, mangledFiles } from './support/odd-files';
 import { sampleWorld } from './support/sample';

@@ -7,7 +7,7 @@ import {
   recordMany,
   resumeTreatment,
   type Occurrence,
-} from '../src';
+} from './support/domain';
 import { day, local, World } from './support/world';
 
 const takingNow = (all: Occurrence[]) => recordMany(all.map((one) => asScheduled(one, 'taken')));

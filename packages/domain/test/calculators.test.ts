@@ -10,7 +10,7 @@ import {
   roundResult,
   volumeFor,
   wholeDays,
-} from '../src';
+} from './support/domain';
 
 const vial = { amount: 10, unit: 'mg' } as const;
 

@@ -1,4 +1,12 @@
-import { dateOf, datesBetween, daysBetween, instantOf, shiftDate, timeOf, weekdayOf } from '../src';
+import {
+  dateOf,
+  datesBetween,
+  daysBetween,
+  instantOf,
+  shiftDate,
+  timeOf,
+  weekdayOf,
+} from './support/domain';
 import { inEveryZone } from './support/zones';
 
 const utcDate = (dayOfYear: number) => new Date(Date.UTC(2027, 0, 1 + dayOfYear));

@@ -6,7 +6,7 @@ import {
   questionBeforeSaving,
   saveSchedule,
   schedulesReplacedBy,
-} from '../src';
+} from './support/domain';
 import { scheduleDraft } from './support/drafts';
 import { day, World } from './support/world';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import * as domain from '../src';
+import * as domain from './support/domain';
 import { latestStampOf } from '../src/clock/stamps';
 import { actions, fuzzing, perform, startingWorld } from './support/actions';
 import { afterMerging } from './support/devices';

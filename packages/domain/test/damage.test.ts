@@ -4,7 +4,7 @@ import {
   findBrokenRecord,
   mergeRecords,
   replaceRecords,
-} from '../src';
+} from './support/domain';
 import { sampleWorld } from './support/sample';
 import { World } from './support/world';
 

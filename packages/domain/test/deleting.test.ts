@@ -7,7 +7,7 @@ import {
   endSchedule,
   restockSupply,
   replaceRecords,
-} from '../src';
+} from './support/domain';
 import { World } from './support/world';
 
 function withDoseTaken(stock = 10) {

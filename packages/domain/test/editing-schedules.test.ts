@@ -1,4 +1,10 @@
-import { deleteSchedule, endSchedule, HOUR_MS, previewSchedule, saveSchedule } from '../src';
+import {
+  deleteSchedule,
+  endSchedule,
+  HOUR_MS,
+  previewSchedule,
+  saveSchedule,
+} from './support/domain';
 import { day, local, World } from './support/world';
 import { inEveryZone } from './support/zones';
 

@@ -14,7 +14,7 @@ import {
   stockLevel,
   suppliesNearUseBy,
   suppliesTooLowFor,
-} from '../src';
+} from './support/domain';
 import { actions, fuzzing, perform, startingWorld } from './support/actions';
 import { treatmentDraft } from './support/drafts';
 import { day, World } from './support/world';

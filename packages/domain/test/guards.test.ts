@@ -9,7 +9,7 @@ import {
   oneOffTime,
   rivalOn,
   volumeOf,
-} from '../src';
+} from './support/domain';
 import { day, local, World } from './support/world';
 
 const closeTo = (world: World, moment: string, at = moment) =>

@@ -1,4 +1,4 @@
-import { needsRedBadge } from '../src';
+import { needsRedBadge } from './support/domain';
 
 test.each([
   ['investigational', true],

@@ -15,7 +15,7 @@ import {
   restockSupply,
   saveSymptom,
   workOutEffect,
-} from '../src';
+} from './support/domain';
 import { treatmentDraft } from './support/drafts';
 import { sampleWorld } from './support/sample';
 import { merged, twoPhones } from './support/two-phones';

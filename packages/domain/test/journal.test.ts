@@ -7,7 +7,7 @@ import {
   saveMetric,
   saveSymptom,
   symptomNames,
-} from '../src';
+} from './support/domain';
 import { NO_READING } from './support/drafts';
 import { local, World } from './support/world';
 

@@ -1,4 +1,4 @@
-import { correctClock, findById, idsOfRecord, replaceRecords } from '../src';
+import { correctClock, findById, idsOfRecord, replaceRecords } from './support/domain';
 import { slotCoveredBy } from '../src/cover/cover';
 import { afterMerging, forThreeDevices, ORDERS, sharedPartOf } from './support/devices';
 import {

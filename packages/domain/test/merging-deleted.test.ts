@@ -1,4 +1,4 @@
-import { deleteSchedule, deleteTreatment, finish, previewMerge } from '../src';
+import { deleteSchedule, deleteTreatment, finish, previewMerge } from './support/domain';
 import { twoPhones } from './support/two-phones';
 
 const preview = (ours, theirs, choices = {}) =>

@@ -1,4 +1,4 @@
-import { countSupply, restockSupply } from '../src';
+import { countSupply, restockSupply } from './support/domain';
 import { asVersion1, merged, twoPhones } from './support/two-phones';
 import type { World } from './support/world';
 

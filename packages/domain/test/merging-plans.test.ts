@@ -1,4 +1,4 @@
-import { countFromDose, deleteSchedule } from '../src';
+import { countFromDose, deleteSchedule } from './support/domain';
 import { afterMerging, ORDERS } from './support/devices';
 import { merged, twoPhones } from './support/two-phones';
 

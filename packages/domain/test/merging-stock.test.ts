@@ -1,4 +1,4 @@
-import { countSupply, deleteSupply, editSupply, restockSupply } from '../src';
+import { countSupply, deleteSupply, editSupply, restockSupply } from './support/domain';
 import { afterMerging, ORDERS } from './support/devices';
 import { supplyDraft } from './support/drafts';
 import { merged, twoPhones } from './support/two-phones';

@@ -6,7 +6,7 @@ import {
   pauseTreatment,
   recordOneOff,
   resumeTreatment,
-} from '../src';
+} from './support/domain';
 import { doseInput, step, treatmentDraft } from './support/drafts';
 import { asVersion1, merged, twoPhones } from './support/two-phones';
 import { local, type World } from './support/world';

@@ -1,4 +1,4 @@
-import { countFromDose, movesOnOffer, pauseTreatment } from '../src';
+import { countFromDose, movesOnOffer, pauseTreatment } from './support/domain';
 import { step } from './support/drafts';
 import { day, local, World } from './support/world';
 import { inEveryZone } from './support/zones';

@@ -7,13 +7,12 @@ import {
   datesFrom,
   editTreatment,
   findOccurrence,
-  lookAhead,
   firstOf,
   frequencyOf,
   questionBeforeSaving,
   saveSchedule,
   shiftDate,
-} from '../src';
+} from './support/domain';
 import { scheduleDraft, treatmentDraft } from './support/drafts';
 import { day, World } from './support/world';
 import { inEveryZone } from './support/zones';
@@ -60,7 +59,7 @@ inEveryZone(() => {
     expect(datesOf(world, id, 3)).toEqual(['01-04', '03-29', '06-21']);
     world.takeOnTime('01-04 08:00');
     expect(world.at('01-05 09:00').next()).toBe('03-29 08:00');
-    expect(lookAhead(world.history, world.today)).toEqual([]);
+    expect(world.plan('01-05', '02-04')).toEqual([]);
   });
 
   test('weekday 0 is Sunday, weekly follows the start date, and the end date is included', () => {

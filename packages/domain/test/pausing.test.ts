@@ -4,7 +4,7 @@ import {
   restoreTreatment,
   resumeTreatment,
   tallyOf,
-} from '../src';
+} from './support/domain';
 import { World } from './support/world';
 import { inEveryZone } from './support/zones';
 

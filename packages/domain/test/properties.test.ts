@@ -1,4 +1,4 @@
-import { isWaived, recordedKeyOf } from '../src';
+import { isWaived, recordedKeyOf } from './support/domain';
 import {
   CHANGES_TO_SUPPLIES,
   expectEachDoseDrawnOnce,

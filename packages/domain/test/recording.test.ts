@@ -8,7 +8,7 @@ import {
   recordOccurrence,
   recordOneOff,
   sitesLastUsed,
-} from '../src';
+} from './support/domain';
 import { doseInput } from './support/drafts';
 import { day, local, World } from './support/world';
 import { inEveryZone } from './support/zones';

@@ -1,4 +1,4 @@
-import { dateOf, findOccurrence, isOpen, keyOf, planReminders, reminderId } from '../src';
+import { dateOf, findOccurrence, isOpen, keyOf, planReminders, reminderId } from './support/domain';
 import { occurrencesInPlay } from './support/invariants';
 import { afterEachSave } from './support/random-runs';
 

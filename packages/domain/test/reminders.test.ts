@@ -13,7 +13,7 @@ import {
   snoozeDoses,
   timeOf,
   type Reminder,
-} from '../src';
+} from './support/domain';
 import { day, local, World } from './support/world';
 import { inEveryZone } from './support/zones';
 

@@ -12,7 +12,7 @@ import {
   recountStock,
   restockSupply,
   sparesFor,
-} from '../src';
+} from './support/domain';
 import { actions, fuzzing, perform, startingWorld } from './support/actions';
 import { supplyDraft } from './support/drafts';
 import { day, local, World } from './support/world';

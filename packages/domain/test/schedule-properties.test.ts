@@ -8,7 +8,7 @@ import {
   shiftDate,
   slotsOf,
   versionsOf,
-} from '../src';
+} from './support/domain';
 import { scheduleFormOf } from './support/actions';
 import { daysInPlay, viewOf } from './support/invariants';
 import { afterEachSave } from './support/random-runs';

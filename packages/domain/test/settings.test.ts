@@ -1,4 +1,4 @@
-import { acceptWelcome, changeSettings, settingsAfterErasing } from '../src';
+import { acceptWelcome, changeSettings, settingsAfterErasing } from './support/domain';
 import { local, World } from './support/world';
 
 test('erasing everything resets the preferences but not the welcome', () => {

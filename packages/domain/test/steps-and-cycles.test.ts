@@ -10,7 +10,7 @@ import {
   recordMany,
   saveSchedule,
   totalsOfLastDay,
-} from '../src';
+} from './support/domain';
 import { scheduleDraft, step } from './support/drafts';
 import { day, World } from './support/world';
 import { inEveryZone } from './support/zones';

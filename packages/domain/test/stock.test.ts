@@ -10,7 +10,7 @@ import {
   stockLevel,
   suppliesHeldByCount,
   type SupplyDraft,
-} from '../src';
+} from './support/domain';
 import { doseInput, supplyDraft } from './support/drafts';
 import { local, World } from './support/world';
 

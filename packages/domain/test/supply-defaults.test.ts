@@ -8,7 +8,7 @@ import {
   supplyUnitsFor,
   usualThreshold,
   writeBackup,
-} from '../src';
+} from './support/domain';
 import { day, World } from './support/world';
 
 const TABLETS = { form: 'tablet', unit: 'tablet' };

@@ -9,7 +9,7 @@ import {
   summarise,
   trendOf,
   trendShortfall,
-} from '../src';
+} from './support/domain';
 import { NO_READING } from './support/drafts';
 import { local, World } from './support/world';
 import { inEveryZone } from './support/zones';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { amountSchema, parseTypedNumber, typedNumberSchema, writeNumber } from '../src';
+import { amountSchema, parseTypedNumber, typedNumberSchema, writeNumber } from './support/domain';
 
 const ambiguous = (decimal: string, thousands: string) => ({
   code: 'ambiguousNumber',

@@ -1,4 +1,4 @@
-import { readBackup, upgradeRecord } from '../src';
+import { readBackup, upgradeRecord } from './support/domain';
 // Random runs and the sample export of release 0.1.0 (f234ead), with that release's own answers.
 import histories from './fixtures/histories-v1.json';
 import { answersOf } from './support/answers';

@@ -11,7 +11,7 @@ import {
   restockSupply,
   resumeTreatment,
   saveSchedule,
-} from '../src';
+} from './support/domain';
 import { doseInput, step } from './support/drafts';
 import { merged, twoPhones } from './support/two-phones';
 import { local, type World } from './support/world';

@@ -31,7 +31,7 @@ function seenOf(record: object) {
   return seen;
 }
 
-export const shownOf = (records: Collections, kind: ShownKind): readonly { id: string }[] =>
+const shownOf = (records: Collections, kind: ShownKind): readonly { id: string }[] =>
   kind === 'adjustments' ? records.adjustments.filter((line) => !isBalancing(line)) : records[kind];
 
 function* effectOn<Item extends { id: string }>(before: readonly Item[], after: readonly Item[]) {

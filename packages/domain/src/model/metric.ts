@@ -39,7 +39,7 @@ export const METRIC_TYPES: MetricType[] = [
 export const storedUnitOf = (type: MetricType) =>
   type === 'bloodPressure' ? PRESSURE_RANGES.systolic.unit : METRIC_RANGES[type].unit;
 
-export const rangeSchema = ({ min, max, whole }: MetricRange) =>
+const rangeSchema = ({ min, max, whole }: MetricRange) =>
   (whole ? z.int() : z.number()).min(min).max(max);
 
 export const metricSchema = z

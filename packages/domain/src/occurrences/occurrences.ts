@@ -63,7 +63,7 @@ const isAfterResuming = (occurrence: Occurrence) =>
   );
 
 /** The day of resuming lists all of its occurrences, as the day of saving a schedule does. */
-export const isListed = (occurrence: Occurrence) =>
+const isListed = (occurrence: Occurrence) =>
   occurrence.dose !== null ||
   (occurrence.treatment.status === 'active' && isAfterResuming(occurrence));
 

@@ -7,7 +7,7 @@ import { findById, type Records } from '../model/records';
 import type { Schedule } from '../model/schedule';
 import { keyOf, type OccurrenceRef } from '../patterns/slots';
 import { datesFrom } from '../patterns/versions';
-import { isOpen, LOOKAHEAD_DAYS, occurrencesOn, type Occurrence } from './occurrences';
+import { isOpen, occurrencesOn, type Occurrence } from './occurrences';
 
 /** Ends a search that a wrong clock or an edited file would otherwise make endless. */
 const MOST_DATES_SEARCHED = 1000;
@@ -52,10 +52,6 @@ export function occurrencesBetween(history: TreatmentHistory, from: LocalDate, t
   for (const date of datesBetween(from, to)) occurrences.push(...occurrencesOn(history, date));
   return occurrences;
 }
-
-/** Today and the 30 days after it. */
-export const lookAhead = (history: TreatmentHistory, today: LocalDate) =>
-  occurrencesBetween(history, today, shiftDate(today, LOOKAHEAD_DAYS));
 
 export function findOccurrence(records: Records, ref: OccurrenceRef): Occurrence | null {
   const schedule = findById(records.schedules, ref.scheduleId);

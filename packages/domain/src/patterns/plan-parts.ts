@@ -8,7 +8,7 @@ export const frequencyAndUnitOf = (regimen: Regimen) => {
   return [unit, pattern, weekdays.length, intervalDays, intervalMonths, cycle, times.length];
 };
 
-export const amountsInOrder = (amounts: Amounts, { times }: Regimen) =>
+const amountsInOrder = (amounts: Amounts, { times }: Regimen) =>
   times.map((time) => amountAtTime(amounts, time));
 
 export const STEP_PART = 'step ';

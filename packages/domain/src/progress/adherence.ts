@@ -14,7 +14,7 @@ export interface Adherence {
 }
 
 /** The first day of a range of `days` days that ends today. */
-export const rangeStart = (days: number, now: Date) => shiftDate(dateOf(now), 1 - days);
+const rangeStart = (days: number, now: Date) => shiftDate(dateOf(now), 1 - days);
 
 /** Rounded, but never up to 100 or down to 0. */
 function percentOf(part: number, whole: number) {

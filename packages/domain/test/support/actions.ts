@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import * as domain from '../../src';
+import * as domain from './domain';
 import { doseInput, scheduleDraft, supplyDraft } from './drafts';
 import { World } from './world';
 import { ZONES } from './zones';

@@ -1,4 +1,4 @@
-import { datesBetween, shiftDate, statusOf } from '../../src';
+import { datesBetween, shiftDate, statusOf } from './domain';
 import type { World } from './world';
 
 /** What the screens show around today. The fixtures of older formats hold their own release's. */

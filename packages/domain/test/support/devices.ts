@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { correctClock, DAY_MS, type Records } from '../../src';
+import { correctClock, DAY_MS, type Records } from './domain';
 import { actions, fuzzing, perform, startingWorld, type Action, type Kind } from './actions';
 import type { World } from './world';
 

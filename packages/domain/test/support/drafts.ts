@@ -1,4 +1,4 @@
-import type { DoseInput, ScheduleDraft, SupplyDraft, TreatmentDraft } from '../../src';
+import type { DoseInput, ScheduleDraft, SupplyDraft, TreatmentDraft } from './domain';
 
 export const treatmentDraft = (fields: Partial<TreatmentDraft> = {}): TreatmentDraft => ({
   name: 'Medicine',

@@ -1,4 +1,4 @@
-import { datesBetween, resolveDay, shiftDate } from '../../src';
+import { datesBetween, resolveDay, shiftDate } from './domain';
 import type { World } from './world';
 
 /** Every day on which a random run can have put a dose. */

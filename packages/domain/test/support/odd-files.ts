@@ -1,7 +1,7 @@
 // Export files that no app wrote. Each starts from the sample's, made on 9 January 2027.
 import * as fc from 'fast-check';
 
-import { readBackup, shiftDate, writeBackup } from '../../src';
+import { readBackup, shiftDate, writeBackup } from './domain';
 import { sampleWorld } from './sample';
 
 export function sampleFile() {

@@ -5,7 +5,7 @@ import {
   resumeTreatment,
   saveMetric,
   saveSymptom,
-} from '../../src';
+} from './domain';
 import { NO_READING } from './drafts';
 import { World } from './world';
 

@@ -1,4 +1,4 @@
-import type { ScheduleDraft } from '../../src';
+import type { ScheduleDraft } from './domain';
 import { afterMerging, sharedPartOf } from './devices';
 import { expectStockToAddUp } from './invariants';
 import { local, World } from './world';

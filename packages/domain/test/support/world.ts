@@ -1,5 +1,5 @@
-import * as domain from '../../src';
-import type { Command, DoseInput, Records, ScheduleDraft, SupplyDraft } from '../../src';
+import * as domain from './domain';
+import type { Command, DoseInput, Records, ScheduleDraft, SupplyDraft } from './domain';
 import { doseInput, scheduleDraft, supplyDraft, treatmentDraft } from './drafts';
 
 /** "01-04" is 4 January 2027, a Monday. Full dates pass through. */
