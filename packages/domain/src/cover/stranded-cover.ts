@@ -1,4 +1,4 @@
-import { shiftDate, type LocalDate } from '../calendar';
+import { daysBetween, shiftDate, type LocalDate } from '../calendar';
 import { clockOf } from '../entry-time';
 import { perHistory, type TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
@@ -38,15 +38,14 @@ function strandedDoses({ schedules, doses: { byOccurrence: among } }: TreatmentH
   return found;
 }
 
-const daysApart = (a: LocalDate, b: LocalDate) =>
-  Math.abs(Date.parse(a) - Date.parse(b)) / 86_400_000;
+const daysApart = (a: LocalDate, b: LocalDate) => Math.abs(daysBetween(a, b));
 
 /** The schedule's dates within half a period of a day, nearest first. */
 function datesNear(schedule: Schedule, day: LocalDate) {
-  const [next, following] = [...firstOf(datesFrom([schedule], day), 2)];
+  const [next, following] = firstOf(datesFrom([schedule], day), 2);
   if (!next) return [];
   const reach = Math.floor(daysApart(following ?? day, next) / (following ? 2 : 1));
-  return [...firstOf(datesFrom([schedule], shiftDate(day, -reach)), 3)]
+  return firstOf(datesFrom([schedule], shiftDate(day, -reach)), 3)
     .filter((date) => daysApart(date, day) <= reach)
     .sort((a, b) => daysApart(a, day) - daysApart(b, day));
 }
