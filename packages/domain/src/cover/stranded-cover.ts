@@ -18,7 +18,7 @@ function isStranded(schedules: readonly Schedule[], dose: ScheduledDose) {
   if (!schedule || dose.status !== 'taken') return false;
   const { date, recordedOn } = dose.occurrence;
   const version = versionOn(schedule, date);
-  const from = version.effectiveFrom ?? '';
+  const from = version.effectiveFrom ?? version.saved.date;
   return from < date && from < recordedOn && !fallsOn(version, date) && clockOf(dose).date >= date;
 }
 
