@@ -195,3 +195,12 @@ test('the total of the last 24 hours adds up what converts, and leaves out skips
     { amount: 2, unit: 'tablet' },
   ]);
 });
+
+test('a course that ended before its step starts again at the amount that it had', () => {
+  const world = new World();
+  const steps = [step('02-01', 1)];
+  const id = world.addSchedule({ pattern: 'weekly', amount: 0.25, steps });
+  world.at('01-11 09:00').editSchedule(id, { endDate: day('01-11') });
+  world.at('04-01 09:00').editSchedule(id, { endDate: null });
+  expect(world.plan('04-01', '04-12')).toEqual(['04-05 0.25', '04-12 0.25']);
+});

@@ -71,11 +71,16 @@ export const isNew = (schedule: Schedule, today: LocalDate) =>
   addedOn(schedule) >= today && schedule.earlierVersions.length === 0;
 
 /** What an edit starts from. Steps that have passed are history, which an edit leaves alone. */
-export const editablePart = <Plan extends Regimen>(
+export function editablePart<Plan extends Regimen>(
   schedule: Schedule,
   today: LocalDate,
   plan: Plan,
-): Plan => (isNew(schedule, today) ? plan : fromDate(plan, today));
+): Plan {
+  if (isNew(schedule, today)) return plan;
+  // A step whose date passed after the end never came into force.
+  const steps = plan.steps.filter(({ from }) => from > today || !hasEnded(schedule, from));
+  return fromDate({ ...plan, steps }, today);
+}
 
 /** The date after which a form's first step begins: an edit cannot reach back to a start long past. */
 export const firstStepAfter = (
