@@ -5,6 +5,7 @@ import {
   countSupply,
   dosesOfTreatment,
   dosesThatFellShort,
+  editSupply,
   fullQuantityOf,
   isOneContainer,
   ledgerOf,
@@ -217,4 +218,13 @@ test('the recount that a merge makes agrees with recording, on records never mer
     },
   );
   fc.assert(property, fuzzing(150));
+});
+
+test('a new one is not offered the quantity that the supply had in another unit', () => {
+  const world = new World();
+  const id = world.addSupply(40, { unit: 'doses' });
+  world.run(editSupply(id, { name: 'Vial' }));
+  expect(fullQuantityOf(world.records, world.supply())).toBe(40);
+  world.run(editSupply(id, { unit: 'mg' }));
+  expect(fullQuantityOf(world.records, world.supply())).toBeUndefined();
 });

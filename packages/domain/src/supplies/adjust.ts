@@ -1,6 +1,6 @@
 import { dateOf, type LocalDate } from '../calendar';
 import { accept, edited, followedBy, type Command, type Context } from '../change';
-import { isMerged } from '../edit-log';
+import { changedAt, isMerged } from '../edit-log';
 import { dateSchema, LIMITS, noteSchema } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import {
@@ -62,11 +62,12 @@ export const countSupply =
     return accept(moveStock([{ ...count(supply, quantity, context), ...noted(note) }], context));
   };
 
-/** What the supply held when it was last opened, or else when it was added. */
+/** What the supply held when it was last opened or added, unless that was in another unit. */
 export function fullQuantityOf(records: Records, supply: SupplyItem): number | undefined {
+  const unitSince = changedAt(supply, (field) => field === 'unit');
   return records.adjustments.findLast(
-    ({ supplyId, detail }) =>
-      supplyId === supply.id && (detail === 'opened' || detail === 'opening'),
+    ({ supplyId, detail, at }) =>
+      supplyId === supply.id && at > unitSince && (detail === 'opened' || detail === 'opening'),
   )?.delta;
 }
 
