@@ -125,6 +125,17 @@ describe('daily at 22:00', () => {
     expect([world.unrecorded('01-08'), world.unrecorded()]).toEqual([['22:00'], ['22:00']]);
   });
 
+  test.each([
+    ['01-08 09:00', true, '01-08'],
+    ['01-08 09:00', false, '01-07'],
+    ['01-12 09:00', true, '01-11'],
+    ['01-13 09:00', true, undefined],
+  ])('a one-off at %s, with only its date chosen: %s, is offered %s', (at, dateOnly, offered) => {
+    const { records, history, now } = nightly('01-12 09:00');
+    const offer = occurrenceToOffer(records, history.treatment, local(at), now, { dateOnly });
+    expect(offer?.date.slice(5)).toBe(offered);
+  });
+
   test("tonight's dose, set to yesterday, asks which it was only while yesterday's is open", () => {
     const world = nightly('01-06 07:00');
     const rival = (date: string) =>

@@ -1,5 +1,6 @@
 // What keeps a dose from being booked twice, or against the wrong occurrence.
 import { dateOf, shiftDate, type LocalDate } from '../calendar';
+import { futureProblem } from '../entry-time';
 import { historyOf } from '../history/history';
 import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
@@ -48,13 +49,18 @@ export function rivalOn(
   return nearestTo(at, rivals);
 }
 
-/** The unrecorded occurrence that a one-off dose at `at` may really be for. */
+/**
+ * The unrecorded occurrence that a one-off dose at `at` may really be for. With `dateOnly`, nobody
+ * chose the time of day, so on another day than today it says nothing against that day's own doses.
+ */
 export function occurrenceToOffer(
   records: Records,
   treatment: Treatment,
   at: Date,
   now: Date,
+  { dateOnly = false } = {},
 ): Occurrence | null {
+  if (futureProblem(at, now)) return null;
   const history = historyOf(records, treatment);
   const day = dateOf(at);
   const candidates = history.schedules.flatMap((schedule) => {
@@ -68,5 +74,6 @@ export function occurrenceToOffer(
       .filter((one) => one.scheduleId === schedule.id && !one.dose)
       .filter((one) => isNear(one) && isRecordable(records, one, now));
   });
-  return nearestTo(at, candidates);
+  const preferred = candidates.filter(({ date }) => dateOnly && date === day && day < dateOf(now));
+  return nearestTo(at, preferred) ?? nearestTo(at, candidates);
 }
