@@ -168,6 +168,39 @@ describe('the form', () => {
     expect(stock()).toBe(9.75);
   });
 
+  it('never takes the old quantity for one in a new unit', async () => {
+    await treating(AT_200, { amount: 50 });
+    await stocked(40, { unit: 'doses' });
+    await openSupply();
+    await press('Edit supply');
+    await press('mL', 'checkbox');
+    await press('Save');
+    sees('This is required');
+    expect(records().supplies).toMatchObject([{ quantity: 40, unit: 'doses' }]);
+  });
+
+  it.each([
+    ['boxes', ['boxe', 'box']],
+    ['click', ['clicks']],
+    ['clicks', ['click', 'clic', 'click']],
+  ])('keeps what was entered in %s while the unit is retyped as %j', async (unit, keystrokes) => {
+    await treating({}, {});
+    await stocked(10, { unit: 'boxes' });
+    await openSupply();
+    await press('Edit supply');
+    await fill('Unit', unit);
+    await fill('Used per dose', '4');
+    await fill('Low threshold', '9');
+    for (const text of keystrokes) await fill('Unit', text);
+    expect([shown('Used per dose'), shown('Low threshold')]).toEqual(['4', '9']);
+  });
+
+  it('keeps the keyboard from respelling a name or a unit', async () => {
+    await treating();
+    await openForm();
+    for (const label of ['Name', 'Unit']) expect(field(label).props.autoCorrect).toBe(false);
+  });
+
   it('keeps a stored rate that disagrees with the units until its correction is taken', async () => {
     await treating(AT_200, { amount: 50 });
     await stocked(10, { unit: 'mL' });
@@ -307,6 +340,35 @@ it('opens a new vial from the spares, which doses leave alone', async () => {
     { name: 'Spare vials', quantity: 1 },
   ]);
   ['Thrown away', 'New one opened', '1 vial left'].forEach(sees);
+});
+
+describe('a new one, with several kinds of spares', () => {
+  async function saveNewOne(...spareUnits: string[]) {
+    await treating({}, WEEKLY);
+    await stocked(5, BY_THE_MG);
+    for (const unit of spareUnits) await stocked(3, { name: unit, unit, perDoseUse: 0 });
+    await openSupply();
+    await press('Open a new one');
+    await press('Save');
+  }
+  const quantities = () => records().supplies.map(({ quantity }) => quantity);
+
+  it('comes from the vials, not the needles', async () => {
+    await saveNewOne('needles', 'vials');
+    expect(quantities()).toEqual([5, 3, 2]);
+  });
+
+  it.each([
+    ['pens', [5, 3, 2]],
+    ['Not from spares', [5, 3, 3]],
+  ])('asks when it could be either, and follows "%s"', async (answer, left) => {
+    await saveNewOne('vials', 'pens');
+    sees('Choose one of the options');
+    await choose(answer);
+    await press('Save');
+    sees('New one opened');
+    expect(quantities()).toEqual(left);
+  });
 });
 
 describe('Today', () => {

@@ -11,7 +11,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormChoice } from '@/components/form/FormChoice';
 import { FormDate } from '@/components/form/FormDate';
 import { FormSheet } from '@/components/form/FormSheet';
 import { FormText } from '@/components/form/FormText';
@@ -22,9 +21,10 @@ import { useRecords } from '@/hooks/use-records';
 import { numberText } from '@/i18n/format';
 
 import { describeUseBy } from './forecast-words';
+import { likelySpare, SpareChoice, spareField } from './SpareChoice';
 import { shortfallField, StockOutcome, withThreshold } from './StockOutcome';
-import { openedOnField } from './supply-values';
-import { inUnitOf, showQuantity, showStock } from './supply-words';
+import { openedOnField } from './supply-schema';
+import { inUnitOf, showStock } from './supply-words';
 
 const quantityField = numberField(positiveQuantitySchema);
 
@@ -43,14 +43,14 @@ export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
     {
       quantity: numberText(fullQuantityOf(records, supply) || null),
       openedOn: today,
-      spareId: spares[0]?.id ?? '',
+      spareId: likelySpare(spares),
       covers: '',
     },
     () =>
       z.object({
         quantity: quantityField,
         openedOn: openedOnField(today),
-        spareId: z.string().transform((id) => id || null),
+        spareId: spareField(spares),
         covers: shortfallField(shortDoses > 0),
       }),
   );
@@ -83,24 +83,7 @@ export function NewOneSheet({ supply, onClose }: NewOneSheetProps) {
         label={t('supplies.openedOn')}
         hint={useBy !== null && describeUseBy(useBy, today)}
       />
-      {spares.length > 0 && (
-        <FormChoice
-          control={control}
-          name="spareId"
-          label={t('supplies.takenFrom')}
-          columns={2}
-          choices={[
-            ...spares.map((spare) => ({
-              value: spare.id,
-              label: t('supplies.spareChoice', {
-                name: spare.name,
-                quantity: showQuantity(spare.quantity),
-              }),
-            })),
-            { value: '', label: t('supplies.notASpare') },
-          ]}
-        />
-      )}
+      {spares.length > 0 && <SpareChoice control={control} name="spareId" spares={spares} />}
       <StockOutcome
         control={control}
         name="covers"

@@ -16,27 +16,19 @@ import { numberText, showUnit } from '@/i18n/format';
 
 import { RateOffer } from './RateOffer';
 import { SuggestedText } from './SuggestedText';
-import {
-  readValues,
-  type SupplyContext,
-  type SupplyControl,
-  type SupplyValues,
-} from './supply-values';
+import type { SupplyFieldsProps } from './supply-schema';
+import { suggestFor } from './supply-suggestions';
 import { describeUse, inUnitOf } from './supply-words';
 
-interface RateFieldsProps {
-  control: SupplyControl;
-  values: SupplyValues;
-  context: SupplyContext;
+interface RateFieldsProps extends SupplyFieldsProps {
   history: TreatmentHistory;
-  onSet: (values: Partial<SupplyValues>) => void;
 }
 
 /** What a dose takes from the supply. The amount that this is for shows only on request. */
 export function RateFields({ control, values, context, history, onSet }: RateFieldsProps) {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(!!values.forAmount);
-  const { usual, rate, forUnit, suggestions } = readValues(values, context);
+  const { usual, rate, forUnit, suggestions } = suggestFor(values, context);
   const supply = rate && { ...rate, unit: values.unit };
   const { treatment } = history;
   const offered =

@@ -1,9 +1,14 @@
 import { TextBox, type TextBoxProps } from '@/components/fields/TextBox';
 import { useBinding } from '@/components/form/use-binding';
 
-import type { Suggestions, SupplyControl, SupplyOutput, SupplyValues } from './supply-values';
+import type { CheckedSupply, SupplyControl } from './supply-schema';
+import type { Suggestions } from './supply-suggestions';
+import type { SupplyValues } from './supply-values';
 
-interface SuggestedTextProps extends Pick<TextBoxProps, 'label' | 'hint' | 'inputMode'> {
+interface SuggestedTextProps extends Pick<
+  TextBoxProps,
+  'label' | 'hint' | 'inputMode' | 'autoCorrect'
+> {
   control: SupplyControl;
   name: keyof Suggestions;
   suggestions: Suggestions;
@@ -14,7 +19,7 @@ export function SuggestedText({ control, name, suggestions, ...box }: SuggestedT
   const { value, error, focusTarget, type, leave } = useBinding<
     SupplyValues,
     string | null,
-    SupplyOutput
+    CheckedSupply
   >({ control, name });
   return (
     <TextBox

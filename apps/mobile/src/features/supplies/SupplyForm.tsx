@@ -17,32 +17,23 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pills } from '@/components/fields/Pills';
-import { choicesOf } from '@/components/fields/Segments';
 import { TickBox } from '@/components/fields/TickBox';
-import { FormDate } from '@/components/form/FormDate';
 import { FormPage } from '@/components/form/FormPage';
 import { FormText } from '@/components/form/FormText';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
-import { PillButton } from '@/components/PillButton';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
 
-import { describeUseBy } from './forecast-words';
 import { RateFields } from './RateFields';
+import { StockUnitField } from './StockUnitField';
 import { SuggestedText } from './SuggestedText';
-import {
-  asksForQuantity,
-  readValues,
-  startingValues,
-  supplyFormSchema,
-  valuesInUnit,
-  type SupplyOutput,
-  type SupplyValues,
-} from './supply-values';
+import { supplyFormSchema, type CheckedSupply } from './supply-schema';
+import { suggestFor } from './supply-suggestions';
+import { asksForQuantity, supplyValuesFrom, type SupplyValues } from './supply-values';
 import { inUnitOf, showStock, showStockUnit } from './supply-words';
+import { UseByFields } from './UseByFields';
 
 interface SupplyFormProps {
   treatment?: Treatment;
@@ -61,25 +52,23 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
   const units = supplyUnitsFor(treatment, (history && usualDose(history, today))?.unit);
   const spareUnit = treatment ? spareUnitFor(records, treatment) : '';
   const firstUnit = forSpares ? spareUnit : hasOthers ? '' : (units[0] ?? '');
-  const form = useCheckedForm(startingValues(context, firstUnit, forSpares), (values) =>
+  const form = useCheckedForm(supplyValuesFrom(context, firstUnit, forSpares), (values) =>
     supplyFormSchema(values, context),
   );
   const { control, values } = form;
-  const { suggestions } = readValues(values, context);
-  const [dated, setDated] = useState(values.openedOn !== '' || values.useWithinDays !== '');
-  const useBy = form.output && lastUsableDay(form.output.draft);
+  const { suggestions } = suggestFor(values, context);
 
-  function set(fields: Partial<SupplyValues>) {
-    for (const name of Object.keys(fields) as (keyof SupplyValues)[]) {
-      form.setValue(name, fields[name] ?? null, { shouldDirty: true });
+  function set(changed: Partial<SupplyValues>) {
+    for (const name of Object.keys(changed) as (keyof SupplyValues)[]) {
+      form.setValue(name, changed[name] ?? null, { shouldDirty: true });
     }
   }
-  const setUnit = (unit: string) => set(valuesInUnit(unit, values, context));
+  const fields = { control, values, context, onSet: set };
   const setSpare = (isSpare: boolean) =>
     set({ isSpare, ...(isSpare && values.unit === '' && { unit: spareUnit }) });
   const presumesWholePack =
     history && !values.isSpare && values.perDoseUse === null && isPackUnit(values.unit);
-  function commandFor({ draft, quantity }: SupplyOutput) {
+  function commandFor({ draft, quantity }: CheckedSupply) {
     if (!supply) return addSupply(treatment?.id ?? null, draft, quantity ?? 0);
     const counting = quantity === null ? [] : [countSupply(supply.id, quantity)];
     return sequence(editSupply(supply.id, draft), ...counting);
@@ -96,24 +85,11 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
           control={control}
           name="name"
           suggestions={suggestions}
+          autoCorrect={false}
           label={t('common.name')}
           hint={!treatment && t('supplies.byHand')}
         />
-        <FormText
-          control={control}
-          name="unit"
-          onInput={setUnit}
-          autoCapitalize="none"
-          label={t('common.unit')}
-        />
-        <Pills
-          label={t('supplies.commonUnits')}
-          choices={choicesOf(values.isSpare ? SPARE_UNITS : units, (unit) =>
-            showStockUnit(2, { unit }),
-          )}
-          chosen={[values.unit]}
-          onToggle={setUnit}
-        />
+        <StockUnitField {...fields} offered={values.isSpare ? SPARE_UNITS : units} />
         {presumesWholePack && (
           <Notice
             tone="warning"
@@ -148,15 +124,7 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
             onChange={setSpare}
           />
         )}
-        {history && !values.isSpare && (
-          <RateFields
-            control={control}
-            values={values}
-            context={context}
-            history={history}
-            onSet={set}
-          />
-        )}
+        {history && !values.isSpare && <RateFields {...fields} history={history} />}
         <SuggestedText
           control={control}
           name="lowThreshold"
@@ -166,28 +134,7 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
           hint={t('supplies.lowThresholdHint')}
         />
       </Panel>
-      {dated ? (
-        <Panel>
-          <FormDate control={control} name="openedOn" optional label={t('supplies.openedOn')} />
-          <FormText
-            control={control}
-            name="useWithinDays"
-            inputMode="numeric"
-            label={t('common.optional', { label: t('supplies.useWithinDays') })}
-            hint={useBy ? describeUseBy(useBy, today) : t('supplies.useWithinHint')}
-          />
-        </Panel>
-      ) : (
-        <PillButton
-          variant="text"
-          icon="calendar-outline"
-          title={t('supplies.showDates')}
-          onPress={() => {
-            setDated(true);
-            set({ openedOn: today });
-          }}
-        />
-      )}
+      <UseByFields {...fields} useBy={form.output && lastUsableDay(form.output.draft)} />
     </FormPage>
   );
 }
