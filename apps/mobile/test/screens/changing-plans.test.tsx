@@ -1,6 +1,7 @@
 import { fireEvent } from 'expo-router/testing-library';
 
 import { choose, field, fill, launch, pick, press, records, restart, wait } from '../support/app';
+import { disk } from '../support/doubles';
 import { givenSchedule, givenTaken, givenTreatment } from '../support/plans';
 import {
   backToToday,
@@ -11,6 +12,7 @@ import {
   moveClockTo,
   open,
   openTreatment,
+  SAVE_FAILED,
   sees,
   stock,
   take,
@@ -193,6 +195,42 @@ describe('steps', () => {
     expect(records().schedules).toMatchObject([{ amount: 0.3, steps }]);
   });
 
+  it('keep their own amounts for each time when an earlier one is removed', async () => {
+    const togglePerTime = () => press('A different amount for each time', 'checkbox');
+    await edit();
+    await press('Add time');
+    await togglePerTime();
+    await fill('Step 2 amount at 20:00', '7');
+    await fill('Step 3 amount at 20:00', '2');
+    await togglePerTime();
+    await press('Remove step 2');
+    await togglePerTime();
+    await press('Save');
+    expect(records().schedules[0].steps).toEqual([{ ...steps[1], amountAt: { '20:00': 2 } }]);
+  });
+
+  it('have one amount again once the box is unticked, whatever the others held', async () => {
+    await edit();
+    await press('Add time');
+    await press('A different amount for each time', 'checkbox');
+    await fill('Amount at 20:00', '7');
+    await fill('Step 2 amount at 20:00', 'x');
+    await press('Save');
+    sees(/^Enter a number/);
+    await press('A different amount for each time', 'checkbox');
+    await press('Save');
+    const [{ times, amountAt, steps: saved }] = records().schedules;
+    expect([times, amountAt, saved]).toEqual([['08:00', '20:00'], {}, steps]);
+  });
+
+  it('keep their one amount when the first time is removed', async () => {
+    await edit();
+    await press('Add time');
+    await press('Remove time 1');
+    await press('Save');
+    expect(records().schedules).toMatchObject([{ amount: 0.25, times: ['20:00'], steps }]);
+  });
+
   it('follow a postponed start if the user asks', async () => {
     await edit();
     await pick('Start date', '2027-01-06T12:00');
@@ -272,6 +310,17 @@ describe('a late dose', () => {
     sees('1 dose unrecorded since Mon 4 Jan');
     await openTreatment();
     sees('Next dose: Wed 13 Jan 08:00 · 0.25 mg');
+  });
+
+  it('keeps its sheet open during the save, to show a failure', async () => {
+    await takeLate('2027-01-04', '2027-01-06T19:00');
+    const release = disk.holdWrites();
+    disk.failAt(1);
+    await press('Count from this dose');
+    await press('Close');
+    release();
+    await wait();
+    sees(SAVE_FAILED);
   });
 
   it('shows the doses of a schedule that would not move with it', async () => {

@@ -17,22 +17,22 @@ interface AmountsFieldsProps {
 /** One amount, or one for each time of day. */
 export function AmountsFields({ control, values, step, autoFocus }: AmountsFieldsProps) {
   const { t } = useTranslation();
-  const { amounts, times, unit } = values;
+  const { perTime, times, unit } = values;
   const label =
     step === undefined ? t('common.amount') : t('schedules.stepAmount', { number: step + 2 });
   function labelAt(place: number) {
     const time = timeSchema.safeParse(times[place]).data;
-    return amounts.length > 1 && time
+    return perTime && time
       ? t('schedules.amountAt', { amount: label, time: showTime(time) })
       : label;
   }
-  return amounts.map((_, place) => (
+  return (perTime ? times : times.slice(0, 1)).map((_, place) => (
     <AmountField
       key={place}
       control={control}
       name={step === undefined ? `amounts.${place}` : `steps.${step}.amounts.${place}`}
       label={labelAt(place)}
-      unit={step === undefined && amounts.length === 1 ? undefined : unit}
+      unit={step === undefined && !perTime ? undefined : unit}
       autoFocus={autoFocus && place === 0}
     />
   ));

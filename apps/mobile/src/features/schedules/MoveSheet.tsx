@@ -30,6 +30,8 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
   const { t } = useTranslation();
   const { records, opened } = useSnapshot();
   const { busy, failure, save } = useSaving();
+  // Closed during the save, the sheet could not show a failure.
+  const leave = () => busy || onClose();
   const preview = previewSchedule(records, countFromDose(dose.id), opened);
   const endDate = preview?.schedule.endDate;
   const beside = preview?.after.schedules.some(
@@ -38,7 +40,7 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
   return (
     <Sheet
       title={t('schedules.moveTitle', { date: showDate(takenOn) })}
-      onClose={onClose}
+      onClose={leave}
       footer={
         <>
           {failure && <ErrorLine message={failure} />}
@@ -47,7 +49,7 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
             busy={busy}
             onPress={() => save(countFromDose(dose.id), onClose)}
           />
-          <PillButton variant="text" title={t('schedules.leaveAsIs')} onPress={onClose} />
+          <PillButton variant="text" title={t('schedules.leaveAsIs')} onPress={leave} />
         </>
       }
     >

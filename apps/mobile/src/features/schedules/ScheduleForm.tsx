@@ -88,7 +88,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
     >
       <Panel heading={treatment.name}>
         {schedule && <Typography variant="caption">{t('schedules.editHint')}</Typography>}
-        {values.amounts.length === 1 && (
+        {!values.perTime && (
           <AmountsFields
             control={control}
             values={values}

@@ -1,5 +1,4 @@
 import { LIMITS } from '@treatment-log/domain';
-import { useState } from 'react';
 import type { UseFormSetValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,33 +25,29 @@ export function TimesFields({ control, values, setValue }: TimesFieldsProps) {
   const { t } = useTranslation();
   const binding = useBinding<ScheduleValues, string[], CheckedSchedule>({ control, name: 'times' });
   const { value: times, error, pick } = binding;
-  const perTime = values.amounts.length > 1;
-  // Ticking the box again brings back what unticking it took.
-  const [putAway, setPutAway] = useState<string[][]>([]);
+  const { perTime } = values;
   const unused = SUGGESTED_TIMES.find((time) => !times.includes(time));
 
   /** Keeps the amounts of the schedule and of each step in line with the times. */
-  function reshape(change: (amounts: string[], place: number) => string[]) {
-    setValue('amounts', change(values.amounts, 0), { shouldDirty: true });
-    values.steps.forEach(({ amounts }, step) =>
-      setValue(`steps.${step}.amounts`, change(amounts, step + 1)),
-    );
+  function reshape(change: (amounts: string[]) => string[]) {
+    setValue('amounts', change(values.amounts));
+    values.steps.forEach(({ amounts }, step) => setValue(`steps.${step}.amounts`, change(amounts)));
   }
   function setPerTime(on: boolean) {
-    if (!on) setPutAway([values.amounts, ...values.steps.map(({ amounts }) => amounts)]);
-    reshape(([first = ''], place) =>
-      on ? times.map((_, at) => (at > 0 && putAway[place]?.[at]) || first) : [first],
-    );
+    if (on) reshape(([first = '', ...others]) => [first, ...others.map((own) => own || first)]);
+    setValue('perTime', on, { shouldDirty: true });
   }
   function add(time: string) {
-    if (perTime) reshape((amounts) => [...amounts, '']);
+    reshape((amounts) => [...amounts, '']);
     pick([...times, time]);
   }
   function remove(place: number) {
     const without = (list: string[]) => list.filter((_, at) => at !== place);
-    if (perTime) reshape(without);
-    setPutAway([]);
-    pick(without(times));
+    const left = without(times);
+    // An amount that stands for all times stays, whichever time goes.
+    reshape(perTime ? without : (amounts) => [amounts[0] ?? '', ...without(amounts).slice(1)]);
+    if (left.length === 1) setPerTime(false);
+    pick(left);
   }
   return (
     <VStack>

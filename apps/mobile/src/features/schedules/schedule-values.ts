@@ -21,20 +21,22 @@ import {
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { amountField } from '@/features/doses/dose-values';
 import { choiceField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
 import { numberText } from '@/i18n/format';
 
-import { stepsField, type StepValues } from './step-values';
+import { amountsField, stepsField, type StepValues } from './step-values';
 
 export function scheduleValuesFrom(schedule: Partial<ScheduleDraft>) {
   const { amount, amountAt = {}, steps = [], times = ['08:00'] } = schedule;
   const perTime = [{ amountAt }, ...steps].some((one) => Object.keys(one.amountAt).length > 0);
   const textsOf = (amounts: Amounts) =>
-    (perTime ? times : times.slice(0, 1)).map((time) => numberText(amountAtTime(amounts, time)));
+    times.map((time, place) =>
+      perTime || place === 0 ? numberText(amountAtTime(amounts, time)) : '',
+    );
   return {
-    /** One for all times, or one for each. The same goes for each step. */
-    amounts: amount === undefined ? [''] : textsOf({ amount, amountAt }),
+    /** One for each time, here and in each step. Without `perTime`, only the first is shown. */
+    amounts: amount === undefined ? times.map(() => '') : textsOf({ amount, amountAt }),
+    perTime,
     unit: String(schedule.unit),
     // None is preselected: a weekly injection saved as daily is dangerous.
     pattern: String(schedule.pattern ?? ''),
@@ -61,11 +63,12 @@ export type ScheduleValues = ReturnType<typeof scheduleValuesFrom>;
 
 /** `countFrom` is the date from which a first step's "after N days" counts. */
 export function scheduleFormSchema(values: ScheduleValues, countFrom: LocalDate) {
-  const { pattern, startDate } = values;
+  const { pattern, perTime, startDate } = values;
   const onlyFor = (owner: Pattern, rules: z.ZodType<number, number>) =>
     pattern === owner ? numberField(rules) : hiddenField;
   return z.object({
-    amounts: z.array(amountField),
+    amounts: amountsField(perTime),
+    perTime: z.boolean(),
     unit: choiceField(DOSE_UNITS),
     pattern: choiceField(PATTERNS),
     weekdays: pattern === 'weekdays' ? chosenWeekdaysSchema : z.array(z.number()),
@@ -78,7 +81,7 @@ export function scheduleFormSchema(values: ScheduleValues, countFrom: LocalDate)
     endDate: optionalField(
       dateSchema.superRefine(checkWith((date) => endDateProblem(date, startDate))),
     ),
-    steps: stepsField(values.steps, countFrom),
+    steps: stepsField(values.steps, perTime, countFrom),
     quantity: optionalField(numberField(typedQuantitySchema)),
     reminders: z.boolean(),
   });
@@ -93,7 +96,7 @@ function amountsFrom([amount = 0, ...others]: number[], times: LocalTime[]): Amo
 }
 
 export function draftFrom(checked: CheckedSchedule, treatmentId: string): ScheduleDraft {
-  const { amounts, onDays, offDays, steps, quantity: _, ...fields } = checked;
+  const { amounts, onDays, offDays, steps, perTime, quantity, ...fields } = checked;
   return {
     ...fields,
     ...amountsFrom(amounts, fields.times),

@@ -13,13 +13,23 @@ import { numberField } from '@/hooks/field-schemas';
 export const STEP_STARTS = ['days', 'weeks', 'date'] as const;
 
 const waitField = numberField(dayCountSchema);
-const amounts = z.array(amountField);
-const stepField = z.discriminatedUnion('by', [
-  z.object({ amounts, by: z.literal('date'), after: z.string(), from: dateSchema }),
-  z.object({ amounts, by: z.enum(['days', 'weeks']), after: waitField, from: z.string() }),
-]);
 
-export type StepValues = z.input<typeof stepField>;
+/** One amount for each time of day. Unless they are given per time, the first stands for all. */
+export const amountsField = (perTime: boolean) =>
+  z
+    .array(z.string())
+    .transform((texts) => (perTime ? texts : texts.slice(0, 1)))
+    .pipe(z.array(amountField));
+
+function stepField(perTime: boolean) {
+  const amounts = amountsField(perTime);
+  return z.discriminatedUnion('by', [
+    z.object({ amounts, by: z.literal('date'), after: z.string(), from: dateSchema }),
+    z.object({ amounts, by: z.enum(['days', 'weeks']), after: waitField, from: z.string() }),
+  ]);
+}
+
+export type StepValues = z.input<ReturnType<typeof stepField>>;
 
 /** The date of each step, or null where that cannot be told yet. */
 export function datesOfSteps(steps: StepValues[], countFrom: LocalDate) {
@@ -32,7 +42,7 @@ export function datesOfSteps(steps: StepValues[], countFrom: LocalDate) {
   return dates.slice(1);
 }
 
-export function stepsField(steps: StepValues[], countFrom: LocalDate) {
+export function stepsField(steps: StepValues[], perTime: boolean, countFrom: LocalDate) {
   const dates = datesOfSteps(steps, countFrom);
   function checkOrder(_: unknown, context: z.RefinementCtx) {
     dates.forEach((date, place) => {
@@ -42,7 +52,7 @@ export function stepsField(steps: StepValues[], countFrom: LocalDate) {
   }
   return (
     z
-      .array(stepField)
+      .array(stepField(perTime))
       // A date's error shows while an amount is still empty too.
       .superRefine(checkOrder, { when: () => true })
       .transform((checked) =>
