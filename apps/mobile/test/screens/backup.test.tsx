@@ -70,6 +70,17 @@ describe('Delete all data', () => {
     sees('No treatments yet');
   });
 
+  it('stays open while it works, to show a failure', async () => {
+    await press('Settings');
+    const release = disk.holdWrites();
+    disk.failAt(1);
+    await deleteAllData();
+    await press('Close');
+    release();
+    await wait();
+    sees(SAVE_FAILED);
+  });
+
   it('can be undone, reminders included', async () => {
     await take();
     const before = { records: records(), reminders: notifications.pending() };
@@ -176,6 +187,19 @@ describe('Merge', () => {
     sees('Import finished');
     const inOrder = [...records().schedules].sort((a, b) => a.amount - b.amount);
     expect(inOrder.map(({ endDate }) => endDate)).toEqual(ends);
+  });
+
+  it('keeps its ticks when the user comes back from a question', async () => {
+    const restock = () => given(restockSupply(records().supplies[0].id, 4));
+    const theirs = await otherPhone(restock);
+    await restock();
+    await take();
+    await pickFile(theirs);
+    await press('Count repeated restocks once', 'checkbox');
+    await press('Replace');
+    await press('Go back');
+    await press('Merge');
+    expect(stock()).toBe(13);
   });
 });
 

@@ -9,7 +9,7 @@ import { Typography } from '@/components/Typography';
 import { useToday } from '@/hooks/use-now';
 
 import { listDetails } from './effect-details';
-import { summarise } from './effect-words';
+import { describeEffect } from './effect-words';
 
 const AT_FIRST = 6;
 const AT_A_TIME = 100;
@@ -29,7 +29,7 @@ export function EffectList({ effect, ours }: EffectListProps) {
   return (
     <VStack>
       <Typography variant="caption" tone="plain">
-        {summarise(effect).join('\n') || t('backup.noEffect')}
+        {describeEffect(effect).join('\n') || t('backup.noEffect')}
       </Typography>
       {details
         .slice(0, shown)

@@ -12,6 +12,8 @@ import { offerUndo } from '@/features/common/feedback';
 import { useSaving } from '@/hooks/use-saving';
 import { eraseRecords } from '@/store/erase-records';
 
+const WORD_TO_TYPE = 'DELETE';
+
 interface EraseSheetProps {
   onClose: () => void;
 }
@@ -32,16 +34,16 @@ export function EraseSheet({ onClose }: EraseSheetProps) {
         title={t('settings.erase')}
         tone="danger"
         busy={busy}
-        disabled={typed.trim() !== t('settings.eraseWord')}
+        disabled={typed.trim() !== WORD_TO_TYPE}
         onPress={() => attempt(eraseRecords, finish)}
       />
     </>
   );
   return (
-    <Sheet title={t('settings.erase')} footer={footer} onClose={onClose}>
+    <Sheet title={t('settings.erase')} footer={footer} onClose={() => busy || onClose()}>
       <Typography tone="neutral">{t('settings.eraseMessage')}</Typography>
       <TextBox
-        label={t('settings.eraseLabel')}
+        label={t('settings.eraseLabel', { word: WORD_TO_TYPE })}
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}

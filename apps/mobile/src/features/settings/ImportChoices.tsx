@@ -1,4 +1,4 @@
-import { dateOf, timeOf, type MergePreview } from '@treatment-log/domain';
+import { dateOf, timeOf } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
@@ -8,18 +8,15 @@ import { Typography } from '@/components/Typography';
 import { showFullDate, showTime } from '@/i18n/format';
 
 import { EffectList } from './EffectList';
-import type { Examined } from './examine-file';
-import { MergeOffer } from './MergeOffer';
+import { MergeOffer, type MergeOfferProps } from './MergeOffer';
 
-interface ImportChoicesProps {
-  file: Examined;
-  busy: boolean;
-  onMerge: (preview: MergePreview) => void;
+interface ImportChoicesProps extends MergeOfferProps {
   onReplace: () => void;
 }
 
-export function ImportChoices({ file, busy, onMerge, onReplace }: ImportChoicesProps) {
+export function ImportChoices({ onReplace, ...offer }: ImportChoicesProps) {
   const { t } = useTranslation();
+  const { file, busy } = offer;
   const { exportedAt, lacks } = file.backup;
   const kinds = lacks?.map((name) => t(`backup.kinds.${name}`, { count: 2 })).join(', ');
   const [date, time] = [showFullDate(dateOf(exportedAt)), showTime(timeOf(exportedAt))];
@@ -27,7 +24,7 @@ export function ImportChoices({ file, busy, onMerge, onReplace }: ImportChoicesP
     <>
       <Typography variant="caption">{t('backup.fileDate', { date, time })}</Typography>
       {kinds && <Notice tone="warning" message={t('backup.fileLacks', { kinds })} />}
-      <MergeOffer file={file} busy={busy} onMerge={onMerge} />
+      <MergeOffer {...offer} />
       <VStack gap="md">
         <Typography role="heading" variant="strong">
           {t('backup.replaceHint')}

@@ -1,4 +1,4 @@
-import { costsAnything, replaceRecords } from '@treatment-log/domain';
+import { costsAnything, replaceRecords, type MergeChoices } from '@treatment-log/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,6 +30,8 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
   const { t } = useTranslation();
   const { share, result } = useJob(useMemo(() => examining(picked), [picked]));
   const [question, setQuestion] = useState<ReturnType<typeof nextQuestion> | 'replace'>(null);
+  // Held here, so that they are as they were on coming back from a question.
+  const [choices, setChoices] = useState<MergeChoices>({});
   const { busy, failure, save } = useSaving();
 
   function merge(file: Examined, merging: Merging) {
@@ -77,7 +79,9 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
     return (
       <ImportChoices
         file={result}
+        choices={choices}
         busy={busy}
+        onChoose={setChoices}
         onMerge={(preview) => merge(result, preview)}
         onReplace={() => (costsAnything(result.replace) ? setQuestion('replace') : replace(result))}
       />

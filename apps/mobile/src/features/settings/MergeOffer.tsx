@@ -5,7 +5,7 @@ import {
   type MergeChoices,
   type MergePreview,
 } from '@treatment-log/domain';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TickBox } from '@/components/fields/TickBox';
@@ -22,25 +22,27 @@ import { mergeWork, type Examined } from './examine-file';
 import { useJob, type Job } from './use-job';
 import { WorkMeter } from './WorkMeter';
 
-interface MergeOfferProps {
+export interface MergeOfferProps {
   file: Examined;
+  choices: MergeChoices;
   busy: boolean;
+  onChoose: (choices: MergeChoices) => void;
   onMerge: (preview: MergePreview) => void;
 }
 
-export function MergeOffer({ file: { ours, backup, merge }, busy, onMerge }: MergeOfferProps) {
+export function MergeOffer({ file, choices, busy, onChoose, onMerge }: MergeOfferProps) {
   const { t } = useTranslation();
-  const [choices, setChoices] = useState<MergeChoices>({});
+  const { ours, backup, merge } = file;
   const isPlain = !choices.bringBack && !choices.restocksOnce;
   const { share, result } = useJob(
     useCallback<Job<MergePreview>>(
-      async (onShare) => (isPlain ? merge : inSlices(mergeWork(ours, backup, choices), onShare)),
+      async (onProgress) =>
+        isPlain ? merge : inSlices(mergeWork(ours, backup, choices), onProgress),
       [isPlain, merge, ours, backup, choices],
     ),
   );
   const preview = isPlain ? merge : result;
 
-  const deleted = showCounts(merge.stayDeleted);
   const restocks = merge.repeatedRestocks.flatMap(({ supplyId, delta, at }) => {
     const supply = findById(ours.supplies, supplyId);
     if (!supply) return [];
@@ -60,12 +62,12 @@ export function MergeOffer({ file: { ours, backup, merge }, busy, onMerge }: Mer
       {merge.returning.map((name, at) => (
         <Typography key={at}>{t('backup.returning', { name })}</Typography>
       ))}
-      {deleted !== '' && (
+      {Object.keys(merge.stayDeleted).length > 0 && (
         <TickBox
           label={t('backup.bringBack')}
-          hint={t('backup.stayDeleted', { list: deleted })}
+          hint={t('backup.stayDeleted', { list: showCounts(merge.stayDeleted) })}
           value={choices.bringBack ?? false}
-          onChange={(bringBack) => setChoices({ ...choices, bringBack })}
+          onChange={(bringBack) => onChoose({ ...choices, bringBack })}
         />
       )}
       {restocks.length > 0 && (
@@ -73,7 +75,7 @@ export function MergeOffer({ file: { ours, backup, merge }, busy, onMerge }: Mer
           label={t('backup.restocksOnce')}
           hint={t('backup.repeatedRestocks', { list: restocks.join('; ') })}
           value={choices.restocksOnce ?? false}
-          onChange={(restocksOnce) => setChoices({ ...choices, restocksOnce })}
+          onChange={(restocksOnce) => onChoose({ ...choices, restocksOnce })}
         />
       )}
       <PillButton

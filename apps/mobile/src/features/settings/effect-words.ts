@@ -14,10 +14,9 @@ export const showCounts = (counts: Partial<Record<ShownKind, number>>) =>
   );
 
 /** Such as "Added: 2 doses, 1 symptom". */
-export const summarise = (effect: ImportEffect) =>
+export const describeEffect = (effect: ImportEffect) =>
   (['added', 'changed', 'lost'] as const).flatMap((how) => {
-    const list = showCounts(
-      Object.fromEntries(SHOWN_KINDS.map((name) => [name, effect[name][how].length])),
-    );
-    return list ? [t(`backup.effect.${how}`, { list })] : [];
+    const counts = SHOWN_KINDS.map((name) => [name, effect[name][how].length] as const);
+    if (counts.every(([, count]) => count === 0)) return [];
+    return t(`backup.effect.${how}`, { list: showCounts(Object.fromEntries(counts)) });
   });

@@ -65,8 +65,8 @@ function* examine(bytes: Uint8Array): Work<Examined | FileFault> {
 
 export const examining =
   (file: PickedFile): Job<Examined | FileFault> =>
-  async (onShare) => {
+  async (onProgress) => {
     if (file.size > BACKUP_LIMIT_MB * 1_000_000) return { code: 'tooLarge' };
     const bytes = await file.bytes().catch(() => null);
-    return bytes ? inSlices(examine(bytes), onShare) : { code: 'unreadable' };
+    return bytes ? inSlices(examine(bytes), onProgress) : { code: 'unreadable' };
   };

@@ -7,7 +7,7 @@ import { dispatchOrTell } from '@/features/common/feedback';
 import { t } from '@/i18n';
 import { inTurn, recordsStore } from '@/store/records-store';
 
-async function share(name: string, text: string) {
+async function shareFile(name: string, text: string) {
   try {
     await fileService.share(name, text);
   } catch (error) {
@@ -26,15 +26,15 @@ function describeLosses() {
 }
 
 /** Resolves to what the user must be told, if anything: why it failed, or what the file lacks. */
-export async function exportRecords(onShare: (share: number) => void): Promise<string | null> {
+export async function exportRecords(onProgress: (share: number) => void): Promise<string | null> {
   const now = new Date();
   const [lacks, warning] = [storage.losses().map(({ key }) => key), describeLosses()];
   try {
     const text = await inSlices(
       workOutBackup(recordsStore.getState().records, now, lacks),
-      onShare,
+      onProgress,
     );
-    await share(`treatment-log-${dateOf(now)}.json`, text);
+    await shareFile(`treatment-log-${dateOf(now)}.json`, text);
   } catch (error) {
     return t(isOutOfRoom(error) ? 'backup.exportFailed' : 'backup.shareFailed');
   }

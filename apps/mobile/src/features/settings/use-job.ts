@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export type Job<Result> = (onShare: (share: number) => void) => Promise<Result>;
+export type Job<Result> = (onProgress: (share: number) => void) => Promise<Result>;
 
 class Abandoned extends Error {}
 

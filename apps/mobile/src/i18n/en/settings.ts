@@ -17,7 +17,6 @@ export const settings = {
   eraseCaption: 'Every record and reminder on this device',
   eraseMessage:
     'This removes every treatment, dose, supply, symptom and metric from this device, and cancels all reminders. Files that you exported elsewhere are not affected.',
-  eraseWord: 'DELETE',
-  eraseLabel: 'Type DELETE to confirm',
+  eraseLabel: 'Type {{word}} to confirm',
   erased: 'All data deleted',
 };
