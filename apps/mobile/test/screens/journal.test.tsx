@@ -101,6 +101,27 @@ describe('metrics', () => {
     expect(records().metrics).toMatchObject([{ value: 20, at, note: 'Morning' }]);
   });
 
+  it('keeps a corrected value through a slip to another type', async () => {
+    await given(reading('weight', 90));
+    await openMetrics();
+    await openEntry('90 kg');
+    await fill('Weight', '87');
+    await choose('Waist');
+    expect(field('Waist')).toHaveDisplayValue('');
+    await choose('Weight');
+    await press('Save');
+    expect(records().metrics).toMatchObject([{ type: 'weight', value: 87 }]);
+  });
+
+  it('keeps the stored value when only the kind of measurement is corrected', async () => {
+    await given(reading('waist', 92), changeSettings({ unitSystem: 'imperial' }));
+    await openMetrics();
+    await openEntry('36.22 in');
+    await choose('Hip');
+    await press('Save');
+    expect(records().metrics).toMatchObject([{ type: 'hip', value: 92 }]);
+  });
+
   it('drops a typed weight when the type becomes mood', async () => {
     await open('/metrics/new');
     await fill('Weight', '3');
@@ -134,6 +155,15 @@ describe('symptoms', () => {
     expect(screen.queryByText('9 of 10')).toBeNull();
     await press('Undo');
     expect(screen.getByText('9 of 10')).toBeOnTheScreen();
+  });
+
+  it('keeps an old name in view once it is picked', async () => {
+    const names = ['Rash', 'Ache', 'Bloating', 'Chills', 'Dizziness', 'Fatigue', 'Nausea'];
+    await given(...names.map((name) => saveSymptom(null, { name, severity: 1, notes: '' })));
+    await open('/symptoms/new');
+    await fill('Symptom name', 'ra');
+    await press('Rash', 'checkbox');
+    expect(screen.getByRole('checkbox', { name: 'Rash' })).toBeChecked();
   });
 
   it('refuses a future date', async () => {

@@ -1,10 +1,4 @@
-import {
-  METRIC_TYPES,
-  saveMetric,
-  storedUnitOf,
-  type MetricEntry,
-  type MetricType,
-} from '@treatment-log/domain';
+import { METRIC_TYPES, saveMetric, type MetricEntry, type MetricType } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { choicesOf } from '@/components/fields/Segments';
@@ -17,7 +11,12 @@ import { NoteField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRecords } from '@/hooks/use-records';
 
-import { metricDefaults, metricFields, type MetricInput, type MetricValues } from './metric-fields';
+import {
+  metricValuesFrom,
+  metricFormSchema,
+  type CheckedMetric,
+  type MetricValues,
+} from './metric-values';
 import { ReadingFields } from './ReadingFields';
 
 interface MetricFormProps {
@@ -29,19 +28,11 @@ interface MetricFormProps {
 export function MetricForm({ entry, initialType }: MetricFormProps) {
   const { t } = useTranslation();
   const { unitSystem } = useRecords().settings;
-  const defaults = metricDefaults(entry, unitSystem, initialType);
-  const form = useCheckedForm<MetricValues, MetricInput>(defaults, (values) =>
-    metricFields(values, entry, unitSystem),
+  const defaults = metricValuesFrom(entry, unitSystem, initialType);
+  const form = useCheckedForm<MetricValues, CheckedMetric>(defaults, (values) =>
+    metricFormSchema(values, entry, unitSystem),
   );
   const { control, values } = form;
-
-  // A typed number is kept only for a type with the same unit.
-  function carryValueTo(type: string) {
-    const next = METRIC_TYPES.find((known) => known === type);
-    if (next && storedUnitOf(next) === storedUnitOf(values.type)) return;
-    form.setValue('value', type === defaults.type ? defaults.value : '', { shouldDirty: true });
-    form.clearErrors('value');
-  }
 
   return (
     <FormPage
@@ -56,9 +47,9 @@ export function MetricForm({ entry, initialType }: MetricFormProps) {
           label={t('metrics.type')}
           choices={choicesOf(METRIC_TYPES, (type) => t(`metrics.types.${type}`))}
           columns={3}
-          onPicked={carryValueTo}
+          onPicked={() => form.clearErrors('value')}
         />
-        <ReadingFields control={control} type={values.type} system={unitSystem} />
+        <ReadingFields key={values.type} control={control} type={values.type} system={unitSystem} />
       </Panel>
       <Panel>
         <FormEntryTime control={control} name="at" stored={entry} />

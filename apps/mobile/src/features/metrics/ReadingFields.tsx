@@ -11,14 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { choicesOf } from '@/components/fields/Segments';
 import { FormChoice } from '@/components/form/FormChoice';
 import { FormText } from '@/components/form/FormText';
-import { AmountField } from '@/features/common/EntryFields';
 
-import type { MetricInput, MetricValues } from './metric-fields';
+import type { CheckedMetric, MetricValues } from './metric-values';
 
 const SCORES = choicesOf<string>(['1', '2', '3', '4', '5']);
 
 interface ReadingFieldsProps {
-  control: Control<MetricValues, unknown, MetricInput>;
+  control: Control<MetricValues, unknown, CheckedMetric>;
   type: MetricType;
   system: UnitSystem;
 }
@@ -43,16 +42,13 @@ export function ReadingFields({ control, type, system }: ReadingFieldsProps) {
     });
   }
 
-  const { unit } = displayUnit(METRIC_RANGES[type].unit, system);
+  const stored = METRIC_RANGES[type].unit;
+  const { unit } = displayUnit(stored, system);
+  const field = { control, name: `value.${stored}` } as const;
   const name = t(`metrics.types.${type}`);
   return unit === 'score' ? (
-    <FormChoice
-      control={control}
-      name="value"
-      label={withUnit(name, t('metrics.scoreRange'))}
-      choices={SCORES}
-    />
+    <FormChoice {...field} label={withUnit(name, t('metrics.scoreRange'))} choices={SCORES} />
   ) : (
-    <AmountField control={control} name="value" label={name} unit={t(`units.${unit}`)} />
+    <FormText {...field} label={withUnit(name, t(`units.${unit}`))} inputMode="decimal" />
   );
 }

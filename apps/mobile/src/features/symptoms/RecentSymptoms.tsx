@@ -18,8 +18,10 @@ export function RecentSymptoms({ typed, onPick }: RecentSymptomsProps) {
   const { symptoms } = useRecords();
   const names = symptomNames(symptoms);
   const chosen = names.filter((name) => foldName(name) === foldName(typed));
-  const offered =
-    chosen.length > 0 ? names : names.filter((name) => foldName(name).includes(foldName(typed)));
+  const isRecent = names.slice(0, MOST_SHOWN).some((name) => chosen.includes(name));
+  const offered = isRecent
+    ? names
+    : names.filter((name) => foldName(name).includes(foldName(typed)));
   if (offered.length === 0) return null;
   return (
     <Pills

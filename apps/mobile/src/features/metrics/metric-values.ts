@@ -8,7 +8,6 @@ import {
   parseTypedNumber,
   PRESSURE_RANGES,
   rangeProblem,
-  storedUnitOf,
   type MetricEntry,
   type MetricRange,
   type MetricType,
@@ -20,17 +19,23 @@ import { z } from 'zod';
 import { entryTimeField, hiddenField, numberField, optionalField } from '@/hooks/field-schemas';
 import { decimalMark, numberText } from '@/i18n/format';
 
-export function metricDefaults(
+/** An entry's value as a field shows it. It is empty for a range in another unit. */
+function valueText(entry: MetricEntry | undefined, { unit }: MetricRange, system: UnitSystem) {
+  if (entry?.unit !== unit || entry.value === null) return '';
+  return numberText(displayUnit(unit, system).toShown(entry.value));
+}
+
+export function metricValuesFrom(
   entry: MetricEntry | undefined,
   system: UnitSystem,
   initialType: MetricType = 'weight',
 ) {
-  const type = entry?.type ?? initialType;
-  const stored = entry?.value ?? null;
-  const { toShown } = displayUnit(storedUnitOf(type), system);
   return {
-    type,
-    value: stored === null ? '' : numberText(toShown(stored)),
+    type: entry?.type ?? initialType,
+    /** A text for each unit, so that a change of type neither carries a number over nor loses it. */
+    value: Object.fromEntries(
+      Object.values(METRIC_RANGES).map((range) => [range.unit, valueText(entry, range, system)]),
+    ),
     systolic: numberText(entry?.systolic),
     diastolic: numberText(entry?.diastolic),
     pulse: numberText(entry?.pulse),
@@ -39,7 +44,7 @@ export function metricDefaults(
   };
 }
 
-export type MetricValues = ReturnType<typeof metricDefaults>;
+export type MetricValues = ReturnType<typeof metricValuesFrom>;
 
 /** Typed in the user's units, and stored in metric. */
 function rangedField(range: MetricRange, system: UnitSystem) {
@@ -49,14 +54,18 @@ function rangedField(range: MetricRange, system: UnitSystem) {
   );
 }
 
-function valueField(values: MetricValues, entry: MetricEntry | undefined, system: UnitSystem) {
-  if (values.type === 'bloodPressure') return hiddenField;
+function valueField(
+  { type, value }: MetricValues,
+  entry: MetricEntry | undefined,
+  system: UnitSystem,
+) {
+  if (type === 'bloodPressure') return z.record(z.string(), z.string()).transform(() => null);
+  const range = METRIC_RANGES[type];
   // The field shows a rounded value, which must not replace the stored one.
   const untouched =
-    entry?.type === values.type && values.value === metricDefaults(entry, system).value;
-  return untouched
-    ? z.string().transform(() => entry.value)
-    : rangedField(METRIC_RANGES[values.type], system);
+    entry?.unit === range.unit && value[range.unit] === valueText(entry, range, system);
+  const field = untouched ? z.string().transform(() => entry.value) : rangedField(range, system);
+  return z.object({ [range.unit]: field }).transform((checked) => checked[range.unit] ?? null);
 }
 
 function pressureFields(values: MetricValues, system: UnitSystem) {
@@ -74,7 +83,7 @@ function pressureFields(values: MetricValues, system: UnitSystem) {
   };
 }
 
-export const metricFields = (
+export const metricFormSchema = (
   values: MetricValues,
   entry: MetricEntry | undefined,
   system: UnitSystem,
@@ -87,4 +96,4 @@ export const metricFields = (
     note: noteSchema,
   });
 
-export type MetricInput = z.output<ReturnType<typeof metricFields>>;
+export type CheckedMetric = z.output<ReturnType<typeof metricFormSchema>>;
