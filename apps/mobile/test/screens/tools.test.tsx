@@ -38,10 +38,12 @@ it('converts mcg to mg for a volume, but never IU', async () => {
   await fill('Entered amount to draw (mcg)', '250');
   shows('0.05 mL');
   shows('5 units');
+  await fill('Entered amount', '50');
+  shows('1 unit');
 
   chooseUnit('Unit of the entered amount', 'IU');
   shows(/IU does not convert/);
-  expect(screen.queryByText('5 units')).toBeNull();
+  expect(screen.queryByText('1 unit')).toBeNull();
 });
 
 it('says when a volume is more than the vial or the syringe holds', async () => {

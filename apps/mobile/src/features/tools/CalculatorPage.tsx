@@ -23,7 +23,7 @@ interface CalculatorPageProps extends PropsWithChildren {
   /** Null until every field holds a usable number. */
   results: { value: number; unit: string; note?: string }[] | null;
   /** What makes the results implausible. It stands above them. */
-  warning?: string;
+  warning?: string | false;
   /** What the fields are showing. */
   errors: (string | undefined)[];
 }

@@ -1,4 +1,4 @@
-import { convertDose, volumeFor } from '@treatment-log/domain';
+import { convertDose, roundResult, volumeFor } from '@treatment-log/domain';
 import { useTranslation } from 'react-i18next';
 
 import { CalculatorPage } from './CalculatorPage';
@@ -20,19 +20,19 @@ export function VolumeTool() {
       : null;
   const results = volume && [
     { value: volume.ml, unit: t('units.mL') },
-    { value: volume.syringeUnits, unit: t('tools.syringeUnits'), note: t('tools.syringeNote') },
+    {
+      value: volume.syringeUnits,
+      unit: t('tools.syringeUnits', { count: roundResult(volume.syringeUnits) }),
+      note: t('tools.syringeNote'),
+    },
   ];
-  const warning = [
-    volume?.overVial && t('tools.overVial'),
-    volume?.overSyringe && t('tools.overSyringe'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const excesses = (['overVial', 'overSyringe'] as const).filter((excess) => volume?.[excess]);
+  const warning = excesses.map((excess) => t(`tools.${excess}`)).join(' ');
   return (
     <CalculatorPage
       tool="volume"
       results={results}
-      warning={warning && t('tools.checkAmounts', { warning })}
+      warning={excesses.length > 0 && t('tools.checkAmounts', { warning })}
       errors={[drug.error, diluent.error, entered.error, conflict]}
     >
       <VialFields drug={drug} diluent={diluent} />
