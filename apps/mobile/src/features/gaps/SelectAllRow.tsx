@@ -5,15 +5,18 @@ import { PillButton } from '@/components/PillButton';
 import { HStack } from '@/components/Stacks';
 import { Typography } from '@/components/Typography';
 
+/** What the button would do. Null if it would change nothing. */
+export type TickAction = 'tick' | 'untick' | null;
+
 interface SelectAllRowProps {
   title: string;
   /** It stands for one day, not the whole list. */
   forDay?: boolean;
-  allTicked: boolean;
+  action: TickAction;
   onTick: (on: boolean) => void;
 }
 
-export function SelectAllRow({ title, forDay, allTicked, onTick }: SelectAllRowProps) {
+export function SelectAllRow({ title, forDay, action, onTick }: SelectAllRowProps) {
   const { t } = useTranslation();
   return (
     <HStack style={styles.row}>
@@ -23,9 +26,10 @@ export function SelectAllRow({ title, forDay, allTicked, onTick }: SelectAllRowP
       <PillButton
         compact
         variant={forDay ? 'text' : 'outlined'}
-        title={t(allTicked ? 'doses.untickAll' : 'gaps.selectAll')}
+        title={t(action === 'untick' ? 'doses.untickAll' : 'gaps.selectAll')}
         about={forDay ? title : t('gaps.allDays')}
-        onPress={() => onTick(!allTicked)}
+        disabled={!action}
+        onPress={() => onTick(action === 'tick')}
       />
     </HStack>
   );

@@ -23,12 +23,13 @@ interface UnrecordedActionsProps {
   listed: Occurrence[];
   ticked: Occurrence[];
   canLeave?: boolean;
+  onSaved: () => void;
 }
 
 const takeOnTime = (occurrences: Occurrence[], despiteCount: boolean) =>
   recordMany(occurrences.map((one) => asScheduled(one, 'taken', one.at, { despiteCount })));
 
-export function UnrecordedActions({ listed, ticked, canLeave }: UnrecordedActionsProps) {
+export function UnrecordedActions({ listed, ticked, canLeave, onSaved }: UnrecordedActionsProps) {
   const { t } = useTranslation();
   const { busy, failure, save } = useSaving({ staysOpen: true });
   const [despiteCount, setDespiteCount] = useState(false);
@@ -42,6 +43,7 @@ export function UnrecordedActions({ listed, ticked, canLeave }: UnrecordedAction
     if (saved.change.doses) announceRecorded(saved);
     else offerUndo(t('gaps.left'), saved);
     setDespiteCount(false);
+    onSaved();
     if (none || ticked.length === listed.length) goBack();
   }
   return (

@@ -9,7 +9,7 @@ import { VStack } from '@/components/Stacks';
 import { useRecords } from '@/hooks/use-records';
 import { COLUMN, SPACE } from '@/theme/tokens';
 
-import { SelectAllRow } from './SelectAllRow';
+import { SelectAllRow, type TickAction } from './SelectAllRow';
 import { UnrecordedActions } from './UnrecordedActions';
 import { UnrecordedDay } from './UnrecordedDay';
 
@@ -37,8 +37,10 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
   // A close dose is ticked only by hand.
   const tickAll = (some: readonly Occurrence[], on: boolean) =>
     tick(on ? some.filter((one) => !closeTo(one)) : some, on);
-  const allTicked = (some: readonly Occurrence[]) =>
-    some.some(({ key }) => keys.has(key)) && some.every((one) => keys.has(one.key) || closeTo(one));
+  function actionFor(some: readonly Occurrence[]): TickAction {
+    if (some.some((one) => !keys.has(one.key) && !closeTo(one))) return 'tick';
+    return some.some(({ key }) => keys.has(key)) ? 'untick' : null;
+  }
 
   return (
     <StackPage
@@ -46,7 +48,13 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
       title={title}
       footer={
         occurrences.length > 0 && (
-          <UnrecordedActions listed={occurrences} ticked={ticked} canLeave={canLeave} />
+          <UnrecordedActions
+            listed={occurrences}
+            ticked={ticked}
+            canLeave={canLeave}
+            // Or else an Undo would bring its doses back ticked, perhaps out of view.
+            onSaved={() => setKeys(new Set())}
+          />
         )
       }
     >
@@ -63,7 +71,7 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
             {occurrences.length > 0 && (
               <SelectAllRow
                 title={t('gaps.tickedOf', { ticked: ticked.length, total: occurrences.length })}
-                allTicked={allTicked(occurrences)}
+                action={actionFor(occurrences)}
                 onTick={(on) => tickAll(occurrences, on)}
               />
             )}
@@ -80,7 +88,7 @@ export function UnrecordedList({ title, occurrences, canLeave, children }: Unrec
               ticked: keys.has(occurrence.key),
               close: closeTo(occurrence),
             }))}
-            allTicked={allTicked(doses)}
+            action={actionFor(doses)}
             onTick={tick}
             onTickAll={(on) => tickAll(doses, on)}
           />
