@@ -17,11 +17,14 @@ let signature: string | undefined;
 
 function write(change: (records: IDBObjectStore) => void) {
   return store('readwrite', (records) => {
-    const writer = records.get(WRITER_KEY);
-    writer.onsuccess = () => {
-      if (signature === undefined || writer.result === signature) change(records);
-      else records.transaction.abort();
-    };
+    change(records);
+    if (signature === undefined) {
+      // Left to itself, it would commit only after the page had heard back from each request.
+      records.transaction.commit();
+    } else {
+      const writer = records.get(WRITER_KEY);
+      writer.onsuccess = () => writer.result === signature || records.transaction.abort();
+    }
     return promisifyRequest(records.transaction).catch((error) => {
       throw error ?? new TakenOver();
     });
