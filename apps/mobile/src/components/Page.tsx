@@ -1,15 +1,29 @@
 import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '@/hooks/use-keyboard';
 import { themedStyles } from '@/theme/palette';
 import { COLUMN, SPACE } from '@/theme/tokens';
 
 import { Snackbar } from './Snackbar';
 
-// A page with only text has nothing else that a browser's keyboard could scroll it from.
-export const KEYBOARD_SCROLLABLE = Platform.OS === 'web' ? ({ tabIndex: 0 } as const) : {};
+export const SCROLL_PROPS: ScrollViewProps = {
+  keyboardShouldPersistTaps: 'handled',
+  ...Platform.select<ScrollViewProps>({
+    // A page with only text has nothing else that a browser's keyboard could scroll it from.
+    web: { tabIndex: 0 },
+    // iOS's number pad has no key that closes it.
+    default: { keyboardDismissMode: 'on-drag' },
+  }),
+};
 
 interface PageProps extends PropsWithChildren {
   /** Stays put above the content. */
@@ -24,28 +38,22 @@ interface PageProps extends PropsWithChildren {
 
 export function Page({ header, footer, clearance, list, children }: PageProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = clearance ?? (footer ? SPACE.lg : insets.bottom + SPACE.xl);
+  const [{ top }, bottom] = [useSafeAreaInsets(), useBottomInset()];
+  const paddingBottom = clearance ?? (footer ? SPACE.lg : bottom + SPACE.xl);
   const focused = useIsFocused();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.ground, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.ground, { paddingTop: top }]}>
       {header}
       {list ? (
         children
       ) : (
-        <ScrollView
-          {...KEYBOARD_SCROLLABLE}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <ScrollView {...SCROLL_PROPS} contentContainerStyle={[styles.content, { paddingBottom }]}>
           {children}
         </ScrollView>
       )}
       {focused && <Snackbar clearance={footer ? 0 : paddingBottom - SPACE.sm} />}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
-          {footer}
-        </View>
+        <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.md) }]}>{footer}</View>
       )}
     </KeyboardAvoidingView>
   );

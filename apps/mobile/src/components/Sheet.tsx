@@ -1,15 +1,25 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '@/hooks/use-keyboard';
+import { isSaving } from '@/hooks/use-saving';
 import { themedStyles } from '@/theme/palette';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { Typography } from './Typography';
 import { useAsOpenSheet } from './open-sheet';
-import { KEYBOARD_SCROLLABLE } from './Page';
+import { SCROLL_PROPS } from './Page';
 import { RoundButton } from './RoundButton';
 import { claimTap } from './second-tap';
 
@@ -29,15 +39,21 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, footer, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const [{ top }, bottom] = [useSafeAreaInsets(), useBottomInset()];
   const shown = useIsFocused();
-  useAsOpenSheet(shown, onClose);
+  // Closed during a save, it could not show a failure.
+  const close = () => isSaving() || onClose();
+  useAsOpenSheet(shown, close);
   const [translateY] = useState(() => new Animated.Value(SLIDE_FROM));
   useEffect(() => {
     if (SLIDE_FROM) Animated.timing(translateY, SLIDE).start();
   }, [translateY]);
+  // It would open beneath a keyboard that is already up.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
-  const paddingBottom = Math.max(insets.bottom, SPACE.lg);
+  const paddingBottom = Math.max(bottom, SPACE.lg);
   return (
     <Modal
       transparent
@@ -45,16 +61,16 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
       navigationBarTranslucent
       aria-label={title}
       visible={shown}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
-          style={[styles.outside, { minHeight: insets.top + SPACE.lg }]}
+          style={[styles.outside, { minHeight: top + SPACE.lg }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) => claimTap(event) && onClose()}
+          onResponderRelease={(event) => claimTap(event) && close()}
         />
         <Animated.View
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={close}
           style={[styles.sheet, { paddingBottom, transform: [{ translateY }] }]}
         >
           <View style={styles.handle} />
@@ -62,13 +78,12 @@ export function Sheet({ title, footer, onClose, children }: SheetProps) {
             <Typography role="heading" variant="heading" style={styles.title}>
               {title}
             </Typography>
-            <RoundButton icon="close" variant="field" label={t('common.close')} onPress={onClose} />
+            <RoundButton icon="close" variant="field" label={t('common.close')} onPress={close} />
           </View>
           <ScrollView
             // Another question starts at its top.
             key={title}
-            {...KEYBOARD_SCROLLABLE}
-            keyboardShouldPersistTaps="handled"
+            {...SCROLL_PROPS}
             contentContainerStyle={styles.content}
           >
             {children}

@@ -7,6 +7,7 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
 } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -61,6 +62,9 @@ export function useCheckedForm<Values extends FieldValues, Output>(
     values,
     status,
     finish,
+    /** Sets a value as the user's own change, for a control that is not bound to its field. */
+    edit: <Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) =>
+      form.setValue(name, value, { shouldDirty: true }),
     save: (command: Command, onSaved?: (saved: Accepted) => void) =>
       save(command, (saved) => {
         onSaved?.(saved);

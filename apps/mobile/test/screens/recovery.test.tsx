@@ -1,6 +1,6 @@
 import { changeSettings } from '@treatment-log/domain';
 
-import { press, records, restart, screen, wait } from '../support/app';
+import { control, press, records, restart, screen, wait } from '../support/app';
 import { disk, files } from '../support/doubles';
 import {
   deleteAllData,
@@ -96,6 +96,32 @@ describe('storage that cannot be read', () => {
     await deleteAllData();
     sees('I am 18 or older');
     expect(disk.keysOf('treatments')).toEqual([]);
+  });
+});
+
+describe('a slow save', () => {
+  it('shows that it is at work only once the wait can be felt', async () => {
+    await launchWithRoutine();
+    const release = disk.holdWrites();
+    await take();
+    expect(control('Save')).not.toBeBusy();
+    await wait(300);
+    expect(control('Save')).toBeBusy();
+    release();
+    await wait();
+  });
+
+  it('is reported on Today if it fails after its page was left', async () => {
+    await launchWithRoutine();
+    await take();
+    await press('Log one-off dose');
+    const release = disk.holdWrites();
+    await press('Save');
+    await press('Back');
+    disk.failAt(1);
+    release();
+    await wait();
+    sees(/^A change that was waiting for storage could not be saved/);
   });
 });
 

@@ -1,4 +1,8 @@
-import { choose, field, fill, launch, pick, press, records, restart } from '../support/app';
+import { within } from 'expo-router/testing-library';
+import { Dimensions, ScrollView } from 'react-native';
+
+import { choose, field, fill, launch, pick, press, records, restart, screen } from '../support/app';
+import { setKeyboard } from '../support/device-events';
 import { disk } from '../support/doubles';
 import {
   backToToday,
@@ -85,4 +89,19 @@ it('deletes a treatment with everything, and undoes that', async () => {
   await press('Undo');
   expectRows(/Taken 09:00/);
   expect(stock()).toBe(9);
+});
+
+it('keeps only the rate beside Save while the keyboard is up', async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  await launchWithRoutine();
+  await open(`/schedules/${records().schedules[0].id}`);
+  const scrolls = (text) =>
+    within(screen.UNSAFE_getAllByType(ScrollView).at(-1)).queryByText(text) !== null;
+  expect(scrolls(/Next dates/)).toBe(false);
+
+  setKeyboard('shown');
+  sees('7 doses a week');
+  expect([scrolls(/7 doses a week/), scrolls(/Next dates/)]).toEqual([false, true]);
+  setKeyboard('hidden');
+  expect(scrolls(/Next dates/)).toBe(false);
 });

@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useKeyboardShown } from '@/hooks/use-keyboard';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { asLines } from '@/i18n/format';
 
 import { goBack } from '../go-back';
 import { Notice } from '../Notice';
@@ -11,10 +13,13 @@ import { SaveBar, type SaveBarProps } from './SaveBar';
 
 const ROOMY_HEIGHT = 700;
 
+const Preview = ({ lines }: { lines: string[] }) =>
+  lines.length > 0 && <Notice icon="calendar-outline" message={asLines(...lines)} />;
+
 interface FormPageProps extends PropsWithChildren<SaveBarProps> {
   title: string;
-  /** What saving would lead to. It sits by Save, where it cannot be missed, if there is room. */
-  preview?: ReactNode;
+  /** What saving would lead to. Its first line sits by Save, and the rest too if there is room. */
+  preview?: string[];
   /** What saving would take away. It always sits by Save. */
   warning?: string | false;
   /** Where to go when the form has finished, if not back. */
@@ -25,7 +30,7 @@ interface FormPageProps extends PropsWithChildren<SaveBarProps> {
 export function FormPage({
   title,
   status,
-  preview,
+  preview = [],
   warning,
   saveTitle,
   onSave,
@@ -33,7 +38,8 @@ export function FormPage({
   children,
 }: FormPageProps) {
   const { height, fontScale } = useWindowDimensions();
-  const roomy = height / fontScale >= ROOMY_HEIGHT;
+  const roomy = !useKeyboardShown() && height / fontScale >= ROOMY_HEIGHT;
+  const pinned = roomy ? preview.length : 1;
   const { dirty, finished } = status;
   const guard = useLeaveGuard(dirty && !finished);
   const close = useEffectEvent(onFinished);
@@ -46,14 +52,14 @@ export function FormPage({
       title={title}
       footer={
         <>
-          {roomy && preview}
+          <Preview lines={preview.slice(0, pinned)} />
           {warning && <Notice tone="warning" icon="alert-circle-outline" message={warning} />}
           <SaveBar status={status} saveTitle={saveTitle} onSave={onSave} />
         </>
       }
     >
       {children}
-      {!roomy && preview}
+      <Preview lines={preview.slice(pinned)} />
       {guard.asking && <DiscardSheet onStay={guard.stay} onDiscard={guard.leave} />}
     </StackPage>
   );

@@ -19,16 +19,14 @@ export function FormSheet({ title, onClose, children, ...bar }: FormSheetProps) 
     if (status.finished) close();
   }, [status.finished]);
 
-  function requestClose() {
-    // Closed during a save, the sheet could not show a failure.
-    if (status.busy) return;
-    if (status.dirty) setAsking(true);
-    else onClose();
-  }
   if (status.finished) return null;
   if (asking) return <Sheet {...question} />;
   return (
-    <Sheet title={title} footer={<SaveBar {...bar} />} onClose={requestClose}>
+    <Sheet
+      title={title}
+      footer={<SaveBar {...bar} />}
+      onClose={status.dirty ? () => setAsking(true) : onClose}
+    >
       {children}
     </Sheet>
   );

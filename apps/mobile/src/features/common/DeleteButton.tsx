@@ -27,26 +27,46 @@ interface DeleteButtonProps extends PropsWithChildren {
   onDeleted: () => void;
 }
 
-/** Every delete: a confirmation, the save, then five seconds to undo. */
-export function DeleteButton({
-  title,
-  message,
-  removal,
-  gentler,
-  onDeleted,
-  children,
-}: DeleteButtonProps) {
+function DeleteSheet(props: DeleteButtonProps & { onClose: () => void }) {
+  const { title, message, removal, gentler, onDeleted, onClose, children } = props;
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
   const { busy, failure, save } = useSaving();
-  const close = () => setAsking(false);
   const run = ({ command, done }: Removal) =>
     save(command, (saved) => {
-      close();
+      onClose();
       if (done) offerUndo(done, saved);
       onDeleted();
     });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Typography tone="neutral">{message}</Typography>
+      {children}
+      {failure && <ErrorLine message={failure} />}
+      <VStack>
+        {gentler && (
+          <PillButton
+            title={gentler.title ?? ''}
+            variant="outlined"
+            disabled={busy}
+            onPress={() => run(gentler)}
+          />
+        )}
+        <PillButton
+          title={removal.title ?? t('common.delete')}
+          tone="danger"
+          busy={busy}
+          onPress={() => run(removal)}
+        />
+        <PillButton title={t('common.cancel')} variant="text" disabled={busy} onPress={onClose} />
+      </VStack>
+    </Sheet>
+  );
+}
 
+/** Every delete: a confirmation, the save, then five seconds to undo. */
+export function DeleteButton(props: DeleteButtonProps) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
   return (
     <>
       <PillButton
@@ -55,29 +75,7 @@ export function DeleteButton({
         tone="danger"
         onPress={() => setAsking(true)}
       />
-      {asking && (
-        <Sheet title={title} onClose={close}>
-          <Typography tone="neutral">{message}</Typography>
-          {children}
-          {failure && <ErrorLine message={failure} />}
-          <VStack>
-            {gentler && (
-              <PillButton
-                title={gentler.title ?? ''}
-                variant="outlined"
-                onPress={() => run(gentler)}
-              />
-            )}
-            <PillButton
-              title={removal.title ?? t('common.delete')}
-              tone="danger"
-              busy={busy}
-              onPress={() => run(removal)}
-            />
-            <PillButton title={t('common.cancel')} variant="text" onPress={close} />
-          </VStack>
-        </Sheet>
-      )}
+      {asking && <DeleteSheet {...props} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -30,8 +30,6 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
   const { t } = useTranslation();
   const { records, opened } = useSnapshot();
   const { busy, failure, save } = useSaving();
-  // Closed during the save, the sheet could not show a failure.
-  const leave = () => busy || onClose();
   const preview = previewSchedule(records, countFromDose(dose.id), opened);
   const endDate = preview?.schedule.endDate;
   const beside = preview?.after.schedules.some(
@@ -40,7 +38,7 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
   return (
     <Sheet
       title={t('schedules.moveTitle', { date: showDate(takenOn) })}
-      onClose={leave}
+      onClose={onClose}
       footer={
         <>
           {failure && <ErrorLine message={failure} />}
@@ -49,7 +47,12 @@ export function MoveSheet({ move: { dose, takenOn, days, followers }, onClose }:
             busy={busy}
             onPress={() => save(countFromDose(dose.id), onClose)}
           />
-          <PillButton variant="text" title={t('schedules.leaveAsIs')} onPress={leave} />
+          <PillButton
+            variant="text"
+            title={t('schedules.leaveAsIs')}
+            disabled={busy}
+            onPress={onClose}
+          />
         </>
       }
     >

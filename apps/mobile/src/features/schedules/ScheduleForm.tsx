@@ -13,23 +13,20 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/fields/SwitchRow';
 import { FormDate } from '@/components/form/FormDate';
 import { FormPage } from '@/components/form/FormPage';
-import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Typography } from '@/components/Typography';
 import { UnitField } from '@/features/common/EntryFields';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useNow, useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
-import { asLines } from '@/i18n/format';
 
 import { AmountsFields } from './AmountsFields';
 import { DeleteSchedule } from './DeleteSchedule';
 import { PatternFields } from './PatternFields';
-import { showGapToNext, showLeftToday, showMissesRemoved } from './preview-words';
+import { showMissesRemoved, showPreview } from './preview-words';
 import { QuantityField } from './QuantityField';
 import { QuestionSheet } from './QuestionSheet';
 import { draftFrom, scheduleFormSchema, scheduleValuesFrom } from './schedule-values';
-import { showNextDates, showRate } from './schedule-words';
 import { StartDateField } from './StartDateField';
 import { StepFields } from './StepFields';
 import { TimesFields } from './TimesFields';
@@ -71,19 +68,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
       onSave={form.handleSubmit((checked) =>
         saving.attempt(draftFrom(checked, treatment.id), checked.quantity),
       )}
-      preview={
-        preview && (
-          <Notice
-            icon="calendar-outline"
-            message={asLines(
-              showRate(draft),
-              showNextDates(preview.nextDates),
-              showLeftToday(preview),
-              showGapToNext(preview),
-            )}
-          />
-        )
-      }
+      preview={preview ? showPreview(draft, preview) : []}
       warning={preview ? showMissesRemoved(preview) : false}
     >
       <Panel heading={treatment.name}>
@@ -109,7 +94,7 @@ export function ScheduleForm({ treatment, schedule }: ScheduleFormProps) {
         <SwitchRow
           label={t('schedules.reminders')}
           value={values.reminders}
-          onChange={(on) => setValue('reminders', on, { shouldDirty: true })}
+          onChange={(on) => form.edit('reminders', on)}
         />
       </Panel>
       <StepFields control={control} values={values} countFrom={countFrom(values.startDate)} />

@@ -40,7 +40,7 @@ export function EraseSheet({ onClose }: EraseSheetProps) {
     </>
   );
   return (
-    <Sheet title={t('settings.erase')} footer={footer} onClose={() => busy || onClose()}>
+    <Sheet title={t('settings.erase')} footer={footer} onClose={onClose}>
       <Typography tone="neutral">{t('settings.eraseMessage')}</Typography>
       <TextBox
         label={t('settings.eraseLabel', { word: WORD_TO_TYPE })}

@@ -92,7 +92,7 @@ export function ImportSheet({ picked, onClose }: ImportSheetProps) {
   return (
     <Sheet
       title={t(`backup.${title}`)}
-      onClose={() => busy || onClose()}
+      onClose={onClose}
       footer={
         <>
           {failure && <ErrorLine message={failure} />}
