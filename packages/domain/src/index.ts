@@ -95,6 +95,7 @@ export {
   METRIC_RANGES,
   METRIC_TYPES,
   PRESSURE_RANGES,
+  pressureProblem,
   storedUnitOf,
   type MetricEntry,
   type MetricRange,
@@ -186,6 +187,7 @@ export { adherenceOf } from './progress/adherence';
 export {
   summarise,
   TREND_RANGES,
+  subjectToShow,
   trendOf,
   trendShortfall,
   type Trend,

@@ -1,4 +1,5 @@
 import {
+  amountSchema,
   checkWith,
   instantOnClock,
   typedNumberSchema,
@@ -12,6 +13,8 @@ import { decimalMark } from '@/i18n/format';
 
 export const numberField = (rules: z.ZodType<number, number>) =>
   typedNumberSchema(decimalMark).pipe(rules);
+
+export const amountField = numberField(amountSchema);
 
 /** Left blank, the field is null. */
 export const optionalField = <Output>(field: z.ZodType<Output, string>) =>

@@ -181,7 +181,7 @@ describe('Merge', () => {
     const before = records();
     await pickFile(theirs);
     await press('Merge');
-    sees(/Semaglutide would have both of these from Fri/);
+    sees(/^From Fri.*, the merge would give Semaglutide both of these/);
     expect(records()).toBe(before);
     await press(answer);
     sees('Import finished');

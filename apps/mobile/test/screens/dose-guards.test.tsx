@@ -73,6 +73,16 @@ describe('which dose it was', () => {
     expectRows(/22:00.*Upcoming/);
   });
 
+  it('is that of the date set, when the time of day is left alone', async () => {
+    await launchWithRoutine(NIGHTLY);
+    await moveClockTo('2027-01-12T09:00');
+    await press('Log one-off dose');
+    await pick('Date', '2027-01-08T12:00');
+    await press('Record that one instead');
+    await press('Save');
+    expect(records().doses).toMatchObject([{ occurrence: { date: '2027-01-08' } }]);
+  });
+
   it.each([
     ['Yesterday', '2027-01-04', 0.25],
     ['Today', '2027-01-05', 0.5],
@@ -314,12 +324,10 @@ it('points to a nearer unrecorded dose when a later row is tapped', async () => 
   sees('Another unrecorded dose is nearer to this time: Today 08:00.');
 });
 
-it('withdraws a recording’s Undo once that dose is edited', async () => {
+it('withdraws a recording’s Undo when that dose’s form opens', async () => {
   await launchWithRoutine();
   await take();
-  await press(/^Semaglutide, .*Taken/);
-  await fill('Amount', '0.5');
   sees('Undo');
-  await press('Save');
+  await press(/^Semaglutide, .*Taken/);
   lacks('Undo');
 });

@@ -10,6 +10,7 @@ import { router, type Href } from 'expo-router';
 import { act, fireEvent } from 'expo-router/testing-library';
 import { Polyline } from 'react-native-svg';
 
+import { eraseRecords } from '@/store/erase-records';
 import { dispatch } from '@/store/records-store';
 
 import { choose, field, fill, launch, pick, press, records, screen, wait } from '../support/app';
@@ -223,6 +224,16 @@ describe('progress', () => {
     await fill('Waist (cm)', '92');
     await press('Save');
     expect(records().metrics).toMatchObject([{ type: 'waist', value: 92, unit: 'cm' }]);
+  });
+
+  it('forgets a symptom that was picked once its entries are gone', async () => {
+    await given(saveSymptom(null, { name: 'Nausea', severity: 2, notes: '' }));
+    await press('Progress', 'tab');
+    await press('Choose');
+    await choose('Nausea');
+    await act(eraseRecords);
+    expect(screen.queryByText('Nausea')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Weight' })).toBeOnTheScreen();
   });
 
   it('says why entries make no trend', async () => {

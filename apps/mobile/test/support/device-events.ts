@@ -42,3 +42,9 @@ export async function pressSystemBack() {
   });
   await wait();
 }
+
+export function setKeyboard(state: 'shown' | 'hidden') {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
+  const event = state === 'shown' ? 'keyboardDidShow' : 'keyboardDidHide';
+  act(() => DeviceEventEmitter.emit(event, { endCoordinates }));
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { flag } from '../problems';
+import { flag, type Problem } from '../problems';
 import { entryTimeShape, identity, noteSchema } from './fields';
 
 const girth = { unit: 'cm', min: 10, max: 300, whole: false } as const;
@@ -42,6 +42,9 @@ export const storedUnitOf = (type: MetricType) =>
 const rangeSchema = ({ min, max, whole }: MetricRange) =>
   (whole ? z.int() : z.number()).min(min).max(max);
 
+export const pressureProblem = (systolic: number, diastolic: number): Problem | null =>
+  systolic > diastolic ? null : { code: 'systolicNotHigher' };
+
 export const metricSchema = z
   .object({
     ...identity,
@@ -59,9 +62,10 @@ export const metricSchema = z
       context.addIssue({ code: 'custom', ...flag(...problem) });
     if (unit !== storedUnitOf(type)) report({ code: 'inconsistent' }, 'unit');
     if (type === 'bloodPressure') {
-      if (systolic === null) report({ code: 'required' }, 'systolic');
-      else if (diastolic === null) report({ code: 'required' }, 'diastolic');
-      else if (systolic <= diastolic) report({ code: 'systolicNotHigher' }, 'systolic');
+      if (systolic === null) return report({ code: 'required' }, 'systolic');
+      if (diastolic === null) return report({ code: 'required' }, 'diastolic');
+      const problem = pressureProblem(systolic, diastolic);
+      if (problem) report(problem, 'systolic');
       return;
     }
     const { min, max, whole } = METRIC_RANGES[type];

@@ -44,6 +44,16 @@ const isSymptom = (name: string) => (entry: { name: string }) =>
   foldName(entry.name) === foldName(name);
 const isMetric = (type: MetricType) => (entry: { type: MetricType }) => entry.type === type;
 
+/** The one picked, unless it is a symptom whose entries have gone. Else the latest metric or symptom. */
+export function subjectToShow(
+  { metrics, symptoms }: Records,
+  picked: TrendSubject | null,
+): TrendSubject {
+  if (picked && ('metric' in picked || symptoms.findLast(isSymptom(picked.symptom)))) return picked;
+  const [metric, symptom] = [metrics.at(-1), symptoms.at(-1)];
+  return symptom && !metric ? { symptom: symptom.name } : { metric: metric?.type ?? 'weight' };
+}
+
 const pointAt = ({ at }: { at: string }, value: number | null) => ({
   time: Date.parse(at),
   value: value ?? 0,

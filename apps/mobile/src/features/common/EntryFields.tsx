@@ -22,14 +22,12 @@ export function AmountField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output> & { unit?: string }) {
   const { t } = useTranslation();
   const name = label ?? t('common.amount');
-  const known = DOSE_UNITS.find((one) => one === unit);
+  const shown = DOSE_UNITS.find((one) => one === unit);
   return (
     <FormText
       {...field}
       inputMode="decimal"
-      label={
-        unit ? t('common.withUnit', { label: name, unit: known ? showUnit(known, 2) : unit }) : name
-      }
+      label={shown ? t('common.withUnit', { label: name, unit: showUnit(shown, 2) }) : name}
     />
   );
 }

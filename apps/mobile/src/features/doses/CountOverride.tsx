@@ -17,13 +17,13 @@ interface CountOverrideProps {
 export function CountOverride({ saveDespiteCount: save, ...box }: CountOverrideProps) {
   const { t } = useTranslation();
   const records = useRecords();
-  const names = save && namesOf(suppliesHeldByCount(records, save, new Date()));
-  if (!names) return null;
+  const held = save ? suppliesHeldByCount(records, save, new Date()) : [];
+  if (held.length === 0) return null;
   return (
     <TickBox
       {...box}
       label={t('doses.despiteCount')}
-      hint={t('doses.despiteCountHint', { names })}
+      hint={t('doses.despiteCountHint', { names: namesOf(held) })}
     />
   );
 }

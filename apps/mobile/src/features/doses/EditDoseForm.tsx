@@ -11,6 +11,7 @@ import {
   occurrenceToOffer,
   type DoseEntry,
 } from '@treatment-log/domain';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { choicesOf } from '@/components/fields/Segments';
@@ -18,6 +19,7 @@ import { FormChoice } from '@/components/form/FormChoice';
 import { FormPage } from '@/components/form/FormPage';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
+import { hideSnacksAbout } from '@/components/snackbar-queue';
 import { Typography } from '@/components/Typography';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useNow, useToday } from '@/hooks/use-now';
@@ -42,6 +44,8 @@ export function EditDoseForm({ dose }: EditDoseFormProps) {
   const { t } = useTranslation();
   const [now, today] = [useNow(), useToday()];
   const records = useRecords();
+  // Undoing its recording here would leave a form for a dose that is gone.
+  useEffect(() => hideSnacksAbout(dose.id), [dose.id]);
   const own = occurrenceCoveredBy(records, dose);
   const scheduled = own ?? dose.occurrence;
   const treatments = records.treatments.filter(

@@ -5,6 +5,7 @@ import {
   oneOffAmount,
   oneOffTime,
   recordOneOff,
+  wallClockOf,
   type LocalDate,
   type Occurrence,
 } from '@treatment-log/domain';
@@ -26,7 +27,7 @@ import { doseFormSchema, doseValuesFrom, type CheckedDose, type DoseValues } fro
 import { DoseDetailFields } from './DoseDetailFields';
 import { DoseStockWarnings } from './DoseStockWarnings';
 import { TakeSheet } from './TakeSheet';
-import { clockIn, timeChoiceAt } from './time-choice';
+import { clockIn, timeChoiceAt, type TimeChoice } from './time-choice';
 import { TimeChoiceField } from './TimeChoiceField';
 import { TreatmentField } from './TreatmentField';
 
@@ -43,7 +44,12 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
   const records = useRecords();
   const [offered, setOffered] = useState<Occurrence | null>(null);
   // What the user has not entered themself follows the treatment, or the dose on offer.
-  const [entered, setEntered] = useState({ time: false, amount: false, unit: false });
+  const [entered, setEntered] = useState({
+    time: false,
+    timeOfDay: false,
+    amount: false,
+    unit: false,
+  });
   const noting = (field: keyof typeof entered) => () => setEntered({ ...entered, [field]: true });
   const treatments = records.treatments.filter(({ id, status }) =>
     treatmentId ? id === treatmentId : status !== 'archived',
@@ -74,8 +80,13 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
   const record = (input: CheckedDose) =>
     recordOneOff(input.treatmentId, { ...input, at: input.time.clock });
   const clock = clockIn(time);
+  const at = clock ? instantOnClock(clock) : now;
   const offer =
-    treatment && occurrenceToOffer(records, treatment, clock ? instantOnClock(clock) : now, now);
+    treatment && occurrenceToOffer(records, treatment, at, now, { dateOnly: !entered.timeOfDay });
+  function noteTime(choice: TimeChoice) {
+    const changed = choice.clock?.time !== (time.clock ?? wallClockOf(now)).time;
+    setEntered({ ...entered, time: true, timeOfDay: entered.timeOfDay || changed });
+  }
 
   if (treatments.length === 0) {
     return (
@@ -92,7 +103,7 @@ export function OneOffForm({ treatmentId, date }: OneOffFormProps) {
     >
       <Panel>
         <TreatmentField control={control} treatments={treatments} onPicked={follow} />
-        <TimeChoiceField control={control} name="time" onInput={noting('time')} />
+        <TimeChoiceField control={control} name="time" onInput={noteTime} />
         {offer && (
           <Notice
             message={t('doses.offer', { when: showDayTime(offer, today) })}

@@ -25,6 +25,7 @@ function UsualSites({ control, form }: UsualSitesProps) {
   const now = useNow();
   const used = sitesLastUsed(useSnapshot().records, form);
   const { field } = useController({ control, name: 'site' });
+  // A site is free text, which these only fill in.
   const usual: string[] = Object.values(t(`doses.sites.${form}`, { returnObjects: true }));
   const own = used
     .map(({ site }) => site)

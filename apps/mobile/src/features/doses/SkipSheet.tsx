@@ -15,7 +15,7 @@ import { announceRecorded } from './announce';
 import { showNextScheduled } from './dose-words';
 import { DoseTicks } from './DoseTicks';
 
-const schema = z.object({ note: noteSchema, ticked: z.array(z.boolean()) });
+const schema = z.object({ note: noteSchema, ticks: z.array(z.boolean()) });
 
 interface SkipSheetProps {
   /** One row's, or all that a reminder stands for. */
@@ -26,14 +26,14 @@ interface SkipSheetProps {
 export function SkipSheet({ occurrences, onClose }: SkipSheetProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const form = useCheckedForm({ note: '', ticked: occurrences.map(() => true) }, () => schema);
+  const form = useCheckedForm({ note: '', ticks: occurrences.map(() => true) }, () => schema);
   const [first] = occurrences;
   const { records } = useSnapshot();
   const next = showNextScheduled(records, first, today);
   const several = occurrences.length > 1;
-  const save = form.handleSubmit(({ note, ticked }) => {
+  const save = form.handleSubmit(({ note, ticks }) => {
     const skips = occurrences
-      .filter((_, place) => ticked[place])
+      .filter((_, place) => ticks[place])
       .map((one) => asScheduled(one, 'skipped', undefined, { note }));
     return form.save(recordMany(skips), announceRecorded);
   });
@@ -43,7 +43,7 @@ export function SkipSheet({ occurrences, onClose }: SkipSheetProps) {
         several ? t('doses.skipSeveral') : t('doses.skipTitle', { name: first.treatment.name })
       }
       status={form.status}
-      nothingToSave={!form.values.ticked.some(Boolean)}
+      nothingToSave={!form.values.ticks.some(Boolean)}
       onSave={save}
       onClose={onClose}
     >
@@ -55,12 +55,10 @@ export function SkipSheet({ occurrences, onClose }: SkipSheetProps) {
           doses={occurrences.map((occurrence, place) => ({
             place,
             occurrence,
-            ticked: form.values.ticked[place] ?? false,
+            ticked: form.values.ticks[place] ?? false,
             fact: showNextScheduled(records, occurrence, today),
           }))}
-          onTick={(places, on) =>
-            places.forEach((place) => form.setValue(`ticked.${place}`, on, { shouldDirty: true }))
-          }
+          onTick={(places, on) => places.forEach((place) => form.edit(`ticks.${place}`, on))}
         />
       ) : (
         next && <Notice message={next} />

@@ -43,7 +43,6 @@ const choicesSchema = z.object({
   skipRest: z.boolean(),
   despiteCount: z.boolean(),
 });
-const AS_EDIT = { shouldDirty: true };
 
 /** "Record all": the doses of one time, at their scheduled amounts. */
 export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
@@ -61,7 +60,7 @@ export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
         time: timeChoiceField({ treatments, scheduled: first, ...meantBy(time) }),
       }),
   );
-  const { control, values, output, setValue } = form;
+  const { control, values, output, edit } = form;
   const { rival, meant } = meantBy(values.time);
 
   const doses = meant.flatMap((occurrence, place) => {
@@ -113,20 +112,20 @@ export function TakeManySheet({ occurrences, onClose }: TakeManySheetProps) {
       <TimeChoiceField brief control={control} name="time" scheduled={first} rival={rival} />
       <DoseTicks
         doses={doses}
-        onTick={(places, on) => places.forEach((place) => setValue(`ticks.${place}`, on, AS_EDIT))}
+        onTick={(places, on) => places.forEach((place) => edit(`ticks.${place}`, on))}
       />
       {rest.length > 0 && (
         <TickBox
           label={t('doses.skipRest', { count: rest.length })}
           hint={t('doses.skipRestHint', { count: rest.length })}
           value={values.skipRest}
-          onChange={(on) => setValue('skipRest', on, AS_EDIT)}
+          onChange={(on) => edit('skipRest', on)}
         />
       )}
       <CountOverride
         saveDespiteCount={output && record({ ...output, despiteCount: true })}
         value={values.despiteCount}
-        onChange={(on) => setValue('despiteCount', on, AS_EDIT)}
+        onChange={(on) => edit('despiteCount', on)}
       />
     </FormSheet>
   );

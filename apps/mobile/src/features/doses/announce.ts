@@ -42,8 +42,9 @@ export function announceRecorded(saved: Accepted) {
       ? t('doses.savedMany', { tally: showTally(doses) })
       : t(`doses.saved.${first.status}`, { name });
   const drawnOn = new Set(doses.flatMap(({ draws }) => draws.map(({ supplyId }) => supplyId)));
-  const names = namesOf(records.supplies.filter((one) => drawnOn.has(one.id) && !one.quantity));
-  offerUndo(names ? `${done}. ${t('doses.ranOut', { names })}` : done, saved, {
+  const empty = records.supplies.filter((one) => drawnOn.has(one.id) && !one.quantity);
+  const warnings = empty.length > 0 ? [t('doses.ranOut', { names: namesOf(empty) })] : [];
+  offerUndo([done, ...warnings].join('. '), saved, {
     about: doses.map(({ id }) => id),
     offer: doses.length === 1 ? offerToMove(records, first) : undefined,
   });

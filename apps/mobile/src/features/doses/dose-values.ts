@@ -1,5 +1,4 @@
 import {
-  amountSchema,
   DOSE_STATUSES,
   DOSE_UNITS,
   nameSchema,
@@ -9,12 +8,10 @@ import {
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { choiceField, numberField, optionalField } from '@/hooks/field-schemas';
+import { amountField, choiceField, optionalField } from '@/hooks/field-schemas';
 import { numberText } from '@/i18n/format';
 
 import { NO_TIME_CHOSEN, timeChoiceField, type TimeChoice, type TimeRules } from './time-choice';
-
-export const amountField = numberField(amountSchema);
 
 const detailsSchema = z.object({
   treatmentId: z.string().min(1),

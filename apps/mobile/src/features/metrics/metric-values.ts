@@ -7,6 +7,7 @@ import {
   noteSchema,
   parseTypedNumber,
   PRESSURE_RANGES,
+  pressureProblem,
   rangeProblem,
   type MetricEntry,
   type MetricRange,
@@ -74,7 +75,7 @@ function pressureFields(values: MetricValues, system: UnitSystem) {
   }
   const diastolic = parseTypedNumber(values.diastolic, decimalMark);
   const aboveDiastolic = checkWith((systolic: number) =>
-    typeof diastolic === 'number' && systolic <= diastolic ? { code: 'systolicNotHigher' } : null,
+    typeof diastolic === 'number' ? pressureProblem(systolic, diastolic) : null,
   );
   return {
     systolic: rangedField(PRESSURE_RANGES.systolic, system).superRefine(aboveDiastolic),

@@ -1,4 +1,4 @@
-import { trendOf, trendShortfall, type Records, type TrendSubject } from '@treatment-log/domain';
+import { subjectToShow, trendOf, trendShortfall, type TrendSubject } from '@treatment-log/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +16,6 @@ import { subjectName } from './trend-words';
 import { TrendChart } from './TrendChart';
 import { TrendFigures } from './TrendFigures';
 
-function lastLogged({ metrics, symptoms }: Records): TrendSubject {
-  const [metric, symptom] = [metrics.at(-1), symptoms.at(-1)];
-  return symptom && !metric ? { symptom: symptom.name } : { metric: metric?.type ?? 'weight' };
-}
-
 interface TrendPanelProps {
   days: number;
 }
@@ -30,7 +25,7 @@ export function TrendPanel({ days }: TrendPanelProps) {
   const records = useRecords();
   const [picked, setPicked] = useState<TrendSubject | null>(null);
   const [choosing, setChoosing] = useState(false);
-  const subject = picked ?? lastLogged(records);
+  const subject = subjectToShow(records, picked);
   const name = subjectName(subject);
   const trend = trendOf(records, subject, days, useToday());
   const shortfall = trendShortfall(records, subject, trend);

@@ -7,8 +7,7 @@ import {
 } from '@treatment-log/domain';
 import { z } from 'zod';
 
-import { amountField } from '@/features/doses/dose-values';
-import { numberField } from '@/hooks/field-schemas';
+import { amountField, numberField } from '@/hooks/field-schemas';
 
 export const STEP_STARTS = ['days', 'weeks', 'date'] as const;
 

@@ -25,6 +25,7 @@ import { Panel } from '@/components/Panel';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useToday } from '@/hooks/use-now';
 import { useRecords } from '@/hooks/use-records';
+import { showNumber } from '@/i18n/format';
 
 import { RateFields } from './RateFields';
 import { StockUnitField } from './StockUnitField';
@@ -60,7 +61,7 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
 
   function set(changed: Partial<SupplyValues>) {
     for (const name of Object.keys(changed) as (keyof SupplyValues)[]) {
-      form.setValue(name, changed[name] ?? null, { shouldDirty: true });
+      form.edit(name, changed[name] ?? null);
     }
   }
   const fields = { control, values, context, onSet: set };
@@ -94,7 +95,10 @@ export function SupplyForm({ treatment, supply, forSpares = false }: SupplyFormP
           <Notice
             tone="warning"
             icon="cube-outline"
-            message={t('supplies.wholePack', { unit: showStockUnit(1, values) })}
+            message={t('supplies.wholePack', {
+              unit: showStockUnit(1, values),
+              quarter: showNumber(1 / 4),
+            })}
             action={
               hasOthers
                 ? { title: t('supplies.keepAsSpares'), onPress: () => setSpare(true) }

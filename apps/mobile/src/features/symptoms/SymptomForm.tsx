@@ -20,7 +20,6 @@ import { RecentSymptoms } from './RecentSymptoms';
 import { SeveritySlider } from './SeveritySlider';
 
 const MIDDLE_SEVERITY = 5;
-const AS_EDIT = { shouldDirty: true, shouldValidate: true };
 
 const schemaFor = (entry?: SymptomEntry) =>
   symptomSchema
@@ -35,7 +34,7 @@ interface SymptomFormProps {
 
 export function SymptomForm({ entry, initialName = '' }: SymptomFormProps) {
   const { t } = useTranslation();
-  const { control, values, setValue, status, handleSubmit, save, finish } = useCheckedForm(
+  const { control, values, edit, status, handleSubmit, save, finish } = useCheckedForm(
     {
       name: entry?.name ?? initialName,
       severity: entry?.severity ?? MIDDLE_SEVERITY,
@@ -52,10 +51,10 @@ export function SymptomForm({ entry, initialName = '' }: SymptomFormProps) {
     >
       <Panel>
         <FormText control={control} name="name" label={t('symptoms.name')} />
-        <RecentSymptoms typed={values.name} onPick={(name) => setValue('name', name, AS_EDIT)} />
+        <RecentSymptoms typed={values.name} onPick={(name) => edit('name', name)} />
         <SeveritySlider
           value={values.severity}
-          onChange={(severity) => setValue('severity', severity, AS_EDIT)}
+          onChange={(severity) => edit('severity', severity)}
         />
       </Panel>
       <Panel>

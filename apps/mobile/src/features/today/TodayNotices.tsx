@@ -25,7 +25,7 @@ export function TodayNotices({ records }: TodayNoticesProps) {
   const { t } = useTranslation();
   const today = useToday();
   const zone = useZone();
-  const paused = namesOf(records.treatments.filter(({ status }) => status === 'paused'));
+  const paused = records.treatments.filter(({ status }) => status === 'paused');
   return (
     <>
       {records.settings.knownZone !== zone && (
@@ -55,10 +55,10 @@ export function TodayNotices({ records }: TodayNoticesProps) {
             }}
           />
         ))}
-      {paused !== '' && (
+      {paused.length > 0 && (
         <Notice
           icon="pause-outline"
-          message={t('today.paused', { names: paused })}
+          message={t('today.paused', { names: namesOf(paused) })}
           action={{ onPress: () => router.navigate('/treatments') }}
         />
       )}

@@ -114,7 +114,7 @@ export function TreatmentForm({ treatment }: TreatmentFormProps) {
             scheduled && values.asNeeded ? 'treatments.asNeededBeside' : 'treatments.asNeededHint',
           )}
           value={values.asNeeded}
-          onChange={(on) => form.setValue('asNeeded', on, { shouldDirty: true })}
+          onChange={(on) => form.edit('asNeeded', on)}
         />
       </Panel>
     </FormPage>

@@ -40,7 +40,7 @@ export const backup = {
   restock: '{{name}}, {{quantity}} on {{date}}',
   overlap: {
     title: 'Two schedules would overlap',
-    message: 'After the merge, {{name}} would have both of these from {{date}}.',
+    message: 'From {{date}}, the merge would give {{name}} both of these.',
     first: 'First: {{plan}}',
     second: 'Second: {{plan}}',
     endEarlier: 'End the first on {{date}}',

@@ -103,8 +103,7 @@ export const schedules = {
   moveSteps_one: 'Move them by {{count}} day too',
   moveSteps_other: 'Move them by {{count}} days too',
   leaveAsIs: 'Leave the schedule as it is',
-  deleteReplacing:
-    'The schedule before it ends on {{date}}. Unless that one runs on, doses stop there.',
+  deleteReplacing: 'The earlier schedule ends on {{date}}, and doses stop there unless it runs on.',
   runOn: 'Delete, and let the earlier one run on',
   deleteTitle: 'Delete this schedule?',
   deleteMessage:

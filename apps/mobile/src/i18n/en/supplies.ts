@@ -51,7 +51,7 @@ export const supplies = {
     needsUnit: 'Choose a unit to see what each dose uses.',
   },
   wholePack:
-    'Each dose will use up a whole {{unit}}. If one holds several doses, change “Used per dose”: 0.25 is a quarter of one.',
+    'Each dose will use up a whole {{unit}}. If one holds several doses, change “Used per dose”: {{quarter}} is a quarter of one.',
   keepAsSpares: 'Count them as spares',
   disagrees: 'A dose of {{amount}} comes to {{implied}}, but takes {{stored}} from this supply.',
   correct: 'Count {{implied}} instead',
