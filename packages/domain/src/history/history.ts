@@ -12,22 +12,27 @@ export interface TreatmentHistory {
   doses: TreatmentDoses;
 }
 
-const latest = new WeakMap<Treatment, { from: Records['schedules']; history: TreatmentHistory }>();
+interface Known {
+  from: Records['schedules'];
+  schedules: readonly Schedule[];
+  /** An open sheet still reads the doses from before its save. */
+  byDoses: WeakMap<TreatmentDoses, TreatmentHistory>;
+}
+const latest = new WeakMap<Treatment, Known>();
 
 /** The same object for as long as its parts are unchanged, so results can be cached against it. */
 export function historyOf(
   records: Pick<Records, 'schedules' | 'doses'>,
   treatment: Treatment,
 ): TreatmentHistory {
+  let known = latest.get(treatment);
+  if (known?.from !== records.schedules) {
+    const schedules = records.schedules.filter((one) => one.treatmentId === treatment.id);
+    latest.set(treatment, (known = { from: records.schedules, schedules, byDoses: new WeakMap() }));
+  }
   const doses = dosesOf(records.doses, treatment.id);
-  const known = latest.get(treatment);
-  const unchanged = known?.from === records.schedules ? known.history : undefined;
-  if (unchanged?.doses === doses) return unchanged;
-
-  const schedules =
-    unchanged?.schedules ?? records.schedules.filter((one) => one.treatmentId === treatment.id);
-  const history = { treatment, schedules, doses };
-  latest.set(treatment, { from: records.schedules, history });
+  const history = known.byDoses.get(doses) ?? { treatment, schedules: known.schedules, doses };
+  known.byDoses.set(doses, history);
   return history;
 }
 
