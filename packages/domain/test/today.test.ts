@@ -113,7 +113,7 @@ test('complete, partly recorded, missed, future and empty days have different ma
   world.skip('01-04 20:00');
   world.take('01-05 08:00');
   const marks = ['01-04', '01-05', '01-06', '01-08', '01-09'].map((date) =>
-    markOf(world.agenda(date).occurrences, world.today),
+    markOf(world.agenda(date).occurrences, world.now),
   );
   expect(marks).toEqual(['complete', 'partial', 'missed', 'ahead', 'none']);
 });
@@ -121,7 +121,14 @@ test('complete, partly recorded, missed, future and empty days have different ma
 test('a day from before the schedule was saved is not marked as missed', () => {
   const world = new World();
   world.addSchedule({ startDate: day('01-01') });
-  expect(markOf(world.agenda('01-02').occurrences, world.today)).toBe('ahead');
+  expect(markOf(world.agenda('01-02').occurrences, world.now)).toBe('ahead');
+});
+
+test("yesterday is not marked as missed while last night's dose is still due", () => {
+  const world = new World();
+  world.addSchedule({ times: ['22:00'] });
+  const markAt = (moment) => markOf(world.agenda('01-04').occurrences, world.at(moment).now);
+  expect(['01-05 00:30', '01-05 02:00'].map(markAt)).toEqual(['ahead', 'missed']);
 });
 
 test("at 00:30 the summary can count last night's dose as waiting", () => {

@@ -1,12 +1,12 @@
-import type { LocalDate } from '../calendar';
+import { dateOf, type LocalDate } from '../calendar';
 import { historiesOf, type TreatmentHistory } from '../history/history';
 import { entriesOn } from '../history/lookups';
 import type { DoseEntry } from '../model/dose';
 import type { Records } from '../model/records';
 import { byEntryTime, groupBy } from '../sorted';
 import {
-  canBeMissed,
   inTimeOrder,
+  isMissed,
   isOpen,
   occurrencesOn,
   resolveDay,
@@ -61,10 +61,10 @@ export function tallyOf(occurrences: readonly Occurrence[], now: Date) {
   return { recorded, total: recorded + open.length, waiting };
 }
 
-export function markOf(occurrences: readonly Occurrence[], today: LocalDate): DayMark {
+export function markOf(occurrences: readonly Occurrence[], now: Date): DayMark {
   const recorded = occurrences.some(({ dose }) => dose);
   const open = occurrences.filter(isOpen);
   if (open.length === 0) return recorded ? 'complete' : 'none';
   if (recorded) return 'partial';
-  return open.some((one) => one.date < today && canBeMissed(one)) ? 'missed' : 'ahead';
+  return open.some((one) => isMissed(one, now) && one.date < dateOf(now)) ? 'missed' : 'ahead';
 }

@@ -45,7 +45,7 @@ export function WeekRow({ histories, chosen, last, start, month, onPick }: WeekR
           <DayButton
             key={date}
             date={date}
-            mark={markOf(occurrences, today)}
+            mark={markOf(occurrences, now)}
             recorded={recorded}
             total={total}
             isToday={date === today}
