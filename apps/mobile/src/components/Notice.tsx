@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spoken } from '@/i18n/format';
-import { usePalette } from '@/theme/palette';
+import { useTintStyles } from '@/theme/palette';
 import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
 
 import { Typography } from './Typography';
@@ -23,7 +23,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'accent', icon, action, onDismiss }: NoticeProps) {
   const { t } = useTranslation();
-  const backgroundColor = usePalette().tones[tone].tint;
+  const tint = useTintStyles()[tone];
   const content = (
     <>
       <Icon name={icon ?? 'information-circle-outline'} tone={tone} />
@@ -38,7 +38,7 @@ export function Notice({ message, tone = 'accent', icon, action, onDismiss }: No
     </>
   );
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
+    <View style={[styles.notice, tint]}>
       {action && !action.title ? (
         <Tappable aria-label={message} onPress={action.onPress} style={styles.body}>
           {content}

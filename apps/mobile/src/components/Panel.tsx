@@ -23,14 +23,16 @@ export function Panel({ heading, variant = 'content', children }: PanelProps) {
         {row}
       </Fragment>
     ));
+  const card = (
+    <View style={[styles.card, styles[variant]]}>{variant === 'rows' ? lined() : children}</View>
+  );
+  if (!heading) return card;
   return (
     <VStack>
-      {heading && (
-        <Typography role="heading" variant="strong" style={styles.heading}>
-          {heading}
-        </Typography>
-      )}
-      <View style={[styles.card, styles[variant]]}>{variant === 'rows' ? lined() : children}</View>
+      <Typography role="heading" variant="strong" style={styles.heading}>
+        {heading}
+      </Typography>
+      {card}
     </VStack>
   );
 }

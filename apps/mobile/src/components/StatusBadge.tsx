@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/theme/palette';
+import { useTintStyles } from '@/theme/palette';
 import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
 
 import { Typography } from './Typography';
@@ -11,15 +11,9 @@ interface StatusBadgeProps {
 }
 
 export function StatusBadge({ label, tone = 'neutral' }: StatusBadgeProps) {
-  const { tones, line } = usePalette();
-  const { ink, tint } = tones[tone];
+  const tint = useTintStyles()[tone];
   return (
-    <View
-      style={[
-        styles.badge,
-        { backgroundColor: tint, borderColor: tone === 'neutral' ? line : ink },
-      ]}
-    >
+    <View style={[styles.badge, tint]}>
       <Typography variant="tag" tone={tone}>
         {label}
       </Typography>

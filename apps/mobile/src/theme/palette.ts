@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LIGHT, type Palette } from './tokens';
+import { LIGHT, type Palette, type Tone } from './tokens';
 
 export const PaletteContext = createContext(LIGHT);
 
@@ -29,3 +29,18 @@ export const useInkStyles = themedStyles(({ text, onFilled, tones }) => ({
   warning: { color: tones.warning.ink },
   danger: { color: tones.danger.ink },
 }));
+
+/** Likewise for each tone's ground, with the border that goes with it. */
+export const useTintStyles = themedStyles(({ line, tones }) => {
+  const tinted = ({ tint, ink }: Palette['tones'][Tone]) => ({
+    backgroundColor: tint,
+    borderColor: ink,
+  });
+  return {
+    neutral: tinted({ ...tones.neutral, ink: line }),
+    accent: tinted(tones.accent),
+    success: tinted(tones.success),
+    warning: tinted(tones.warning),
+    danger: tinted(tones.danger),
+  };
+});
