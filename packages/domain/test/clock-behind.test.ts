@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import * as domain from './support/domain';
-import { latestStampOf } from '../src/clock/stamps';
+import { stampAheadIn } from '../src/clock/stamps';
 import { actions, fuzzing, perform, startingWorld } from './support/actions';
 import { afterMerging } from './support/devices';
 import { expectStockToAddUp } from './support/invariants';
@@ -156,7 +156,7 @@ test('any history is as it was after the clock has been days behind', () => {
     run.forEach((action) => perform(phone, action));
     const { records } = phone;
     for (const behind of [days, 0]) {
-      phone.now = new Date(Date.parse(latestStampOf(records)) - behind * domain.DAY_MS);
+      phone.now = new Date(Date.parse(stampAheadIn(records, new Date(0))) - behind * domain.DAY_MS);
       phone.run(domain.correctClock);
     }
     expect(phone.records).toEqual(records);

@@ -197,3 +197,47 @@ describe('a clock that is behind', () => {
     });
   });
 });
+
+test('an edit of an older dose with the clock ahead does not outrank a later deletion', () => {
+  const { a } = twoPhones();
+  const dose = a.takeOnTime('01-04 08:00');
+  a.takeOnTime('01-05 08:00');
+  const b = a.copy();
+  a.at(A_YEAR_AHEAD).editDose(dose, { note: 'Sore' });
+  putRight(a);
+  b.at('01-06 07:30').deleteDose(dose);
+  a.takeOnTime('01-06 08:00');
+  expect(merged(a, b, '01-06 09:00').dose(dose)).toBeUndefined();
+});
+
+test('a dose entered with the clock ahead is in a later count, so deleting it returns nothing', () => {
+  const { a, supply } = twoPhones();
+  const dose = a.at(A_YEAR_AHEAD).takeOneOff();
+  putRight(a);
+  a.run(countSupply(supply, 7));
+  a.deleteDose(dose);
+  expect(a.stock()).toBe(7);
+});
+
+describe('a clock that is ahead a second time', () => {
+  test('leaves a dose from in between before a count from then', () => {
+    const { a, supply } = twoPhones();
+    a.at(A_YEAR_AHEAD).run(restockSupply(supply, 1));
+    putRight(a);
+    const dose = a.takeOnTime('01-06 08:00');
+    a.at('2028-01-06 09:00').run(onTrueClock(countSupply(supply, 7)));
+    putRight(a, '01-06 10:00');
+    a.deleteDose(dose);
+    expect(a.stock()).toBe(7);
+  });
+
+  test('leaves each step once in a schedule edited in between', () => {
+    const { a, supply, schedule } = twoPhones({ steps: [step('02-01', 2)] });
+    a.at(A_YEAR_AHEAD).run(restockSupply(supply, 1));
+    putRight(a, '01-04 09:00');
+    a.editSchedule(schedule, { times: ['09:00'] });
+    a.at('2028-01-06 09:00').run(correctClock);
+    putRight(a, '01-04 10:00');
+    expect(a.exported().schedules).toMatchObject([{ amount: 1, steps: [step('02-01', 2)] }]);
+  });
+});

@@ -23,7 +23,6 @@ export function withTrueClock(records: Records, now: Date): Records {
   return { ...lists, settings: withSetBack(settings, setBack) };
 }
 
-/** Looks at no history. */
 export const isClockInDoubt = (records: Records, now: Date) =>
   mayBeAhead(records, now) || records.settings.setBack !== undefined;
 

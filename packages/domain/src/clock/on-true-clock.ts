@@ -1,7 +1,7 @@
 import { applyChange } from '../apply-change';
 import { followedBy, stampAfter, type Change, type Command } from '../change';
 import { correctClock } from './correct-clock';
-import { latestStampOf, mayBeAhead } from './stamps';
+import { stampAheadIn } from './stamps';
 
 /** A new entry keeps the time that the user saw, and a snooze has to come by this clock. */
 const goesByTheClock = ({ settings, ...lists }: Change) =>
@@ -12,8 +12,9 @@ const goesByTheClock = ({ settings, ...lists }: Change) =>
 const afterHistory =
   (command: Command): Command =>
   (records, context) => {
-    if (!mayBeAhead(records, context.now)) return command(records, context);
-    const now = new Date(stampAfter(latestStampOf(records), context.now));
+    const ahead = stampAheadIn(records, context.now);
+    if (!ahead) return command(records, context);
+    const now = new Date(stampAfter(ahead, context.now));
     const outcome = command(records, { ...context, now });
     return outcome.ok && goesByTheClock(outcome.change) ? command(records, context) : outcome;
   };

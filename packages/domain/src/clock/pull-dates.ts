@@ -24,7 +24,8 @@ export function pullPauses({ pauses }: Treatment, pull: (stamp: string) => strin
 
 /** Steps that only seemed to have passed are still to come, unless the edit changed the amount. */
 function withStepsBack(ahead: ScheduleVersion, lastTrue: ScheduleVersion | undefined) {
-  if (!lastTrue) return ahead;
+  const hasKeptThem = ahead.steps.some(({ from }) => from <= (ahead.effectiveFrom ?? ''));
+  if (!lastTrue || hasKeptThem) return ahead;
   const then = planFrom(lastTrue, ahead.effectiveFrom);
   if (!isSame(partsOfPlan(then).dosage, partsOfPlan(ahead).dosage)) return ahead;
   const moved = ({ amountAt }: Pick<ScheduleVersion, 'amountAt'>) =>

@@ -2,6 +2,7 @@ import { DAY_MS, laterOf, MINUTE_MS } from '../calendar';
 import type { Tracked } from '../model/fields';
 import type { Collections } from '../model/records';
 import type { Settings } from '../model/settings';
+import { sharedStart } from '../sorted';
 
 export type Stamped = Collections & { settings?: Settings };
 
@@ -14,18 +15,35 @@ const RESET_BEFORE = new Date('2026-01-01');
 
 export const limitOf = (now: Date) => new Date(now.getTime() + TOLERANCE_MS).toISOString();
 
-/** Looks at no history, only at what governs the present and at the end of each list. */
-export function latestStampOf(records: Collections): string {
-  const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
-  const entries = [doses, symptoms, metrics].flatMap((list): Tracked[] => list.slice(-1));
-  return [...treatments, ...schedules, ...supplies, ...entries]
-    .map(({ updatedAt }) => updatedAt)
-    .concat([records.adjustments, records.deletions].map((list) => list.at(-1)?.at ?? ''))
-    .reduce(laterOf);
+type Entries = readonly Tracked[];
+const lastLooks = new WeakMap<Tracked, { among: Entries; latest: string }>();
+
+/** No entry was changed after this. If none was after `limit`, a save's own alone are looked at. */
+function latestChangeIn(entries: Entries, limit: string) {
+  const [first] = entries;
+  if (!first) return '';
+  const last = lastLooks.get(first);
+  const known = last && last.latest <= limit ? sharedStart(last.among, entries) : 0;
+  const latest = entries
+    .slice(known)
+    .reduce((at, { updatedAt }) => laterOf(at, updatedAt), last && known > 0 ? last.latest : '');
+  lastLooks.set(first, { among: entries, latest });
+  return latest;
 }
 
-export const mayBeAhead = (records: Collections, now: Date) =>
-  latestStampOf(records) > limitOf(now);
+/** The latest stamp, if it lies ahead of the clock. */
+export function stampAheadIn(records: Collections, now: Date): string | null {
+  const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
+  const limit = limitOf(now);
+  const latest = [...treatments, ...schedules, ...supplies]
+    .map(({ updatedAt }) => updatedAt)
+    .concat([doses, symptoms, metrics].map((entries) => latestChangeIn(entries, limit)))
+    .concat([records.adjustments, records.deletions].map((list) => list.at(-1)?.at ?? ''))
+    .reduce(laterOf);
+  return latest > limit ? latest : null;
+}
+
+export const mayBeAhead = (records: Collections, now: Date) => stampAheadIn(records, now) !== null;
 
 export function eachStamp(records: Collections, visit: (stamp: string) => void) {
   const { treatments, schedules, supplies, doses, symptoms, metrics } = records;
@@ -42,9 +60,15 @@ export function eachStamp(records: Collections, visit: (stamp: string) => void) 
 }
 
 /** Days of records that all lie in the future tell of a clock that is behind now. */
-function beganInThePast({ treatments, supplies, settings }: Stamped, limit: string) {
+function beganInThePast(
+  { treatments, supplies, symptoms, metrics, settings }: Stamped,
+  limit: string,
+) {
+  const hasNoRecords = [treatments, supplies, symptoms, metrics].every(
+    ({ length }) => length === 0,
+  );
   const first = [treatments[0], supplies[0]].some((one) => one && one.createdAt <= limit);
-  return first && (settings?.acceptedAt ?? '') <= limit;
+  return (hasNoRecords || first) && (settings?.acceptedAt ?? '') <= limit;
 }
 
 /**
@@ -60,6 +84,11 @@ export function findIsland(records: Stamped, now: Date) {
     if (stamp > limit) future.add(stamp);
     else if (stamp > lastTrue) lastTrue = stamp;
   });
+  // A dose from between two spells of a wrong clock has been stamped forward, but kept its time.
+  const present = now.toISOString();
+  for (const { at, createdAt } of records.doses) {
+    if (createdAt > limit && at <= present) lastTrue = laterOf(lastTrue, at);
+  }
 
   const stamps = [...future].sort();
   const possible = stamps.filter((stamp) => stamp < NEVER_RIGHT);

@@ -1,4 +1,12 @@
-import { accept, edited, followedBy, type Change, type Context, type Outcome } from '../change';
+import {
+  accept,
+  edited,
+  followedBy,
+  stampAfter,
+  type Change,
+  type Context,
+  type Outcome,
+} from '../change';
 import { doseTimeProblem } from '../entry-time';
 import { doseDetailsSchema, type DoseDetails, type DoseEntry } from '../model/dose';
 import { findById, type Records } from '../model/records';
@@ -41,7 +49,14 @@ export function writeDose(
 
   const site = isTaken ? details.data.site : null;
   const draft = { ...placement, takenAt: isTaken ? at : null, ...details.data, site, draws: [] };
-  const stock = settleStock(records.supplies, before, draft, input.despiteCount ?? false, context);
+  const savedNow = { ...draft, updatedAt: stampAfter(draft.updatedAt, context.now) };
+  const stock = settleStock(
+    records.supplies,
+    before,
+    savedNow,
+    input.despiteCount ?? false,
+    context,
+  );
   const dose = { ...draft, draws: stock.draws };
   const doses = before ? { replace: [edited(before, dose, context)] } : { add: [dose] };
   return accept({ ...stock.change, doses }, { id: dose.id });

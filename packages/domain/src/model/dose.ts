@@ -44,7 +44,7 @@ const drawSchema = z.object({
   supplyId: idSchema,
   used: quantitySchema,
   ...rateShape,
-  /** The count that this was drawn on top of, when the user asked for that. */
+  /** The count that this was drawn on top of, although the dose or its entry is older. */
   despiteCount: instantSchema.optional(),
 });
 

@@ -1,8 +1,15 @@
 // What one dose does to one supply. Recording, undoing and merging all go through these rules.
+import { futureProblem } from '../entry-time';
 import type { DoseEntry, StockDraw } from '../model/dose';
 import type { SupplyItem } from '../model/supply';
 import { exact } from '../units';
 import { stockNeeded } from './rate';
+
+/** A dose that was entered under a clock that was ahead counts from when it was entered. */
+export const inTrueTime = (dose: DoseEntry) =>
+  dose.at > dose.updatedAt && futureProblem(new Date(dose.at), new Date(dose.updatedAt))
+    ? { ...dose, at: dose.createdAt }
+    : dose;
 
 /** The opening stock is a count too. For a dose already taken, it is one as of its entry. */
 const openingFor = ({ createdAt, stockedFrom }: SupplyItem, taken: DoseEntry | null) =>
@@ -12,14 +19,14 @@ const latestCountFor = (supply: SupplyItem, taken: DoseEntry | null) =>
   supply.countedAt ?? openingFor(supply, taken);
 
 export const isBeforeOpening = (dose: DoseEntry, supply: SupplyItem) =>
-  dose.at < openingFor(supply, dose);
+  inTrueTime(dose).at < openingFor(supply, dose);
 
 export const drawOn = ({ id }: SupplyItem, dose: DoseEntry | null) =>
   dose?.draws.find(({ supplyId }) => supplyId === id);
 
 /** A count reflects every dose from before it, except one that has drawn on top of it. */
 export function isReflectedInCount(dose: DoseEntry, supply: SupplyItem): boolean {
-  if (dose.at >= latestCountFor(supply, dose)) return false;
+  if (inTrueTime(dose).at >= latestCountFor(supply, dose)) return false;
   const draw = drawOn(supply, dose);
   // Nothing can have been drawn before the opening stock was there.
   return supply.countedAt ? draw?.despiteCount !== supply.countedAt : !draw?.used;
@@ -49,13 +56,14 @@ export interface Settlement {
   despiteCount?: boolean;
 }
 
-/** What one supply gains or loses when a taken dose goes from `was` to `is`. Either may be absent. */
+/** What one supply gains or loses when a taken dose is added (no `before`), edited or removed. */
 export function settleSupply(
   supply: SupplyItem,
-  was: DoseEntry | null,
-  is: DoseEntry | null,
+  before: DoseEntry | null,
+  after: DoseEntry | null,
   despiteCount = false,
 ): Settlement {
+  const [was, is] = [before && inTrueTime(before), after && inTrueTime(after)];
   const old = drawOn(supply, was);
   const wasCounted = was !== null && isReflectedInCount(was, supply);
   if (!is) {
@@ -76,7 +84,9 @@ export function settleSupply(
   const needed = stockNeeded(undrawn, is);
   if (!was || (wasCounted && !isCounted)) {
     const used = takenFrom(quantity, needed);
-    const mark = isCounted && countedAt ? { despiteCount: countedAt } : {};
+    // Any entry from before the count is marked, in case its new time proves to be a wrong clock's.
+    const mark =
+      countedAt && (isCounted || is.createdAt < countedAt) ? { despiteCount: countedAt } : {};
     return { draw: { ...undrawn, used, ...mark }, delta: -used, despiteCount: isCounted };
   }
 
