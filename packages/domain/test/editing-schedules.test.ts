@@ -305,3 +305,11 @@ describe('an edit', () => {
     });
   });
 });
+
+test("a dose taken early, for a day that an end then removes, covers today's", () => {
+  const world = new World();
+  const id = world.addSchedule();
+  world.at('01-05 07:00').take('01-06 08:00');
+  world.run(endSchedule(id));
+  expect(world.rows()).toEqual(['08:00 taken']);
+});

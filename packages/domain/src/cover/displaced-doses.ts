@@ -62,33 +62,52 @@ function overruledOn(schedule: Schedule, dose: ScheduledDose): LocalDate | null 
   return dateOf(moved.at);
 }
 
-function ownHome(schedule: Schedule, dose: ScheduledDose): Home[] {
+/** The day on which an end was set, between a dose and its day, that leaves that day out. */
+function endedOn(schedule: Schedule, { createdAt, occurrence }: ScheduledDose): LocalDate | null {
+  if (!hasEnded(schedule, occurrence.date)) return null;
+  const edit = editsOf(schedule).find(
+    ({ at, fields }) => at > createdAt && fields?.includes('endDate'),
+  );
+  return edit && dateOf(edit.at) <= occurrence.date ? dateOf(edit.at) : null;
+}
+
+const homeFrom = (schedule: Schedule, from: LocalDate | null) => (from ? [{ schedule, from }] : []);
+
+function homesAfterEdit(schedule: Schedule, dose: ScheduledDose): Home[] {
   const lastDay = lastDayWithout(schedule, dose);
-  if (lastDay)
-    return [{ schedule, from: removedOn(asOf(schedule, lastDay), dose.occurrence.date) }];
-  const from = overruledOn(schedule, dose);
-  return from ? [{ schedule, from }] : [];
+  const overruled = homeFrom(schedule, overruledOn(schedule, dose));
+  if (!lastDay) return overruled;
+  return [
+    { schedule, from: removedOn(asOf(schedule, lastDay), dose.occurrence.date) },
+    ...overruled,
+  ];
 }
 
 /**
- * Where an early dose can go that covers nothing on its day: its edited schedule, then those that
- * replace it. Another device's edit may have brought the day back, with no place for the dose.
+ * Where an early dose can go that covers nothing on its day, best first: its edited schedule, those
+ * that replace it, and what is left of it before its end. A merge can close any of these, so all are
+ * listed. It can also bring the day back, with no place for the dose.
  */
 function newHomes(schedules: readonly Schedule[], dose: ScheduledDose): Home[] {
   const { date } = dose.occurrence;
   const own = findById(schedules, dose.scheduleId);
-  const homes = own ? ownHome(own, dose) : [];
+  const homes = own ? homesAfterEdit(own, dose) : [];
   if (own && !own.endDate) return homes;
 
+  const hasLostDay = !own || hasEnded(own, date) || homes.length > 0;
   const successors = schedules.filter(
     (schedule) =>
       schedule !== own &&
-      (!own || hasEnded(own, date) || hasEnded(own, schedule.startDate)) &&
+      (hasLostDay || hasEnded(own, schedule.startDate)) &&
       schedule.createdAt >= dose.createdAt &&
       addedOn(schedule) <= date &&
       !isScheduledOn(schedule, date),
   );
-  return [...homes, ...successors.map((schedule) => ({ schedule, from: addedOn(schedule) }))];
+  return [
+    ...homes,
+    ...successors.flatMap((schedule) => homeFrom(schedule, addedOn(schedule))),
+    ...(own ? homeFrom(own, endedOn(own, dose)) : []),
+  ];
 }
 
 interface Search {
