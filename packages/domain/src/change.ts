@@ -64,7 +64,7 @@ export function edited<Item extends Tracked>(
   fields: Partial<Item>,
   { now }: Pick<Context, 'now'>,
 ): Item {
-  const { mergedFrom, ...after } = { ...item, ...fields };
+  const { mergedFrom, sources, ...after } = { ...item, ...fields };
   const at = stampAfter(item.updatedAt, now);
   const edits = [...editsOf(item), { at, fields: changedFields(item, after) }];
   return { ...after, updatedAt: at, edits } as Item;

@@ -20,7 +20,7 @@ const differing = (a: Fields, b: Fields) =>
 
 /** A record without the fields that only say how it came about. */
 export function contentOf(record: Tracked): Fields {
-  const { id, createdAt, updatedAt, edits, mergedIds, mergedFrom, ...content } = record;
+  const { id, createdAt, updatedAt, edits, mergedIds, mergedFrom, sources, ...content } = record;
   return content;
 }
 
@@ -33,7 +33,7 @@ const changedPartsOf = (before: ScheduleVersion, after: ScheduleVersion) => [
   ),
 ];
 
-const OUTSIDE_PLAN = ['endDate', 'reminders', 'uncut'];
+const OUTSIDE_PLAN = ['apartFrom', 'endDate', 'reminders', 'uncut'];
 
 export function changedFields(before: Tracked, after: Tracked): string[] {
   const fields = differing(contentOf(before), contentOf(after));
@@ -73,6 +73,18 @@ export function editsOf(record: Tracked): LoggedEdit[] {
 /** The ids by which copies elsewhere may know a record. */
 export function idsOfRecord({ id, mergedIds = [] }: Pick<Tracked, 'id' | 'mergedIds'>) {
   return [id, ...mergedIds];
+}
+
+type Apart = Tracked & { apartFrom?: string[] };
+
+/** Whether a record was saved beside another, and so is not that one. */
+export const namesAsApart = ({ apartFrom = [] }: Apart, other: Tracked) =>
+  idsOfRecord(other).some((id) => apartFrom.includes(id));
+
+/** What one record for several copies or twins is apart from. */
+export function apartFromAll(records: readonly Apart[]) {
+  const lists = records.flatMap(({ apartFrom }) => (apartFrom ? [apartFrom] : []));
+  return lists.length > 0 ? { apartFrom: [...new Set(lists.flat())].sort() } : {};
 }
 
 /** What makes an edit the same one in every copy. */

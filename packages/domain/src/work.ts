@@ -18,6 +18,18 @@ export function* stretch<Result>(from: number, to: number, work: Work<Result>): 
   }
 }
 
+/** Does the work for each of some names, and gives the results by name. */
+export function* inTurn<Name extends string, Result>(
+  names: readonly Name[],
+  workFor: (name: Name) => Work<Result>,
+): Work<Record<Name, Result>> {
+  const results = {} as Record<Name, Result>;
+  for (const [at, name] of names.entries()) {
+    results[name] = yield* stretch(at / names.length, (at + 1) / names.length, workFor(name));
+  }
+  return results;
+}
+
 const BATCH = 250;
 
 /** `map`, with a pause after each batch. */

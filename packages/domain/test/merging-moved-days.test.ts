@@ -24,3 +24,10 @@ test('it stays a dose of its own if the nearest one was recorded too', () => {
   a.takeOnTime('01-13 08:00');
   expect(merged(a, b, '01-13 09:00').records.doses).toHaveLength(3);
 });
+
+test('changed to a skip, it stays on the row that showed it', () => {
+  const { a, b } = movedOnOnePhone();
+  const phone = merged(a, b, '01-13 09:00');
+  phone.editDose(phone.occurrence('01-13 08:00').dose.id, { status: 'skipped' });
+  expect(phone.rows()).toEqual(['08:00 skipped']);
+});

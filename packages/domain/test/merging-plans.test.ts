@@ -1,8 +1,36 @@
 import { countFromDose, deleteSchedule } from './support/domain';
-import { afterMerging, ORDERS } from './support/devices';
-import { merged, twoPhones } from './support/two-phones';
+import { afterMerging, ORDERS, sharedPartOf } from './support/devices';
+import { merged, mergedInAnyOrder, twoPhones } from './support/two-phones';
 
 describe('a dose taken early', () => {
+  test("covers the replacement, although the other side's later entry for it is the one kept", () => {
+    const { a, b } = twoPhones();
+    a.take('01-05 08:00');
+    a.addSchedule({ pattern: 'weekly', times: ['09:00'] }, { endEarlier: true });
+    b.editDose(b.at('01-04 07:30').take('01-05 08:00'), { amount: 2 });
+    expect(merged(a, b, '01-04 10:00').rows()).toEqual(['09:00 taken']);
+  });
+
+  test('covers the replacement, although other sides bring its schedule back without its day', () => {
+    const { a, b, schedule } = twoPhones();
+    const c = a.copy('c');
+    a.take('01-05 08:00');
+    a.addSchedule({ pattern: 'weekly', times: ['09:00'] }, { endEarlier: true });
+    b.at('01-04 10:00').editSchedule(schedule, { pattern: 'weekly', startDate: '2027-01-03' });
+    c.at('01-04 11:00').editSchedule(schedule, { endDate: '2027-01-05' });
+    expect(mergedInAnyOrder([a, b, c], '01-04 12:00').rows()).toEqual(['09:00 taken']);
+  });
+
+  test('keeps the day that it covered, when the merged plan has no later one', () => {
+    const { a, schedule } = twoPhones();
+    a.take('01-05 08:00');
+    const b = a.copy();
+    a.editSchedule(schedule, { pattern: 'weekly' });
+    b.at('01-04 10:00').editSchedule(schedule, { startDate: '2027-01-02', endDate: '2027-01-08' });
+    a.at('01-05 07:00').editSchedule(schedule, { startDate: '2027-01-03' });
+    expect(merged(a, b, '01-05 09:00').rows('01-04')).toEqual(['08:00 taken']);
+  });
+
   test('covers the replacement, although the other side added a schedule first', () => {
     const { a, schedule } = twoPhones({ times: ['08:00', '20:00'] });
     a.at('01-04 21:00').take('01-05 08:00');
@@ -74,7 +102,7 @@ describe('two doses to which a later plan gives one place', () => {
     } = threePhones();
     a.merge(c);
     a.editSchedule(schedule, { times: ['21:00'] });
-    expect(afterMerging(a, [a]).records).toEqual(a.records);
+    expect(sharedPartOf(afterMerging(a, [a]))).toEqual(sharedPartOf(a));
   });
 
   test('stay two if one phone recorded them', () => {

@@ -160,6 +160,14 @@ describe('when two sides each took the last one', () => {
     b.at('01-04 22:00').run(restockSupply(supply, 5));
     expect(merged(phone, b, '01-04 23:00').stock()).toBe(35);
   });
+
+  test('so does what a deleted dose returns', () => {
+    const { a, b, supply } = lastOneTakenTwice();
+    const phone = merged(a, b, '01-04 21:00');
+    phone.deleteDose(phone.records.doses[0].id);
+    b.at('01-04 22:00').run(restockSupply(supply, 5));
+    expect([phone.stock(), merged(phone, b, '01-04 23:00').stock()]).toEqual([1, 6]);
+  });
 });
 
 describe("between a supply's deletion and its undo", () => {
@@ -186,5 +194,33 @@ describe("between a supply's deletion and its undo", () => {
     a.run(undo);
     a.run(putBack);
     expect(a.stock()).toBe(9);
+  });
+});
+
+describe('a dose that found nothing does not draw on a later restock', () => {
+  function afterRestocks(phone: World, supply: string) {
+    const other = phone.copy('other');
+    phone.at('01-04 22:00').run(restockSupply(supply, 10));
+    other.at('01-04 22:30').run(restockSupply(supply, 100));
+    return merged(phone, other, '01-04 23:00').stock(supply);
+  }
+
+  test('when a merge had given the last one to another dose', () => {
+    const { a, b } = twoCopies();
+    const supply = b.addSupply(1);
+    a.takeOnTime('01-04 08:00');
+    a.takeOnTime('01-04 20:00');
+    expect(afterRestocks(merged(a, b, '01-04 21:00'), supply)).toBe(110);
+  });
+
+  test('when both sides had returned the same dose', () => {
+    const { a, supply } = twoCopies(1);
+    const dose = a.takeOneOff();
+    const b = a.copy();
+    for (const phone of [a, b]) phone.deleteDose(dose);
+    const phone = merged(a, b, '01-04 07:30');
+    phone.takeOnTime('01-04 08:00');
+    phone.takeOnTime('01-04 20:00');
+    expect(afterRestocks(phone, supply)).toBe(110);
   });
 });

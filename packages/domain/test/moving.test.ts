@@ -172,3 +172,12 @@ test('on a schedule entered today, a correction after moving keeps the past as i
   expect([world.unrecorded('01-06'), world.next()]).toEqual([[], '01-13 08:00']);
   expect(world.rows('01-04')).toEqual(['08:00 taken']);
 });
+
+test("there is no move that would let a day's spare dose cover the next week's", () => {
+  const world = new World();
+  const id = world.addSchedule({ pattern: 'weekly', times: ['06:00', '07:00'] });
+  world.at('01-10 19:00').take('01-11 06:00');
+  world.editSchedule(id, { times: ['08:00'] });
+  world.take('01-11 08:00');
+  expect(offered(world)).toEqual([]);
+});

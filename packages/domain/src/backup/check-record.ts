@@ -10,7 +10,7 @@ const INSTANT_FIELD = /^(at|.+At|scheduledFor|stockedFrom|despiteCount)$/;
 /** Without its offset, a time could be any zone's. */
 const HAS_OFFSET = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/;
 /** No record is nested deeper. */
-const DEPTH = 6;
+const DEPTH = 8;
 
 /** A value with each ISO 8601 instant in it written as the app writes them. */
 function withPlainInstants(value: unknown, field = '', depth = DEPTH): unknown {
@@ -61,10 +61,14 @@ const isPlausible = (at: string) => at >= '1970' && at < '2199-12-31';
 
 /** What is wrong with a record whose fields are each valid. The app itself makes none of these. */
 export function ownFault(record: RecordOf<CollectionName>): OwnFault | null {
-  const copies: readonly RecordOf<CollectionName>[] =
-    ('mergedFrom' in record && record.mergedFrom) || [];
+  const copies: readonly (RecordOf<CollectionName> | number)[] = [
+    ...(('mergedFrom' in record && record.mergedFrom) || []),
+    ...(('sources' in record && record.sources?.copies.map(({ copy }) => copy)) || []),
+  ];
   if (copies.length > MOST_COPIES) return 'tooManyChanges';
-  const [inCopy = null] = copies.flatMap((copy) => ownFault(copy) ?? []);
+  const [inCopy = null] = copies.flatMap(
+    (copy) => (typeof copy !== 'number' && ownFault(copy)) || [],
+  );
   if ('pauses' in record) return treatmentFault(record) ?? inCopy;
   if ('earlierVersions' in record) return scheduleFault(record) ?? inCopy;
   return 'takenAt' in record && !isPlausible(record.at) ? 'implausibleTime' : inCopy;

@@ -27,7 +27,9 @@ export type ImportEffect = { [Kind in ShownKind]: KindEffect<RecordOf<Kind>> };
 
 /** What a user sees of a record. Its draws show in the stock, and its occurrence in the plan. */
 function seenOf(record: object) {
-  const { draws, occurrence, scheduleId, saved, inherited, ...seen } = contentOf(record as Tracked);
+  const { apartFrom, draws, occurrence, scheduleId, saved, inherited, ...seen } = contentOf(
+    record as Tracked,
+  );
   return seen;
 }
 

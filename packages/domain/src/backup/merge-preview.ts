@@ -14,9 +14,10 @@ import type { SupplyAdjustment } from '../model/supply';
 import { groupBy, withoutIds } from '../sorted';
 import { finish, stretch, type Work } from '../work';
 import { SHOWN_KINDS, workOutEffect, type ImportEffect, type ShownKind } from './import-effect';
+import { countStayingDeleted } from './stay-deleted';
 
 export interface MergeChoices extends MergeOptions {
-  /** The file's records that we have deleted come back. */
+  /** The records that would stay deleted come back. */
   bringBack?: boolean;
   /** Restocks that look like the same one count once. */
   restocksOnce?: boolean;
@@ -27,7 +28,7 @@ export interface MergePreview {
   command: Command;
   merged: Records;
   effect: ImportEffect;
-  /** How many of the file's records we have deleted, and so leave out. */
+  /** How many records a deletion leaves out that `bringBack` would keep. */
   stayDeleted: Partial<Record<ShownKind, number>>;
   /** Names of the treatments that we deleted, which return as the other side has used them since. */
   returning: string[];
@@ -36,11 +37,6 @@ export interface MergePreview {
 }
 
 const DELETABLE = SHOWN_KINDS.filter((kind) => kind !== 'adjustments');
-
-function leftOut(theirs: Collections, merged: Collections, kind: (typeof DELETABLE)[number]) {
-  const kept = new Set(merged[kind].flatMap(idsOfRecord));
-  return theirs[kind].filter(({ id }) => !kept.has(id)).length;
-}
 
 /** The file's doses, less those that we deleted and whose occurrence we have recorded anew. */
 function withoutSuperseded(theirs: Collections, ours: Collections) {
@@ -109,7 +105,11 @@ function* mergeAsChosen(
     const deletions = [...theirs.deletions, ...repeats.map(({ id, at }) => ({ id, at }))];
     return { ...theirs, deletions };
   };
-  return yield* workOutMerge(ours, file, now, { ...choices, amend });
+  return yield* workOutMerge(ours, file, now, {
+    ...choices,
+    amend,
+    ...(choices.bringBack && { asOneDevice: true }),
+  });
 }
 
 /** What merging a file would do, found by doing it. */
@@ -123,7 +123,6 @@ export function* previewMerge(
   const merged = applyChange(ours, change);
   yield 0.85;
   const effect = yield* stretch(0.85, 1, workOutEffect(ours, merged));
-  const counts = DELETABLE.map((kind) => [kind, leftOut(file, merged, kind)]);
 
   const command: Command = (records, context) => {
     const isAsPreviewed =
@@ -137,7 +136,7 @@ export function* previewMerge(
     command,
     merged,
     effect,
-    stayDeleted: Object.fromEntries(counts.filter(([, count]) => count)),
+    stayDeleted: countStayingDeleted(ours, file, merged),
     returning: choices.bringBack ? [] : returningNames(ours, merged),
     repeatedRestocks: findRepeatedRestocks(ours, file),
   };

@@ -6,11 +6,9 @@ import { preferencesOf, type Settings } from '../model/settings';
 import { isSame } from '../same';
 import { finish, stretch, type Work } from '../work';
 import { difference } from '../difference';
-import { mergeLists } from '../merge/merge-lists';
+import { mergeLists, type MergeRules } from '../merge/merge-lists';
 
-export interface MergeOptions {
-  /** Off while part of our ledger cannot be read, as stock could not be worked out from it. */
-  replay?: boolean;
+export interface MergeOptions extends MergeRules {
   /** Changes what arrives, once its clock has been corrected. */
   amend?: (theirs: Collections) => Collections;
 }
@@ -25,11 +23,11 @@ export function* workOutMerge(
   ours: Records,
   theirs: Arriving,
   now: Date,
-  { replay = true, amend = (side) => side }: MergeOptions = {},
+  { amend = (side) => side, ...rules }: MergeOptions = {},
 ): Work<Change> {
   const { own, other, setBack } = onOneClock(ours, theirs, now);
   yield 0.05;
-  const merged = yield* stretch(0.1, 0.9, mergeLists([own, amend(other)], replay));
+  const merged = yield* stretch(0.1, 0.9, mergeLists([own, amend(other)], rules));
   const change = yield* stretch(0.9, 1, difference(ours, merged));
   const preferences = theirs.settings && hasNoRecords(ours) && preferencesOf(theirs.settings);
   const settings = withSetBack({ ...ours.settings, ...preferences }, setBack);

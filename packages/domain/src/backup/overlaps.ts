@@ -6,6 +6,7 @@ import { listingOf } from '../merge/twins';
 import { findById, type Collections } from '../model/records';
 import type { Schedule } from '../model/schedule';
 import { hasEnded } from '../patterns/versions';
+import { keepingAsShown } from '../schedules/keep-apart';
 import { beginningOf, cutBefore } from '../schedules/span';
 import { compareText, groupBy } from '../sorted';
 
@@ -52,13 +53,12 @@ export function newOverlaps(merged: Collections, sides: readonly Collections[], 
 }
 
 /** Ends the earlier on the day before the later starts. If it never ran, it goes; its doses stay. */
-export const endEarlierOf =
-  ({ earlier, changeover }: NewOverlap): Command =>
-  ({ schedules }, context) => {
+export const endEarlierOf = ({ earlier, changeover }: NewOverlap): Command =>
+  keepingAsShown(({ schedules }, context) => {
     const schedule = findById(schedules, earlier.id);
     if (!schedule) return accept({});
     const cut = cutBefore(schedule, changeover, context);
     return accept(
       withDeletions({ schedules: cut ? { replace: [cut] } : { remove: [schedule] } }, context),
     );
-  };
+  });

@@ -40,7 +40,7 @@ export const replaceRecords =
         settings: ours.settings,
       };
       const isIdle = COLLECTION_NAMES.every((name) => since[name].length === 0);
-      const kept = isIdle ? accept({}) : mergeRecords(since)(ours, context);
+      const kept = isIdle ? accept({}) : mergeRecords(since, { asOneDevice: true })(ours, context);
       if (!kept.ok) return kept;
       return accept(replacing(records, applyChange(ours, kept.change)), { startsOver: false });
     };

@@ -47,7 +47,7 @@ export const takeBack =
   (returned: Collections & { settings?: Settings }, ledgerIsWhole: boolean): Command =>
   (ours, context) => {
     const { settings, ...lists } = returned;
-    const merge = mergeRecords(lists, { replay: ledgerIsWhole });
+    const merge = mergeRecords(lists, { replay: ledgerIsWhole, asOneDevice: true });
     const outcome = merge(ours, context);
     if (!outcome.ok) return outcome;
 

@@ -34,7 +34,9 @@ export function onOneClock(ours: Records, theirs: Stamped, now: Date): Sides {
   // The file's history runs on past the present, so it is our clock that is wrong.
   if (other.isBehind) return { own: uncorrected, other: other.lists };
 
-  const { treatments, schedules } = finish(mergeLists([uncorrected, theirs].map(plansOf), false));
+  const { treatments, schedules } = finish(
+    mergeLists([uncorrected, theirs].map(plansOf), { asOneDevice: true }),
+  );
   return {
     own: own.lists,
     other: other.lists,

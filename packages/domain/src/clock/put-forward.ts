@@ -1,7 +1,6 @@
 import { dateOf, laterOf, wallClockOf } from '../calendar';
 import { changedAt, PLAN } from '../edit-log';
-import { mergeLists } from '../merge/merge-lists';
-import { isBalancing, mergeStock } from '../merge/stock';
+import { recombine } from '../merge/merge-lists';
 import type { DoseEntry } from '../model/dose';
 import type { Tracked } from '../model/fields';
 import { findById, type Collections } from '../model/records';
@@ -56,12 +55,6 @@ function onTopOfCounts(dose: DoseEntry, supplies: readonly SupplyItem[]): DoseEn
   return { ...dose, draws };
 }
 
-function recounted(records: Collections): Collections {
-  const sorted = finish(mergeLists([records], true));
-  const adjustments = sorted.adjustments.filter((line) => !isBalancing(line));
-  return finish(mergeStock({ ...sorted, adjustments }, [], true));
-}
-
 /** Takes a correction back. What was changed since then applies from the latest true stamp. */
 export function putForward(records: Collections, setBack: SetBack): Collections {
   const until = new Date(setBack.until);
@@ -96,5 +89,5 @@ export function putForward(records: Collections, setBack: SetBack): Collections 
       dose.createdAt > setBack.until ? onTopOfCounts(dose, lists.supplies) : dose,
     ),
   };
-  return setBack.merged ? recounted(restored) : restored;
+  return setBack.merged ? finish(recombine(restored)) : restored;
 }

@@ -23,7 +23,7 @@ export function coverOn(history: TreatmentHistory, date: LocalDate): DayCover {
   };
 }
 
-const slotMeantBy = (history: TreatmentHistory, dose: ScheduledDose): Slot | undefined =>
+export const slotMeantBy = (history: TreatmentHistory, dose: ScheduledDose): Slot | undefined =>
   coverSameDay(history, dose.occurrence.date).slots.find((slot) => slot.dose?.id === dose.id) ??
   earlyCover(history).slotByDoseId.get(dose.id);
 

@@ -2,7 +2,7 @@
 // since a side may hold both only because an earlier merge brought them together.
 import { DAY_MS } from '../calendar';
 import { edited, type Change, type Context } from '../change';
-import { idsOfRecord } from '../edit-log';
+import { idsOfRecord, namesAsApart } from '../edit-log';
 import { clockOf } from '../entry-time';
 import { dosesOf } from '../history/dose-index';
 import { dosesRecordedFor } from '../history/history';
@@ -17,8 +17,14 @@ function sawTimeOf({ scheduleId, occurrence }: ScheduledDose, other: ScheduledDo
   );
 }
 
+/** What one-off doses have in common that a merge takes for one. */
+export const likenessOf = ({ treatmentId, at, amount, unit }: DoseEntry) =>
+  [treatmentId, at.slice(0, 16), amount, unit].join(' ');
+
 /** Whether their occurrences and times leave open that two doses are one. */
-function couldBeOne(a: ScheduledDose, b: ScheduledDose) {
+function couldBeOne(a: DoseEntry, b: DoseEntry) {
+  if (!isScheduled(a) || !isScheduled(b))
+    return a.oneOff && b.oneOff && likenessOf(a) === likenessOf(b);
   const dates = [a.occurrence.date, b.occurrence.date];
   if (dates[0] === dates[1]) return !sawTimeOf(a, b) && !sawTimeOf(b, a);
   // Only an early dose can move to another day.
@@ -26,24 +32,15 @@ function couldBeOne(a: ScheduledDose, b: ScheduledDose) {
   return dates.some((date) => date > takenOn) && takenOn === clockOf(b).date;
 }
 
-const names = ({ apartFrom = [] }: DoseEntry, other: DoseEntry) =>
-  idsOfRecord(other).some((id) => apartFrom.includes(id));
-
 export const areKeptApart = (a: DoseEntry, b: DoseEntry) =>
-  isScheduled(a) && isScheduled(b) && (!couldBeOne(a, b) || names(a, b) || names(b, a));
+  !couldBeOne(a, b) || namesAsApart(a, b) || namesAsApart(b, a);
 
-/** What one entry for several copies or twins is apart from. */
-export function apartFromAll(doses: readonly DoseEntry[]) {
-  const lists = doses.flatMap(({ apartFrom }) => (apartFrom ? [apartFrom] : []));
-  return lists.length > 0 ? { apartFrom: [...new Set(lists.flat())].sort() } : {};
-}
-
-function dosesNear(dose: ScheduledDose, among: readonly DoseEntry[]) {
+function dosesNear(dose: DoseEntry, among: readonly DoseEntry[]) {
   const [doses, at] = [dosesOf(among, dose.treatmentId), Date.parse(dose.at)];
   return [
-    ...dosesRecordedFor({ doses }, dose.occurrence.date),
+    ...(dose.occurrence ? dosesRecordedFor({ doses }, dose.occurrence.date) : []),
     ...entriesFrom(doses.byTime, new Date(at - 2 * DAY_MS), new Date(at + 2 * DAY_MS)),
-  ].filter(isScheduled);
+  ];
 }
 
 /** Has each dose that a change saves name those beside it that a merge could take it for. */
@@ -53,7 +50,7 @@ export function keepingApart(before: Records, change: Change, context: Context):
   const outdated = new Set([...replace, ...remove].map(({ id }) => id));
 
   function withNames(dose: DoseEntry): DoseEntry {
-    if (!isScheduled(dose) || !dose.apartFrom) return dose;
+    if (!dose.apartFrom) return dose;
     const stored = dosesNear(dose, before.doses).filter(({ id }) => !outdated.has(id));
     const ids = [...stored, ...dosesNear(dose, saved)]
       .filter((other) => other !== dose && !areKeptApart(dose, other))

@@ -9,12 +9,14 @@ import { groupBy } from '../sorted';
 import { coverOn, describeDay, slotCoveredBy } from './cover';
 import { earlyCover } from './early-cover';
 import { coverSameDay } from './same-day-cover';
+import { strandedCover } from './stranded-cover';
 
-/** The doses that cover a slot other than their own: on the days of `changed`, and early ones. */
+/** The doses that cover a slot other than their own: on the days of `changed`, and on other days. */
 function borrowedSlots(history: TreatmentHistory, changed: readonly ScheduledDose[]) {
   const dates = new Set(changed.map(({ occurrence }) => occurrence.date));
   return [
     ...earlyCover(history).slotByDoseId.values(),
+    ...strandedCover(history).slotByDoseId.values(),
     ...[...dates].flatMap((date) => coverSameDay(history, date).slots),
   ].flatMap((slot) =>
     slot.dose && recordedKeyOf(slot.dose) !== slot.key ? [{ dose: slot.dose, slot }] : [],

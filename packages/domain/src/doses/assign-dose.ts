@@ -1,5 +1,4 @@
 import { accept, edited, type Command } from '../change';
-import { keepingPlaces } from '../cover/keep-places';
 import { doseDetailsSchema, type DoseDetails, type DoseEntry } from '../model/dose';
 import { findById } from '../model/records';
 import { findOccurrence, isRecordable } from '../occurrences/search';
@@ -7,6 +6,7 @@ import type { OccurrenceRef } from '../patterns/slots';
 import { refuse, refuseInvalid } from '../problems';
 import { sequence } from '../sequence';
 import { editDose } from './edit-dose';
+import { keepingOthers } from './keep-others';
 import { forOccurrence, recordOccurrence } from './record';
 import { isTakingSkipped, type DoseInput } from './write-dose';
 
@@ -18,7 +18,7 @@ const rewriteDose =
     const dose = findById(records.doses, id);
     if (!dose) return refuse('notFound');
     const change = { doses: { replace: [edited(dose, fields, context)] } };
-    return accept(keepingPlaces(records, change, context), { id });
+    return accept(keepingOthers(records, change, context), { id });
   };
 
 const placeDose =

@@ -1,7 +1,7 @@
 import { applyChange } from '../apply-change';
 import { accept, edited, type Command, type Context } from '../change';
 import { coveredKeyOf, coverOn, slotCoveredBy } from '../cover/cover';
-import { keepingPlaces, tiedTo } from '../cover/keep-places';
+import { tiedTo } from '../cover/keep-places';
 import { forgetting, withDeletions } from '../deletion';
 import { storedOf } from '../edit-sorted';
 import { dosesOf } from '../history/dose-index';
@@ -14,6 +14,7 @@ import { refuse } from '../problems';
 import { isSame } from '../same';
 import { withoutIds } from '../sorted';
 import { redrawStock, settleStock } from '../supplies/settle-stock';
+import { keepingOthers } from './keep-others';
 import { writeEach } from './write-dose';
 
 /** Deletes those of the doses that are still there, and returns what each drew. */
@@ -27,7 +28,7 @@ export const removeDoses =
       return accept({ ...change, doses: { remove: [dose] } });
     });
     if (!outcome.ok) return outcome;
-    return accept(withDeletions(keepingPlaces(records, outcome.change, context), context));
+    return accept(withDeletions(keepingOthers(records, outcome.change, context), context));
   };
 
 /** The dose as it can come back, in the place that it had. Null if another has taken that place. */
@@ -70,7 +71,7 @@ export const deleteDose =
       const { draws, change } = redrawStock(now.supplies, dose, outcome.change, undoContext);
       const back = isSame(draws, dose.draws) ? dose : edited(dose, { draws }, undoContext);
       const restoring = { ...change, ...forgetting(outcome.change), doses: { add: [back] } };
-      return accept(keepingPlaces(now, restoring, undoContext));
+      return accept(keepingOthers(now, restoring, undoContext));
     };
     return { ...outcome, undo };
   };

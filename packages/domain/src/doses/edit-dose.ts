@@ -1,9 +1,9 @@
 import { accept, type Command } from '../change';
-import { keepingPlaces } from '../cover/keep-places';
 import { entryTime } from '../entry-time';
 import type { DoseEntry } from '../model/dose';
 import { findById } from '../model/records';
 import { refuse } from '../problems';
+import { keepingOthers } from './keep-others';
 import { isTakingSkipped, writeDose, type DoseInput } from './write-dose';
 
 /** Makes a dose the skip that it was, with its time and reason. */
@@ -32,5 +32,5 @@ export const editDose =
     const outcome = writeDose(records, dose, placement, { ...input, note }, context);
     if (!outcome.ok) return outcome;
     const undo = anew ? backToSkipped(dose, input.despiteCount) : undefined;
-    return accept(keepingPlaces(records, outcome.change, context), { id, undo });
+    return accept(keepingOthers(records, outcome.change, context), { id, undo });
   };

@@ -1,7 +1,6 @@
 import { dateOf } from '../calendar';
 import { accept, newIdentity, type Command, type Context, type Outcome } from '../change';
 import { describeDay } from '../cover/cover';
-import { keepingPlaces } from '../cover/keep-places';
 import { entryTime } from '../entry-time';
 import { historyOf } from '../history/history';
 import type { Records } from '../model/records';
@@ -11,6 +10,7 @@ import { keyOf, type OccurrenceRef } from '../patterns/slots';
 import { refuse } from '../problems';
 import { removeDoses } from './delete-dose';
 import { editDose } from './edit-dose';
+import { keepingOthers } from './keep-others';
 import { writeDose, writeEach, type DoseInput } from './write-dose';
 
 /** The fields that make a dose the dose of an occurrence. */
@@ -42,7 +42,7 @@ function withUndo(records: Records, outcome: Outcome, context: Context): Outcome
   const doses = outcome.change.doses?.add ?? [];
   const drewDespiteCount = outcome.change.adjustments?.add?.some((line) => line.detail) ?? false;
   const undo = removeDoses(doses, { despiteCount: drewDespiteCount });
-  return accept(keepingPlaces(records, outcome.change, context), { id: outcome.id, undo });
+  return accept(keepingOthers(records, outcome.change, context), { id: outcome.id, undo });
 }
 
 /** Records an occurrence as taken or skipped. Taking a skipped one edits its entry. */
@@ -110,6 +110,7 @@ export const recordOneOff =
       scheduledFor: null,
       occurrence: null,
       oneOff: true,
+      apartFrom: [],
       ...entryTime(input.at ?? context.now),
     };
     return withUndo(records, writeDose(records, null, placement, input, context), context);

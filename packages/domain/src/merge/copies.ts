@@ -1,6 +1,7 @@
 // A record's copies are the states of it that no later state includes. Usually there is one.
 import { editsOf, evidentEdits, idsOfRecord, KEPT, keyOfEdit, lastChangeOf } from '../edit-log';
 import type { LoggedEdit, Tracked } from '../model/fields';
+import type { SupplyAdjustment } from '../model/supply';
 import { canonicalText, isSame } from '../same';
 import { compareText, groupBy, type Order } from '../sorted';
 import { mapInSteps, type Work } from '../work';
@@ -62,24 +63,34 @@ export const withoutOlder = <Item extends Tracked>(
 /** Older than any real record, so a stand-in is known by it. */
 export const LONG_AGO = new Date(0).toISOString();
 
-function latestOf<Item extends Tracked>(copies: Item[]): Item[] {
+/** A line never changes, except that a wrong clock's time is pulled back. */
+const earlierLine = (a: SupplyAdjustment, b: SupplyAdjustment) =>
+  (compareText(a.at, b.at) || compareText(canonicalText(a), canonicalText(b))) < 0 ? a : b;
+
+type Copy = Tracked | SupplyAdjustment;
+
+const isTracked = (copy: Copy) => 'createdAt' in copy;
+
+function latestOf(copies: Copy[]): Copy[] {
   const [first] = copies;
   if (first && copies.every((copy) => isSame(copy, first))) return [first];
+  if (!copies.every(isTracked)) return [(copies as SupplyAdjustment[]).reduce(earlierLine)];
   const real = copies.filter(({ createdAt }) => createdAt !== LONG_AGO);
   return withoutOlder((real.length > 0 ? real : copies).sort(inFixedOrder));
 }
 
 /** The copies that count, out of all that the sides hold. */
-export function* latestCopies<Item extends Tracked>(all: readonly Item[]): Work<Item[]> {
-  const byId = groupBy(all, ({ id }) => id);
+export function* latestCopies<Item extends Copy>(all: readonly Item[]): Work<Item[]> {
+  const byId = groupBy<Copy>(all, ({ id }) => id);
   const copies = (yield* mapInSteps([...byId.values()], latestOf)).flat();
 
   // An edit of a merged entry takes in its twins as they were then.
-  const takenIn = new Set<Item>();
-  for (const entry of copies.filter(({ mergedIds }) => mergedIds)) {
-    for (const twin of idsOfRecord(entry).flatMap((id) => byId.get(id) ?? [])) {
+  const takenIn = new Set<Copy>();
+  for (const entry of copies.filter(isTracked).filter(({ mergedIds }) => mergedIds)) {
+    const twins = idsOfRecord(entry).flatMap((id) => byId.get(id)?.filter(isTracked) ?? []);
+    for (const twin of twins) {
       if (includes(entry, twin, editsOf) && !includes(twin, entry, editsOf)) takenIn.add(twin);
     }
   }
-  return copies.filter((copy) => !takenIn.has(copy));
+  return copies.filter((copy) => !takenIn.has(copy)) as Item[];
 }

@@ -3,8 +3,10 @@ import { stampAfter } from '../change';
 import { editsOf, idsOfRecord, KEPT, lastChangeOf } from '../edit-log';
 import type { Tracked } from '../model/fields';
 import type { Collections } from '../model/records';
+import type { Holding } from './holdings';
+import { isOwner } from './uses';
 
-type Deletions = ReadonlyMap<string, string>;
+export type Deletions = ReadonlyMap<string, string>;
 
 /** When each id was last deleted, on any side. */
 export function deletionTimes(entries: Collections['deletions']): Deletions {
@@ -16,55 +18,23 @@ export function deletionTimes(entries: Collections['deletions']): Deletions {
 /** A copy that outlasts a deletion from now on, on every device. */
 export function keptDespite<Item extends Tracked>(copy: Item, deletedAt: string): Item {
   const at = stampAfter(laterOf(deletedAt, copy.updatedAt), new Date(0));
-  return { ...copy, updatedAt: at, edits: [...editsOf(copy), { at, fields: [KEPT] }] };
+  const edits = editsOf(copy).filter(({ fields }) => fields?.[0] !== KEPT);
+  return { ...copy, updatedAt: at, edits: [...edits, { at, fields: [KEPT] }] };
 }
 
+/** Whoever deleted one of two twins, not knowing the other, left that other. */
+export const isDeleted = (copy: Tracked, deleted: Deletions) =>
+  deleted.has(copy.id) &&
+  idsOfRecord(copy).every((id) => lastChangeOf(copy) <= (deleted.get(id) ?? ''));
+
 /**
- * The copies that no deletion covers. A treatment or supply that one side went on using after the
- * other deleted it counts as changed then, so that no record made since is lost with it.
+ * A holding that no deletion covers, or else null. A treatment or supply counts as changed whenever
+ * a part of it is, so a device that has used it since its deletion keeps it whole.
  */
-export function withoutDeleted(all: Collections, deleted: Deletions): Collections {
-  const lastUse = new Map<string | null, string>();
-  const noteUse = (id: string | null, at: string) =>
-    lastUse.set(id, laterOf(at, lastUse.get(id) ?? ''));
-
-  const surviving = <Item extends Tracked>(copies: readonly Item[]) =>
-    copies.flatMap((copy) => {
-      const at = deleted.get(copy.id);
-      if (!at || lastChangeOf(copy) > at) return [copy];
-      return (lastUse.get(copy.id) ?? '') > at ? [keptDespite(copy, at)] : [];
-    });
-
-  const lines = all.adjustments.filter(({ id }) => !deleted.has(id));
-  for (const { supplyId, doseId, detail, at } of lines) {
-    if (!doseId && detail !== 'merge') noteUse(supplyId, at);
-  }
-  const [schedules, doses] = [surviving(all.schedules), surviving(all.doses)];
-  const supplies = surviving(all.supplies);
-  for (const part of [...schedules, ...doses, ...supplies]) {
-    noteUse(part.treatmentId, laterOf(lastChangeOf(part), lastUse.get(part.id) ?? ''));
-  }
-  const treatments = surviving(all.treatments);
-
-  // An owner that is missing but not deleted was lost to damage, and may yet return.
-  const isGone = (owners: readonly Tracked[]) => {
-    const present = new Set(owners.flatMap(idsOfRecord));
-    return (id: string | null) => id !== null && deleted.has(id) && !present.has(id);
-  };
-  const isTreatmentGone = isGone(treatments);
-  const hasTreatment = (part: { treatmentId: string | null }) => !isTreatmentGone(part.treatmentId);
-  const goneWithTreatment = new Set(supplies.flatMap((one) => (hasTreatment(one) ? [] : one.id)));
-  const isSupplyGone = isGone(supplies);
-  return {
-    treatments,
-    schedules: schedules.filter(hasTreatment),
-    doses: doses.filter(hasTreatment),
-    supplies: supplies.filter(hasTreatment),
-    adjustments: lines.filter(
-      ({ supplyId: id }) => !isSupplyGone(id) && !goneWithTreatment.has(id),
-    ),
-    symptoms: surviving(all.symptoms),
-    metrics: surviving(all.metrics),
-    deletions: [...deleted].map(([id, at]) => ({ id, at })),
-  };
+export function outlasting(holding: Holding, deleted: Deletions): Holding | null {
+  const { copy, use } = holding;
+  if (use.some(({ id, at }) => at <= (deleted.get(id) ?? ''))) return null;
+  const deletedAt = deleted.get(copy.id);
+  if (!deletedAt || ('createdAt' in copy && !isDeleted(copy, deleted))) return holding;
+  return isOwner(copy) ? { copy: keptDespite(copy, deletedAt), use } : null;
 }

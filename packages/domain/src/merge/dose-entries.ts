@@ -1,8 +1,7 @@
-import { laterOf } from '../calendar';
-import { changedAt, vaguelyChangedAt } from '../edit-log';
+import { earlierOf, laterOf } from '../calendar';
+import { apartFromAll, changedAt, vaguelyChangedAt } from '../edit-log';
 import type { DoseEntry } from '../model/dose';
 import { byEntryTime, compareText } from '../sorted';
-import { apartFromAll } from '../cover/keep-apart';
 import { combineFields, jointIdentity, lastToChange } from './combine';
 import { best, rank } from './copies';
 
@@ -53,11 +52,13 @@ export function combineDoseTwins(twins: readonly DoseEntry[]): DoseEntry {
         dose[detail] ? '1' : '',
       ),
     );
+  // Whatever one side added after recording it, such as a schedule, came after this entry.
+  const createdAt = alike.map((dose) => dose.createdAt).reduce(earlierOf);
   return {
     ...kept,
     ...apartFromAll(twins),
-    ...jointIdentity(twins, kept),
-    createdAt: kept.createdAt,
+    ...jointIdentity(twins, { ...kept, createdAt }),
+    createdAt,
     note: sourceOf('note').note,
     site: sourceOf('site').site,
   };

@@ -1,4 +1,4 @@
-import { coveredKeyOf } from '../cover/cover';
+import { slotMeantBy } from '../cover/cover';
 import { idsOfRecord } from '../edit-log';
 import { dosesOf } from '../history/dose-index';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
@@ -8,11 +8,11 @@ import { recordedKeyOf, slotsOf } from '../patterns/slots';
 import { isSame } from '../same';
 import { groupBy } from '../sorted';
 import { mapInSteps, stretch, type Work } from '../work';
-import { areKeptApart } from '../cover/keep-apart';
+import { areKeptApart, likenessOf } from '../cover/keep-apart';
 import { combineById, combineGroups } from './combine';
 import { shownAs } from './copies';
 import { combineDoseCopies, combineDoseTwins } from './dose-entries';
-import { areBothMeant, holdsJust, twinFinder, type Listing } from './twins';
+import { areBothMeant, twinFinder, type Listing } from './twins';
 
 type SchedulesById = ReadonlyMap<string, Schedule>;
 
@@ -37,7 +37,13 @@ function followingSchedule(dose: DoseEntry, schedules: SchedulesById): DoseEntry
 
 type Plans = Pick<Collections, 'treatments' | 'schedules'>;
 
-/** Gives what a dose stands for: the occurrence that it would cover alone, or else its minute. */
+/** Which of its day's times a dose was for, such as the first of two. That outlasts its schedule. */
+function placeInItsDay({ treatmentId, occurrence }: ScheduledDose) {
+  const times = [...occurrence.dayTimes, ...occurrence.alongside.map(({ time }) => time)].sort();
+  return [treatmentId, occurrence.date, times.indexOf(occurrence.time), times.length].join(' ');
+}
+
+/** Gives what a dose stands for: the occurrence that it would cover alone, if there is one. */
 function placeFinder({ treatments, schedules }: Plans, byId: SchedulesById) {
   const schedulesOf = groupBy(schedules, ({ treatmentId }) => treatmentId);
   const treatmentOf = new Map(treatments.map((treatment) => [treatment.id, treatment]));
@@ -48,13 +54,11 @@ function placeFinder({ treatments, schedules }: Plans, byId: SchedulesById) {
     const hasOwnSlot = schedule && slotsOf(schedule, date).some((slot) => slot.time === time);
     if (hasOwnSlot || !treatment) return recordedKeyOf(dose);
     const own = schedulesOf.get(treatment.id) ?? [];
-    return coveredKeyOf({ treatment, schedules: own, doses: dosesOf([dose], treatment.id) }, dose);
+    const alone = { treatment, schedules: own, doses: dosesOf([dose], treatment.id) };
+    return slotMeantBy(alone, dose)?.key ?? placeInItsDay(dose);
   }
 
-  return (dose: DoseEntry) =>
-    isScheduled(dose)
-      ? coveredBy(dose)
-      : [dose.treatmentId, dose.at.slice(0, 16), dose.amount, dose.unit].join(' ');
+  return (dose: DoseEntry) => (isScheduled(dose) ? coveredBy(dose) : likenessOf(dose));
 }
 
 /** One entry for each dose, whichever sides recorded it. */
@@ -62,7 +66,6 @@ export function* mergeDoses(
   copies: readonly DoseEntry[],
   plans: Plans,
   sides: readonly Listing<DoseEntry>[],
-  sidePlans: readonly Listing<Schedule>[],
 ): Work<DoseEntry[]> {
   const schedules = new Map(
     plans.schedules.flatMap((one) => idsOfRecord(one).map((id) => [id, one] as const)),
@@ -77,19 +80,13 @@ export function* mergeDoses(
   yield 0.4;
   twins.uniteBy((dose) => (isScheduled(dose) ? [recordedKeyOf(dose)] : []));
 
-  // Nothing is new to such a side, so what it shows as one dose or two stays so.
-  const whole = sides.filter(
-    (side, at) => holdsJust(sidePlans[at], plans.schedules) && holdsJust(side, doses),
-  );
-  for (const side of whole) twins.uniteBy(({ id }) => [side.get(id)?.record.id ?? id]);
-  if (whole.length > 0) return combineGroups(twins.groups(), combineDoseTwins);
-
   const placeOf = placeFinder(plans, schedules);
   const placed = mapInSteps(doses, (dose) => [dose, placeOf(dose)] as const, 20);
   const places = new Map(yield* stretch(0.5, 0.9, placed));
-  // Scheduled doses say themselves that both were meant, unless version 1 recorded them.
+  // Doses say themselves that both were meant, unless version 1 recorded them.
   const lookAlike = (a: DoseEntry, b: DoseEntry) =>
-    isScheduled(a) && isScheduled(b) ? !a.apartFrom || !b.apartFrom : placeOf(a) === placeOf(b);
+    (!a.apartFrom || !b.apartFrom) &&
+    ((isScheduled(a) && isScheduled(b)) || placeOf(a) === placeOf(b));
   twins.uniteAlike(
     (dose) => [places.get(dose) ?? dose.id],
     (a, b) => areKeptApart(a, b) || areBothMeant(sides, [a, b], lookAlike),

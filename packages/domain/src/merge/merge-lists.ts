@@ -1,95 +1,86 @@
 // See README.md in this folder.
-import type { Tracked } from '../model/fields';
 import {
   COLLECTION_NAMES,
   type CollectionName,
   type Collections,
   type RecordOf,
 } from '../model/records';
-import type { SupplyAdjustment, SupplyItem } from '../model/supply';
-import { canonicalText, isSame } from '../same';
-import { compareText, groupBy } from '../sorted';
 import { mapInSteps, stretch, type Work } from '../work';
 import { combineById, combineFields } from './combine';
-import { copiesOf, latestCopies } from './copies';
-import { deletionTimes, withoutDeleted } from './deletions';
 import { mergeDoses } from './doses';
+import { gatherCopies, withSources } from './gather';
+import { withoutSources } from './holdings';
 import { inListOrder } from './order';
 import { mergeSchedules } from './schedules';
-import { isBalancing, mergeStock } from './stock';
+import { mergeStock } from './stock';
 import { combineTreatments } from './treatments';
-import { holdsJust, listingOf } from './twins';
-
-/** Stock follows from the ledger, so it is no part of a supply's copies. */
-const withoutStock = (supply: SupplyItem) => ({ ...supply, quantity: 0, countedAt: null });
-
-/** A line never changes, except that a wrong clock's time is pulled back. */
-const earlierLine = (a: SupplyAdjustment, b: SupplyAdjustment) =>
-  isSame(a, b) || (compareText(a.at, b.at) || compareText(canonicalText(a), canonicalText(b))) < 0
-    ? a
-    : b;
-
-function* gatherCopies(sides: readonly Collections[]): Work<Collections> {
-  const of = <Item extends Tracked>(pick: (side: Collections) => readonly Item[]) =>
-    sides.flatMap(pick).flatMap(copiesOf);
-  const lines = sides.flatMap((side) => side.adjustments).filter((line) => !isBalancing(line));
-  yield 0;
-  const linesById = [...groupBy(lines, ({ id }) => id).values()];
-  return {
-    adjustments: yield* stretch(
-      0,
-      0.3,
-      mapInSteps(linesById, (same) => same.reduce(earlierLine)),
-    ),
-    doses: yield* stretch(0.3, 0.8, latestCopies(of((side) => side.doses))),
-    symptoms: yield* stretch(0.8, 0.9, latestCopies(of((side) => side.symptoms))),
-    metrics: yield* stretch(0.9, 1, latestCopies(of((side) => side.metrics))),
-    treatments: yield* stretch(1, 1, latestCopies(of((side) => side.treatments))),
-    schedules: yield* stretch(1, 1, latestCopies(of((side) => side.schedules))),
-    supplies: yield* stretch(1, 1, latestCopies(of((side) => side.supplies).map(withoutStock))),
-    deletions: sides.flatMap((side) => side.deletions),
-  };
-}
+import { listingOf } from './twins';
+import { lacksAnOwner } from './uses';
+import { wholeSide } from './whole-side';
 
 const TIME = ['at', 'utcOffset'] as const;
 const READING = ['type', 'value', 'systolic', 'diastolic', 'pulse', 'unit'] as const;
 const RATE = ['unit', 'perDoseUse', 'perAmount'] as const;
 
-/** The records of all sides as one set, the same whichever side comes first. */
-export function* mergeLists(sides: readonly Collections[], replay: boolean): Work<Collections> {
-  const all = yield* stretch(0, 0.4, gatherCopies(sides));
-  const copies = withoutDeleted(all, deletionTimes(all.deletions));
+/** One record for each thing, out of its copies, in the order of its list. */
+function* combineCopies(copies: Collections, sides: readonly Collections[]): Work<Collections> {
   const listings = <Name extends CollectionName>(name: Name) =>
     sides.map((side) => listingOf<RecordOf<Name>>(side[name]));
-  yield 0.45;
 
   const treatments = combineById(copies.treatments, combineTreatments);
   const schedules = inListOrder(
     mergeSchedules(copies.schedules, listings('schedules')),
     listings('schedules'),
   );
-  const doses = mergeDoses(
-    copies.doses,
-    { treatments, schedules },
-    listings('doses'),
-    listings('schedules'),
-  );
+  const doses = mergeDoses(copies.doses, { treatments, schedules }, listings('doses'));
   const combined: Collections = {
     ...copies,
     treatments,
     schedules,
-    doses: yield* stretch(0.5, 0.8, doses),
+    doses: yield* stretch(0, 0.7, doses),
     supplies: combineById(copies.supplies, (same) => combineFields(same, [RATE])),
     symptoms: combineById(copies.symptoms, (same) => combineFields(same, [TIME])),
     metrics: combineById(copies.metrics, (same) => combineFields(same, [TIME, READING])),
   };
 
-  // Doses of one instant lose their order while one has a twin, so only a whole side's stands.
-  const wholeSides = listings('doses').filter((side) => holdsJust(side, combined.doses));
+  // Doses of one instant lose their order while one has a twin, so no side's stands.
   const sort = (name: CollectionName) => [
     name,
-    inListOrder<{ id: string }>(combined[name], name === 'doses' ? wholeSides : listings(name)),
+    inListOrder<{ id: string }>(combined[name], name === 'doses' ? [] : listings(name)),
   ];
-  const sorted = yield* stretch(0.8, 0.9, mapInSteps(COLLECTION_NAMES, sort, 1));
-  return yield* stretch(0.9, 1, mergeStock(Object.fromEntries(sorted), sides, replay));
+  return Object.fromEntries(yield* stretch(0.7, 1, mapInSteps(COLLECTION_NAMES, sort, 1)));
+}
+
+function* workOutRecords(copies: Collections, sides: readonly Collections[], replay: boolean) {
+  const combined = yield* stretch(0, 0.8, combineCopies(copies, sides));
+  return yield* stretch(0.8, 1, mergeStock(combined, sides, replay));
+}
+
+/** One side's records worked out again from their copies, once their stamps have moved. */
+export function* recombine(side: Collections): Work<Collections> {
+  const sides = [withoutSources(side)];
+  const { copies } = yield* gatherCopies(sides, true);
+  return yield* mergeStock(yield* combineCopies(copies, sides), [], true);
+}
+
+export interface MergeRules {
+  /** Off while part of our ledger cannot be read, as stock could not be worked out from it. */
+  replay?: boolean;
+  /** A treatment or supply that outlasts its deletion on one side then keeps its parts on all. */
+  asOneDevice?: boolean;
+}
+
+/** The records of all sides as one set, the same whichever side comes first. */
+export function* mergeLists(
+  given: readonly Collections[],
+  { replay = true, asOneDevice = given.some(lacksAnOwner) }: MergeRules,
+): Work<Collections> {
+  const sides = given.map(withoutSources);
+  yield 0;
+  const gathering = gatherCopies(asOneDevice ? sides : given, asOneDevice);
+  const { copies, holdings } = yield* stretch(0, 0.4, gathering);
+  const merged =
+    (yield* stretch(0.4, 0.4, wholeSide(sides, copies))) ??
+    (yield* stretch(0.4, 0.9, workOutRecords(copies, sides, replay)));
+  return asOneDevice ? merged : yield* stretch(0.9, 1, withSources(merged, holdings));
 }

@@ -1,47 +1,15 @@
 // Prepares two sides' ledgers and doses for `recountStock`, which holds the rules of stock.
-import { changedAt, vaguelyChangedAt } from '../edit-log';
-import { futureProblem } from '../entry-time';
 import type { DoseEntry, StockDraw } from '../model/dose';
 import type { SupplyAdjustment, SupplyItem } from '../model/supply';
-import { firstIndexWhere } from '../sorted';
 import { recountStock, type Recount } from '../supplies/recount';
-import { drawOn, shortfallOf } from '../supplies/stock-rules';
+import { drawOn } from '../supplies/stock-rules';
 import { exact, sum } from '../units';
+import { topUps } from './top-ups';
 
 export const withDraw = (dose: DoseEntry, draw: StockDraw): StockDraw[] =>
   dose.draws.some(({ supplyId }) => supplyId === draw.supplyId)
     ? dose.draws.map((old) => (old.supplyId === draw.supplyId ? draw : old))
     : [...dose.draws, draw];
-
-const isAsRecorded = (dose: DoseEntry) =>
-  !changedAt(dose, (field) => !['note', 'site', 'apartFrom'].includes(field)) &&
-  !vaguelyChangedAt(dose);
-
-/** A dose that found too little on its side draws the rest, if the other side had it by then. */
-function toppedUp(
-  supply: SupplyItem,
-  ledger: readonly SupplyAdjustment[],
-  doses: readonly DoseEntry[],
-) {
-  let balance = 0;
-  const balances = ledger.map(
-    ({ counted, delta }) => (balance = counted ?? exact(balance + delta)),
-  );
-  const draws = new Map<string, StockDraw>();
-  let given = 0;
-  for (const dose of doses) {
-    const draw = drawOn(supply, dose);
-    const lacking =
-      draw && dose.at >= (supply.countedAt ?? supply.stockedFrom) && shortfallOf(dose, draw);
-    if (!draw || !lacking || !isAsRecorded(dose)) continue;
-    const then = balances[firstIndexWhere(ledger, ({ at }) => at > dose.createdAt) - 1] ?? 0;
-    const more = Math.min(lacking, exact(then - given));
-    if (more <= 0) continue;
-    given += more;
-    draws.set(dose.id, { ...draw, used: exact(draw.used + more) });
-  }
-  return draws;
-}
 
 /** What doses that damage has cost drew since stock was last set right. They were taken all the same. */
 function drawnByLostDoses(ledger: readonly SupplyAdjustment[], isKnown: (id: string) => boolean) {
@@ -54,12 +22,6 @@ function drawnByLostDoses(ledger: readonly SupplyAdjustment[], isKnown: (id: str
     .filter(({ doseId, detail }) => doseId && !detail && !isKnown(doseId));
   return Math.min(0, sum(lost.map(({ delta }) => delta)));
 }
-
-/** A dose that was entered under a clock that was ahead counts from when it was entered. */
-const inTrueTime = (dose: DoseEntry) =>
-  dose.at > dose.updatedAt && futureProblem(new Date(dose.at), new Date(dose.updatedAt))
-    ? { ...dose, at: dose.createdAt }
-    : dose;
 
 const withExtra = (ledger: readonly SupplyAdjustment[], { id }: SupplyItem, delta: number) => [
   ...ledger,
@@ -76,7 +38,7 @@ export function unexplainedStock(
   doses: readonly DoseEntry[],
   isKnownDose: (id: string) => boolean,
 ): number {
-  const drawn = doses.filter((dose) => drawOn(supply, dose)).map(inTrueTime);
+  const drawn = doses.filter((dose) => drawOn(supply, dose));
   // With ample stock nothing stops at zero, which would hide a part of the difference.
   const ample = sum([
     ...ledger.map(({ delta }) => Math.abs(delta)),
@@ -94,14 +56,12 @@ export function replayStock(
   isKnownDose: (id: string) => boolean,
   carried: number,
 ): Recount | null {
-  const countedAt = ledger.findLast(({ counted }) => counted !== undefined)?.at ?? null;
-  const inTime = doses.map(inTrueTime);
-  const topUps = toppedUp({ ...supply, countedAt }, ledger, inTime);
-  const drawing = inTime.map((dose) => {
-    const draw = topUps.get(dose.id);
+  const lines = withExtra(ledger, supply, carried + drawnByLostDoses(ledger, isKnownDose));
+  const toppedUp = topUps(supply, lines, doses);
+  const drawing = doses.map((dose) => {
+    const draw = toppedUp.get(dose.id);
     return draw ? { ...dose, draws: withDraw(dose, draw) } : dose;
   });
-  const extra = carried + drawnByLostDoses(ledger, isKnownDose);
-  const recount = recountStock(supply, withExtra(ledger, supply, extra), drawing);
-  return recount && { ...recount, draws: new Map([...topUps, ...recount.draws]) };
+  const recount = recountStock(supply, lines, drawing);
+  return recount && { ...recount, draws: new Map([...toppedUp, ...recount.draws]) };
 }

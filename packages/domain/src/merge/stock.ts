@@ -5,10 +5,10 @@ import type { SupplyAdjustment, SupplyItem } from '../model/supply';
 import { isSame } from '../same';
 import { compareText, groupBy } from '../sorted';
 import type { Recount } from '../supplies/recount';
-import { drawOn } from '../supplies/stock-rules';
+import { drawOn, isReflectedInCount } from '../supplies/stock-rules';
 import { exact, sum } from '../units';
 import { mapInSteps, type Work } from '../work';
-import { copiesOf, LONG_AGO, shownAs } from './copies';
+import { LONG_AGO, shownAs } from './copies';
 import { replayStock, unexplainedStock, withDraw } from './replay';
 
 const balancingIdOf = (supplyId: string) => `merge-${supplyId}`.slice(0, 100);
@@ -51,21 +51,16 @@ function stockView({ supplies, adjustments, doses, deletions }: Collections) {
 
 type Stock = ReturnType<ReturnType<typeof stockView>>;
 
-const holdsAll = (side: Stock, merged: Stock) =>
-  side.supply &&
-  side.doses.length === merged.doses.length &&
-  isSame(side.ledger, merged.ledger) &&
-  isSame(side.doses.map(copiesOf), merged.doses.map(copiesOf));
-
 const latestCountIn = ({ ledger }: Stock) =>
   ledger.findLast(({ counted }) => counted !== undefined);
 
-function carriedBy(side: Stock): number {
+function carriedBy(side: Stock, merged: Stock): number {
   const { supply, ledger, balancing, doses, isKnownDose } = side;
   const [line] = balancing;
   if (line) return line.at < (latestCountIn(side)?.at ?? '') ? 0 : (line.carried ?? 0);
   // A ledger that does not add up has lost lines, which the other side may bring.
-  if (supply?.quantity !== sum(ledger.map(({ delta }) => delta))) return 0;
+  const addsUp = supply?.quantity === sum(ledger.map(({ delta }) => delta));
+  if (!supply || (!addsUp && merged.ledger.length > ledger.length)) return 0;
   return unexplainedStock(supply, ledger, doses, isKnownDose);
 }
 
@@ -73,16 +68,18 @@ function carriedBy(side: Stock): number {
 const carriedInto = (merged: Stock, sides: readonly Stock[]) =>
   sides
     .filter((side) => latestCountIn(side)?.id === latestCountIn(merged)?.id)
-    .map(carriedBy)
+    .map((side) => carriedBy(side, merged))
     .sort((a, b) => Math.abs(b) - Math.abs(a) || b - a)[0] ?? 0;
 
 /** A taken dose that left a supply alone on a side that had both goes on doing so. */
 function dosesToReplay(merged: Stock, sides: readonly Stock[], supply: SupplyItem) {
   const isUndrawn = (dose: DoseEntry) => dose.status === 'taken' && !drawOn(supply, dose);
-  const undrawnOn = ({ doses, supply: { createdAt } = supply }: Stock) =>
-    createdAt === LONG_AGO
+  const undrawnOn = ({ doses, supply: own = supply }: Stock) =>
+    own.createdAt === LONG_AGO
       ? []
-      : doses.filter((one) => one.createdAt > createdAt && isUndrawn(one));
+      : doses.filter(
+          (one) => one.createdAt > own.createdAt && isUndrawn(one) && !isReflectedInCount(one, own),
+        );
   const leftAlone = new Set(sides.flatMap(undrawnOn).map(({ id }) => id));
   return merged.doses.filter((dose) => !(leftAlone.has(dose.id) && isUndrawn(dose)));
 }
@@ -96,10 +93,7 @@ function asOn({ doses }: Stock, supply: SupplyItem): Recount {
   return { quantity: supply.quantity, countedAt: supply.countedAt, draws: new Map(draws) };
 }
 
-/**
- * Sets each supply right. A side that already has all of its doses and lines is right as it is.
- * Without `replay` the first side's stock stands, since its ledger is not all there.
- */
+/** Sets each supply right. Without `replay` the first side's stock stands, as it lacks lines. */
 export function* mergeStock(
   merged: Collections,
   sides: readonly Collections[],
@@ -113,19 +107,12 @@ export function* mergeStock(
   function settle(supply: SupplyItem): SupplyItem {
     const stock = view(supply);
     const holders = sideViews.map((side) => side(supply)).filter((side) => side.supply);
-    const whole = holders.find((side) => holdsAll(side, stock));
-    const stands = whole || !replay;
-    const carried = stands ? 0 : carriedInto(stock, holders);
-    const replayed = stands
-      ? null
-      : replayStock(
-          supply,
-          stock.ledger,
-          dosesToReplay(stock, holders, supply),
-          stock.isKnownDose,
-          carried,
-        );
-    const side = whole ?? holders[0] ?? stock;
+    const carried = replay ? carriedInto(stock, holders) : 0;
+    const drawing = dosesToReplay(stock, holders, supply);
+    const replayed = replay
+      ? replayStock(supply, stock.ledger, drawing, stock.isKnownDose, carried)
+      : null;
+    const side = holders[0] ?? stock;
     const { draws, ...level } = replayed ?? asOn(side, side.supply ?? supply);
 
     for (const [id, draw] of draws) {

@@ -1,7 +1,7 @@
 // Twins are records that two devices made of the same thing, under different ids.
 import { idsOfRecord } from '../edit-log';
 import type { Tracked } from '../model/fields';
-import { copiesOf, inFixedOrder } from './copies';
+import { inFixedOrder } from './copies';
 
 /** One side's records and their places in its list, by any of their ids. */
 export type Listing<Item> = ReadonlyMap<string, { record: Item; position: number }>;
@@ -26,21 +26,6 @@ export const areBothMeant = <Item extends Tracked>(
     const [a, b] = pair.map(({ id }) => side.get(id)?.record);
     return a && b && a !== b && lookAlike(a, b);
   });
-
-/** Whether a side has every copy of these records, and no other record. */
-export function holdsJust<Item extends Tracked>(
-  side: Listing<Item> | undefined,
-  records: readonly Item[],
-) {
-  const isHeld = ({ id, updatedAt }: Item) => {
-    const held = side?.get(id)?.record;
-    return held && copiesOf(held).some((copy) => copy.id === id && copy.updatedAt === updatedAt);
-  };
-  return (
-    records.every((record) => copiesOf(record).every(isHeld)) &&
-    side?.size === new Set(records.flatMap(idsOfRecord)).size
-  );
-}
 
 /** More look-alikes than this were not entered by hand, and comparing them all would not end. */
 const MOST_ALIKE = 50;

@@ -60,18 +60,42 @@ export const identity = {
 };
 
 /** Any record that can change. */
-export type Tracked = z.infer<z.ZodObject<typeof identity>> & { mergedFrom?: readonly object[] };
+export type Tracked = z.infer<z.ZodObject<typeof identity>> & {
+  mergedFrom?: readonly object[];
+  sources?: object;
+};
+
+/** When one device had last used a treatment, a supply, or a treatment and its supply. */
+const useSchema = z.array(z.object({ id: idSchema, at: instantSchema })).max(2);
+export type Use = z.infer<typeof useSchema>;
+
+/** Which devices a merge had a record's copies from. It lapses once anything is used again. */
+const sourcesOf = <Schema extends z.ZodType>(schema: Schema) =>
+  z.object({
+    latestUseAt: instantSchema,
+    /** Each is the place of one of the record's copies, or an older copy in full. */
+    copies: z.array(z.object({ copy: z.union([z.int().min(0), schema]), use: useSchema })),
+  });
+
+type Sourced<Schema extends z.ZodType> = z.infer<Schema> & {
+  sources?: z.infer<ReturnType<typeof sourcesOf<Schema>>>;
+};
+
+export function sourced<Schema extends z.ZodObject>(schema: Schema) {
+  const extended = (schema as z.ZodObject).safeExtend({ sources: sourcesOf(schema).optional() });
+  return extended as z.ZodType as z.ZodType<Sourced<Schema>>;
+}
 
 /**
  * A record that a merge put together keeps the copies that it was made from, until it is next
  * edited. A later merge starts from those, so the order of merges does not matter.
  */
 export function mergeable<Schema extends z.ZodObject>(schema: Schema) {
-  type Item = z.infer<Schema>;
   const extended = (schema as z.ZodObject).safeExtend({
     mergedFrom: z.array(schema).min(1).optional(),
+    sources: sourcesOf(schema).optional(),
   });
-  return extended as z.ZodType as z.ZodType<Item & { mergedFrom?: Item[] }>;
+  return extended as z.ZodType as z.ZodType<Sourced<Schema> & { mergedFrom?: z.infer<Schema>[] }>;
 }
 
 export const entryTimeShape = {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { doseSchema } from './dose';
-import { idSchema, instantSchema, mergeable } from './fields';
+import { idSchema, instantSchema, mergeable, sourced } from './fields';
 import { metricSchema } from './metric';
 import { scheduleSchema } from './schedule';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
@@ -14,7 +14,7 @@ export const RECORD_SCHEMAS = {
   schedules: mergeable(scheduleSchema),
   doses: mergeable(doseSchema),
   supplies: mergeable(supplySchema),
-  adjustments: adjustmentSchema,
+  adjustments: sourced(adjustmentSchema),
   symptoms: mergeable(symptomSchema),
   metrics: mergeable(metricSchema),
   /** All that is left of a deleted record, so that a merge does not bring it back. */

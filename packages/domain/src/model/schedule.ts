@@ -122,6 +122,8 @@ export const scheduleSchema = z
     earlierVersions: z.array(versionSchema),
     /** What it had before it was ended to make way for another schedule. */
     uncut: z.object({ endDate: dateSchema.nullable() }).nullable(),
+    /** The schedules beside which it was saved. Version 1 kept none. */
+    apartFrom: z.array(idSchema).optional(),
   })
   .superRefine(checkRegimen);
 

@@ -6,6 +6,7 @@ import type { Schedule } from '../model/schedule';
 import { hasEnded } from '../patterns/versions';
 import { refuse } from '../problems';
 import { sequence } from '../sequence';
+import { keepingAsShown } from './keep-apart';
 import { cutBefore, hasRunBy, replacedBy, roomLeftBy, runningOn } from './span';
 
 /** Whether it has begun and not ended, and so can be ended. */
@@ -13,9 +14,8 @@ export const isRunning = (schedule: Schedule, today: LocalDate) =>
   hasRunBy(schedule, today) && !hasEnded(schedule, today);
 
 /** Ends it today, so that today's doses and the past stay as they are. */
-export const endSchedule =
-  (id: string): Command =>
-  (records, context) => {
+export const endSchedule = (id: string): Command =>
+  keepingAsShown((records, context) => {
     const schedule = findById(records.schedules, id);
     if (!schedule) return refuse('notFound');
     const today = dateOf(context.now);
@@ -23,7 +23,7 @@ export const endSchedule =
     const ended = cutBefore(schedule, shiftDate(today, 1), context);
     if (!ended) return refuse('endBeforeStart');
     return accept({ schedules: { replace: [{ ...ended, uncut: null }] } });
-  };
+  });
 
 const siblingsOf = ({ schedules }: Records, { treatmentId }: Schedule) =>
   schedules.filter((schedule) => schedule.treatmentId === treatmentId);
@@ -43,9 +43,8 @@ const restoreEnds =
   };
 
 /** Its doses stay, and its unrecorded past goes. With `runOn`, what it replaced takes its place. */
-export const deleteSchedule =
-  (id: string, { runOn = false } = {}): Command =>
-  (records, context) => {
+export const deleteSchedule = (id: string, { runOn = false } = {}): Command =>
+  keepingAsShown((records, context) => {
     const schedule = findById(records.schedules, id);
     if (!schedule) return refuse('notFound');
     const deleted = deletion({ schedules: [schedule] }, context, schedule.treatmentId);
@@ -57,4 +56,4 @@ export const deleteSchedule =
     return accept(followedBy(deleted.change, { schedules: { replace } }), {
       undo: sequence(deleted.undo, restoreEnds(replaced)),
     });
-  };
+  });

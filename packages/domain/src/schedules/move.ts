@@ -10,6 +10,7 @@ import { resolveDay } from '../occurrences/occurrences';
 import { firstDateFrom } from '../patterns/pattern';
 import { datesFrom, firstOf, hasEnded, previousDateOf, versionOn } from '../patterns/versions';
 import { refuse } from '../problems';
+import { keepingAsShown } from './keep-apart';
 import { newVersion, reviseVersions, versionsBy } from './revise';
 import { shifted, shiftedFollowers } from './shift';
 
@@ -65,8 +66,9 @@ function moveOf(history: TreatmentHistory, schedule: Schedule, today: LocalDate)
   const regimen = shifted(schedule, ownDate, days);
   const movedNext = firstDateFrom(regimen, shiftDate(takenOn, 1));
   if (movedNext < today || movedNext <= ownDate) return null;
-  // An early dose is to cover the day taken, which a dose of a schedule that has gone would claim.
-  if (days < 0 && resolveDay(history, takenOn).otherDoses.length > 0) return null;
+  // An early dose is to cover the day taken, which a dose that covers nothing would claim.
+  const hasOtherDoses = (date: LocalDate) => resolveDay(history, date).otherDoses.length > 0;
+  if (days < 0 && [takenOn, ownDate].some(hasOtherDoses)) return null;
 
   const followers = shiftedFollowers(schedule, regimen, history.schedules);
   return followers && { schedule, dose, takenOn, days, regimen, followers };
@@ -79,9 +81,8 @@ export const movesOnOffer = (history: TreatmentHistory, today: LocalDate): Move[
     : [];
 
 /** Shifts the pattern, the later steps and the end date, so that they count from a dose. */
-export const countFromDose =
-  (doseId: string): Command =>
-  (records, context) => {
+export const countFromDose = (doseId: string): Command =>
+  keepingAsShown((records, context) => {
     const today = dateOf(context.now);
     const treatment = findById(records.treatments, findById(records.doses, doseId)?.treatmentId);
     const moves = treatment ? movesOnOffer(historyOf(records, treatment), today) : [];
@@ -109,4 +110,4 @@ export const countFromDose =
       return edited(stored, { ...versions, endDate: plan.endDate }, context);
     });
     return accept({ schedules: { replace: [moved, ...followers] } }, { id: schedule.id });
-  };
+  });

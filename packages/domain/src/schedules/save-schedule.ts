@@ -12,6 +12,7 @@ import {
 import { nextUnrecordedOf } from '../occurrences/search';
 import { hasEnded } from '../patterns/versions';
 import { refuse, refuseInvalid } from '../problems';
+import { keepingAsShown } from './keep-apart';
 import { endingEarlier, newlyOverlapping, type Saving } from './overlap';
 import { isNew, newVersion, reviseVersions } from './revise';
 import { cutBefore, replacedBy, runningOn } from './span';
@@ -35,6 +36,7 @@ function newSchedule(draft: ScheduleDraft, context: Context): Schedule {
     ...newVersion(draft, null, context.now),
     earlierVersions: [],
     uncut: null,
+    apartFrom: [],
   };
 }
 
@@ -118,9 +120,12 @@ export function workOutSave(
 }
 
 /** Adds a schedule if `id` is null, and else edits it from today on. */
-export const saveSchedule =
-  (id: string | null, draft: ScheduleDraft, answers: ScheduleAnswers = {}): Command =>
-  (records, context) => {
+export const saveSchedule = (
+  id: string | null,
+  draft: ScheduleDraft,
+  answers: ScheduleAnswers = {},
+): Command =>
+  keepingAsShown((records, context) => {
     const save = workOutSave(records, id, draft, answers, context);
     if (!save.ok) return save;
     const [before, after] = [save.history.schedules, [...save.others, save.own]];
@@ -131,4 +136,4 @@ export const saveSchedule =
       remove: before.filter((schedule) => !findById(after, schedule.id)),
     };
     return accept(withDeletions({ schedules }, context), { id: save.own.id });
-  };
+  });

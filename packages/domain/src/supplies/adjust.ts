@@ -1,6 +1,6 @@
 import { dateOf, type LocalDate } from '../calendar';
-import { accept, edited, followedBy, type Command, type Context } from '../change';
-import { changedAt, isMerged } from '../edit-log';
+import { accept, edited, type Command, type Context } from '../change';
+import { changedAt } from '../edit-log';
 import { dateSchema, LIMITS, noteSchema } from '../model/fields';
 import { findById, type Records } from '../model/records';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../model/supply';
 import { refuse } from '../problems';
 import { exact } from '../units';
+import { keepingDraws } from './keep-draws';
 import { moveStock, type Movement } from './ledger';
 import { coveringShortfalls, dosesThatFellShort } from './shortfalls';
 import { takenFrom } from './stock-rules';
@@ -34,11 +35,8 @@ export const restockSupply =
     if (supply.quantity + added > LIMITS.storedQuantity / 2) return refuse('tooMuchStock');
 
     const restock: Movement = { supply, delta: exact(added), reason: 'restock', ...noted(note) };
-    const short = dosesThatFellShort(records, supply);
-    // An edit settles what a merge gave them, or the next merge would draw it from this restock.
-    const replace = short.flatMap(({ dose }) => (isMerged(dose) ? edited(dose, {}, context) : []));
-    const change = coveringShortfalls([restock], coversShortfall ? short : [], context);
-    return accept(followedBy({ doses: { replace } }, change));
+    const short = coversShortfall ? dosesThatFellShort(records, supply) : [];
+    return accept(keepingDraws(records, coveringShortfalls([restock], short, context), context));
   };
 
 function count(supply: SupplyItem, quantity: number, { now }: Context): Movement {

@@ -12,8 +12,10 @@ export interface Recount {
 }
 
 /** Two copies that make the same edit log it twice. The second leaves the draw as it was. */
-const withoutEchoes = (lines: readonly SupplyAdjustment[]) =>
+export const withoutEchoes = (lines: readonly SupplyAdjustment[]) =>
   lines.filter(({ edit }, index) => !edit || edit.used !== lines[index - 1]?.edit?.used);
+
+export const isByHand = ({ doseId, detail }: SupplyAdjustment) => !doseId && detail !== 'merge';
 
 const STARTS_A_DRAW: readonly DoseEvent[] = ['taken', 'moved', 'cameOutOfRestock'];
 
@@ -26,6 +28,35 @@ const isByChoice = ({ detail, reason, edit, delta }: SupplyAdjustment) =>
   reason === 'doseEdit' &&
   !(edit && delta < 0 && STARTS_A_DRAW.includes(edit.event));
 
+/** The latest count, the lines since, those of them that the user made, and the doses that draw. */
+export function sinceLatestCount(
+  supply: SupplyItem,
+  ledger: readonly SupplyAdjustment[],
+  doses: readonly DoseEntry[],
+) {
+  const countIndex = ledger.findLastIndex(({ counted }) => counted !== undefined);
+  const count = ledger[countIndex];
+  const counted = { ...supply, countedAt: count?.at ?? null };
+  const drawing = doses.filter(
+    (dose) =>
+      dose.status === 'taken' &&
+      !isReflectedInCount(dose, counted) &&
+      // A dose recorded before the supply existed never drew on it.
+      (drawOn(supply, dose) || dose.createdAt > supply.createdAt),
+  );
+
+  const lines = ledger.slice(countIndex + 1);
+  const byHand = lines.filter(isByHand);
+  // Without a count, each dose's own draw already holds whatever it has moved.
+  const chosen = groupBy(count ? lines.filter(isByChoice) : [], ({ doseId }) => doseId ?? '');
+  return {
+    count,
+    lines,
+    drawing,
+    moved: [...byHand, ...[...chosen.values()].flatMap(withoutEchoes)],
+  };
+}
+
 /**
  * Works a supply's stock out again from its latest count, so that each taken dose since has drawn
  * once and any other not at all. On records that were never merged it changes nothing. Null if
@@ -36,29 +67,14 @@ export function recountStock(
   ledger: readonly SupplyAdjustment[],
   doses: readonly DoseEntry[],
 ): Recount | null {
-  const countIndex = ledger.findLastIndex(({ counted }) => counted !== undefined);
-  const count = ledger[countIndex];
+  const { count, moved, drawing } = sinceLatestCount(supply, ledger, doses);
   if (!count && !ledger.some(({ detail }) => detail === 'opening')) return null;
-  const stock = { ...supply, countedAt: count?.at ?? null };
-  const sinceCount = ledger.slice(countIndex + 1);
-
-  const drawing = doses.filter(
-    (dose) => dose.status === 'taken' && !isReflectedInCount(dose, stock),
-  );
-
-  const byHand = sinceCount.filter(({ doseId, detail }) => !doseId && detail !== 'merge');
-  // Without a count, each dose's own draw already holds whatever it has moved.
-  const chosen = groupBy(count ? sinceCount.filter(isByChoice) : [], ({ doseId }) => doseId ?? '');
-  const moved = sum(
-    [...byHand, ...[...chosen.values()].flatMap(withoutEchoes)].map(({ delta }) => delta),
-  );
-  stock.quantity = Math.max(0, exact((count?.counted ?? 0) + moved));
+  const quantity = Math.max(0, exact((count?.counted ?? 0) + sum(moved.map(({ delta }) => delta))));
+  const stock = { ...supply, countedAt: count?.at ?? null, quantity };
 
   const draws = new Map<string, StockDraw>();
   for (const dose of drawing) {
     const remembered = drawOn(supply, dose);
-    // A dose recorded before the supply existed never drew on it.
-    if (!remembered && dose.createdAt <= supply.createdAt) continue;
     const { draw, delta } = remembered
       ? redraw(stock, remembered)
       : settleSupply(stock, null, dose);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import * as domain from './domain';
-import { doseInput, scheduleDraft, supplyDraft } from './drafts';
+import { doseInput, scheduleDraft, supplyDraft, treatmentDraft } from './drafts';
 import { World } from './world';
 import { ZONES } from './zones';
 
@@ -11,6 +11,9 @@ export const fuzzing = (quickRuns: number) => ({
   seed: Number(process.env.FUZZ_SEED ?? 1),
   numRuns: runs || quickRuns,
 });
+
+/** A long search has longer histories too. */
+export const longest = (quickLength: number) => (runs ? 2 * quickLength : quickLength);
 
 const HOURS = ['00:00', '02:30', '08:00', '09:00', '14:00', '20:00', '21:00'];
 
@@ -134,6 +137,9 @@ const ACTIONS = {
     (c.flag ? domain.archiveTreatment : domain.pauseTreatment)(world.treatmentId),
   resume: (world, c) =>
     (c.flag ? domain.restoreTreatment : domain.resumeTreatment)(world.treatmentId),
+  editNotes: (world, { pick }) =>
+    domain.editTreatment(world.treatmentId, treatmentDraft({ notes: `Note ${pick}` })),
+  deleteTreatment: (world) => domain.deleteTreatment(world.treatmentId),
   addSchedule: saveSchedule,
   editTimes: saveSchedule,
   editPattern: saveSchedule,
@@ -141,10 +147,10 @@ const ACTIONS = {
   editEndDate: saveSchedule,
   stepUp: saveSchedule,
   addStep: saveSchedule,
-  countFromDose: (world, c) => {
+  countFromDose: on('treatments', (_treatment, c, world) => {
     const move = oneOf(domain.movesOnOffer(world.history, world.today), c);
     return move && domain.countFromDose(move.dose.id);
-  },
+  }),
   endSchedule: on('schedules', ({ id }) => domain.endSchedule(id)),
   deleteSchedule: on('schedules', ({ id }, c) => domain.deleteSchedule(id, { runOn: c.flag })),
   restock: on('supplies', ({ id }, c) =>
@@ -166,6 +172,7 @@ const ACTIONS = {
 };
 
 export type Kind = keyof typeof ACTIONS;
+export const KINDS = Object.keys(ACTIONS) as Kind[];
 export interface Action {
   kind: Kind;
 }
@@ -180,14 +187,16 @@ const WEIGHTS: Partial<Record<Kind, number>> = {
   undo: 2,
   countFromDose: 2,
   deleteDose: 2,
+  // It leaves one device nothing to act on, so only the topics of several have it.
+  deleteTreatment: 0,
 };
 
 export function actions(maxLength: number, without: Kind[] = []) {
-  const kinds = (Object.keys(ACTIONS) as Kind[])
-    .filter((kind) => !without.includes(kind))
-    .flatMap((kind) => Array(WEIGHTS[kind] ?? 1).fill(kind));
+  const kinds = KINDS.filter((kind) => !without.includes(kind)).flatMap((kind) =>
+    Array(WEIGHTS[kind] ?? 1).fill(kind),
+  );
   const action = fc.record({ kind: fc.constantFrom(...kinds), ...choices });
-  return fc.array<Action>(action, { maxLength: runs ? 2 * maxLength : maxLength, size: 'max' });
+  return fc.array<Action>(action, { maxLength: longest(maxLength), size: 'max' });
 }
 
 const undos = new WeakMap<World, domain.Command[]>();

@@ -1,7 +1,17 @@
 import * as fc from 'fast-check';
 
+import { lastUses, latestUseIn, OWNERS_AND_PARTS, type OwnerOrPart } from '../../src/merge/uses';
 import { correctClock, DAY_MS, type Records } from './domain';
-import { actions, fuzzing, perform, startingWorld, type Action, type Kind } from './actions';
+import {
+  actions,
+  fuzzing,
+  KINDS,
+  longest,
+  perform,
+  startingWorld,
+  type Action,
+  type Kind,
+} from './actions';
 import type { World } from './world';
 
 const YEAR_MS = 365 * DAY_MS;
@@ -15,8 +25,18 @@ const TOPICS: Kind[][] = [
   ['take', 'pause', 'resume', 'undo', 'wait'],
   ['takeEarlyOrLate', 'takeEarlyOrLate', 'editPattern', 'editStart', 'countFromDose', 'wait'],
   ['takeEarlyOrLate', 'editPattern', 'editPattern', 'addSchedule', 'editEndDate', 'wait'],
+  ['take', 'take', 'deleteTreatment', 'editNotes', 'editAmount', 'deleteDose', 'editTimes', 'undo'],
+  ['take', 'deleteTreatment', 'deleteSupply', 'deleteSupply', 'restock', 'count', 'editRate'],
   [],
 ];
+
+/** A few kinds at random meet each other far more often than they would among all. */
+const anyTopic = fc.oneof(
+  fc.constantFrom(...TOPICS),
+  fc
+    .shuffledSubarray(KINDS, { minLength: 2, maxLength: 6 })
+    .map((kinds): Kind[] => ['take', ...kinds]),
+);
 
 function onTopic(run: Action[], picks: number[], topic: Kind[]) {
   return run.map((action, at) => ({
@@ -49,7 +69,7 @@ export function forThreeDevices(
     mergesFrom: fc.constantFrom(0, 0, 0, 1, 2),
   });
   const turns = fc
-    .tuple(fc.array(turn, { maxLength: 8, size: 'max' }), fc.constantFrom(...TOPICS))
+    .tuple(fc.array(turn, { maxLength: longest(8), size: 'max' }), anyTopic)
     .map(([list, kinds]) => {
       const topic = kinds.filter((kind) => !without.includes(kind));
       return list.map(({ picks, run, ...rest }) => ({ ...rest, run: onTopic(run, picks, topic) }));
@@ -76,10 +96,14 @@ export function forThreeDevices(
   fc.assert(property, fuzzing(runs));
 }
 
-/** The records without what one device notes about its own clock. */
+/** The records without what one device notes about its own clock, and sources that have lapsed. */
 export function sharedPartOf({ records }: World): Records {
   const { setBack, ...settings } = records.settings;
-  return { ...records, settings };
+  const latestUseAt = latestUseIn(lastUses([records]));
+  const withoutLapsed = ({ sources, ...record }: OwnerOrPart) =>
+    sources?.latestUseAt === latestUseAt ? { ...record, sources } : record;
+  const lists = OWNERS_AND_PARTS.map((name) => [name, records[name].map(withoutLapsed)]);
+  return { ...records, settings, ...Object.fromEntries(lists) };
 }
 
 /** A copy of a device after it has merged some files, all at the same instant. */

@@ -32,6 +32,7 @@ export function expectStockToAddUp({ records }: World) {
 const repeatsIn = (list: string[]) => list.filter((item, index) => list.indexOf(item) < index);
 
 export function expectEachDoseOnce(world: World) {
+  if (world.records.doses.length === 0) return;
   const recordedFor = world.records.doses.flatMap(({ scheduleId, occurrence }) =>
     occurrence ? [`${scheduleId} ${occurrence.date} ${occurrence.time}`] : [],
   );

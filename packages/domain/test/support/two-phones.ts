@@ -1,5 +1,5 @@
 import type { ScheduleDraft } from './domain';
-import { afterMerging, sharedPartOf } from './devices';
+import { afterMerging, ORDERS, sharedPartOf } from './devices';
 import { expectStockToAddUp } from './invariants';
 import { local, World } from './world';
 
@@ -15,6 +15,18 @@ export function merged(a: World, b: World, moment: string) {
   a.now = b.now = local(moment);
   const [one, other] = [afterMerging(a, [b]), afterMerging(b, [a])];
   expect(sharedPartOf(other)).toEqual(sharedPartOf(one));
+  expectStockToAddUp(one);
+  expect(one.exported()).toEqual(one.records);
+  return one;
+}
+
+/** A phone after merging three at some moment. Every order must give the same records. */
+export function mergedInAnyOrder(phones: World[], moment: string) {
+  const [one, ...others] = ORDERS.map((order) => {
+    const [first, ...files] = order.map((at) => phones[at].at(moment));
+    return afterMerging(first, files);
+  });
+  for (const other of others) expect(sharedPartOf(other)).toEqual(sharedPartOf(one));
   expectStockToAddUp(one);
   expect(one.exported()).toEqual(one.records);
   return one;
