@@ -5,13 +5,16 @@ import { useWindowDimensions } from 'react-native';
 
 import { useToday } from '@/hooks/use-now';
 import { showDayTime, showTime } from '@/i18n/format';
+import { SIZE } from '@/theme/tokens';
 
 import { FoldedTimes } from './FoldedTimes';
 import { TimeGroup } from './TimeGroup';
 
 /** Roughly, in points: all that stands above and below the doses, a time's heading, and a row. */
 const HEIGHTS = { frame: 360, time: 56, row: 96 };
-const SECTIONS_ON_A_SCREEN = 4;
+
+const heightOf = (times: Occurrence[][]) =>
+  times.length * HEIGHTS.time + times.flat().length * HEIGHTS.row;
 
 interface Section {
   folded: boolean;
@@ -30,6 +33,15 @@ function sectionsOf(times: Occurrence[][], folding: boolean) {
   return sections;
 }
 
+/** The sections that begin within so many points. */
+function firstWithin(sections: Section[], room: number) {
+  return sections.filter(({ folded, times }, place) => {
+    const begins = place === 0 || room > 0;
+    room -= folded ? HEIGHTS.time : heightOf(times);
+    return begins;
+  });
+}
+
 interface DayDosesProps {
   occurrences: Occurrence[];
   /** Unrecorded doses of earlier days, which come first. */
@@ -44,10 +56,10 @@ export function DayDoses({ occurrences, earlier, crowded, ...rows }: DayDosesPro
   const today = useToday();
   const { height, fontScale } = useWindowDimensions();
   const times = byTimeOfDay(occurrences);
-  const needed = HEIGHTS.frame + times.length * HEIGHTS.time + occurrences.length * HEIGHTS.row;
+  const room = height / fontScale - HEIGHTS.frame;
   // At launch, what lies below the screen's edge follows in the background.
-  const drawn = useDeferredValue(Infinity, SECTIONS_ON_A_SCREEN);
-  const sections = sectionsOf(times, needed * fontScale > height).slice(0, drawn);
+  const drawn = useDeferredValue(Infinity, room + SIZE.dock);
+  const sections = firstWithin(sectionsOf(times, heightOf(times) > room), drawn);
   return (
     <>
       {earlier.length > 0 && (
