@@ -44,7 +44,7 @@ function showPattern(regimen: Regimen): string {
   }
 }
 
-export const showTimes = (times: LocalTime[]) => times.map(showTime).join(', ');
+export const showTimes = (times: LocalTime[]) => times.map(showTime).map(unbroken).join(', ');
 
 export const showRegimen = (regimen: Regimen) =>
   dotted(showPattern(regimen), showTimes(regimen.times));
