@@ -1,6 +1,5 @@
 import {
   clockOf,
-  dateOf,
   DAY_MS,
   daysBetween,
   HOUR_MS,
@@ -57,7 +56,7 @@ const DATE_STYLES = {
 
 /** The year is named unless it is this one. */
 export function showDate(date: LocalDate, style: keyof typeof DATE_STYLES = 'weekday') {
-  const isThisYear = date.slice(0, 4) === dateOf(new Date()).slice(0, 4);
+  const isThisYear = Number(date.slice(0, 4)) === new Date().getFullYear();
   return DATE_STYLES[style][isThisYear ? 'thisYear' : 'withYear'](date);
 }
 
