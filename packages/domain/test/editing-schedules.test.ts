@@ -313,3 +313,14 @@ test("a dose taken early, for a day that an end then removes, covers today's", (
   world.run(endSchedule(id));
   expect(world.rows()).toEqual(['08:00 taken']);
 });
+
+test('the preview counts a miss that an early dose would move to', () => {
+  const world = new World();
+  const old = world.addSchedule({ pattern: 'weekly' });
+  world.take('01-11 08:00');
+  world.run(endSchedule(old));
+  const id = world.addSchedule({ times: ['09:00'] });
+  world.take('01-04 09:00');
+  const ended = world.at('01-05 07:00').draftOf(id, { endDate: day('01-04') });
+  expect(previewSchedule(world.records, saveSchedule(id, ended), world.now).missesRemoved).toBe(1);
+});

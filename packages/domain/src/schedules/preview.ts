@@ -8,6 +8,7 @@ import {
   type LocalTime,
 } from '../calendar';
 import type { Command } from '../change';
+import { earlyCover } from '../cover/early-cover';
 import { historyOf, type TreatmentHistory } from '../history/history';
 import { lastTakenDose, wasTakenOffSchedule } from '../history/lookups';
 import { findById, type Records } from '../model/records';
@@ -34,7 +35,12 @@ export interface SchedulePreview {
   missesRemoved: number;
 }
 
-/** Only the past of a schedule that ends earlier than it did, or goes, can lose its misses. */
+const datesNewlyCovered = (before: TreatmentHistory, after: TreatmentHistory) =>
+  [...earlyCover(after).slotByDoseId.values()].flatMap(({ key, date }) =>
+    earlyCover(before).doseByKey.has(key) ? [] : date,
+  );
+
+/** A miss goes only if its schedule goes or ends earlier than it did, or an early dose moves to it. */
 function missesRemoved(before: TreatmentHistory, after: TreatmentHistory, now: Date) {
   const today = dateOf(now);
   const [from] = before.schedules
@@ -45,6 +51,7 @@ function missesRemoved(before: TreatmentHistory, after: TreatmentHistory, now: D
         kept.endDate && hasEnded(kept, today) && !hasEnded(old, shiftDate(kept.endDate, 1));
       return endsEarlier && kept.endDate ? [laterOf(shiftDate(kept.endDate, 1), addedOn(old))] : [];
     })
+    .concat(datesNewlyCovered(before, after))
     .sort();
   const missesIn = (history: TreatmentHistory) =>
     datesBetween(from ?? shiftDate(today, 1), today)
