@@ -61,7 +61,10 @@ export function deletion(
     // An import may have brought back other versions of them, which these would contradict.
     if (COLLECTION_NAMES.some((name) => anyIn(records[name], removed[name])))
       return refuse('alreadyLogged');
-    return accept({ ...changeFor(removed, (items) => ({ add: items })), ...forgetting(change) });
+    // It may have brought another device's deletion of some of them, too.
+    const ids = new Set(Object.values<Items>(removed).flat().flatMap(idsOfRecord));
+    const deletions = { remove: records.deletions.filter(({ id }) => ids.has(id)) };
+    return accept({ ...changeFor(removed, (items) => ({ add: items })), deletions });
   };
   return accept(change, { undo });
 }

@@ -99,8 +99,6 @@ export const changedAt = (record: Tracked, isWanted: (field: string) => boolean)
 export const vaguelyChangedAt = (record: Tracked) =>
   editsOf(record).findLast(({ fields }) => !fields)?.at ?? '';
 
-export const isMerged = ({ mergedFrom }: Tracked) => mergedFrom !== undefined;
-
 /** Names an edit that changes nothing, and only lets a record outlast a deletion. */
 export const KEPT = 'kept';
 

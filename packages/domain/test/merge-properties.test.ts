@@ -92,8 +92,8 @@ test('no dose is lost but a deleted one, and none that was recorded is asked for
       // Another device has taken back that it was this occurrence's dose.
       if (entry.oneOff) return false;
       // Corrected to a skip, or to its own day, it is no early dose any more.
-      if (dose.occurrence.date !== date && !merged.history.doses.takenEarly.includes(entry))
-        return false;
+      const isVisitor = [dose, entry].some(({ occurrence }) => occurrence.date !== date);
+      if (isVisitor && !merged.history.doses.takenEarly.includes(entry)) return false;
       // If its day has lost times, those that are left can all be where unrecorded ones moved to.
       const { date: ownDate, dayTimes, alongside } = entry.occurrence;
       const left = timesOn(merged, ownDate);
@@ -135,8 +135,7 @@ test('replacing shows what the other phone shows, and its undo what ours did', (
 
 test("a copy's restock moves the stock by just that much", () => {
   forThreeDevices(([ours]) => {
-    // An undo can have put back a dose whose deletion on another device it has since learnt of.
-    ours.merge(ours);
+    ours.run(correctClock);
     const theirs = ours.copy('d');
     for (const { id } of ours.records.supplies) {
       ours.run(restockSupply(id, 10));

@@ -112,3 +112,14 @@ test("deleting one's own entry for a dose leaves the other side's, once merged a
   const phone = merged(a, b, '01-04 10:00');
   expect([phone.rows(), phone.stock()]).toEqual([['08:00 taken'], 9]);
 });
+
+test("undoing a treatment's deletion after a merge leaves no deletion of what is back", () => {
+  const { a } = twoPhones();
+  const dose = a.takeOnTime('01-04 08:00');
+  const b = a.copy();
+  b.deleteDose(dose);
+  const { undo } = a.at('01-04 09:00').run(deleteTreatment(a.treatmentId));
+  a.merge(b);
+  a.run(undo);
+  expect([a.records.deletions, afterMerging(a, [a]).stock()]).toEqual([[], 9]);
+});

@@ -224,3 +224,13 @@ describe('a dose that found nothing does not draw on a later restock', () => {
     expect(afterRestocks(phone, supply)).toBe(110);
   });
 });
+
+test('a new rate leaves what an earlier merge had a dose draw', () => {
+  const { a, b } = twoCopies();
+  const supply = b.addSupply(10);
+  a.takeOnTime('01-04 08:00');
+  const phone = merged(a, b, '01-04 09:00');
+  phone.run(editSupply(supply, { perDoseUse: 2 }));
+  b.at('01-04 10:00').run(restockSupply(supply, 100));
+  expect(merged(phone, b, '01-04 11:00').stock(supply)).toBe(109);
+});

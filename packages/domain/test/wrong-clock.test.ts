@@ -241,3 +241,25 @@ describe('a clock that is ahead a second time', () => {
     expect(a.exported().schedules).toMatchObject([{ amount: 1, steps: [step('02-01', 2)] }]);
   });
 });
+
+test('a skip taken after a count, with the clock ahead, returns its stock when deleted', () => {
+  const { a, supply } = twoPhones();
+  const dose = a.skip('01-04 08:00');
+  a.at('01-05 07:00').run(countSupply(supply, 7));
+  a.at(A_YEAR_AHEAD).editDose(dose, { status: 'taken' });
+  putRight(a);
+  a.editDose(dose, { note: 'Sore' });
+  expect(a.stock()).toBe(6);
+  a.deleteDose(dose);
+  expect(a.stock()).toBe(7);
+});
+
+test("a merged entry's copies are corrected too, when only they are ahead", () => {
+  const { a, b } = twoPhones();
+  b.takeOnTime('01-04 08:00');
+  a.at(A_YEAR_AHEAD).take('01-04 08:00');
+  a.merge(b);
+  putRight(a);
+  const years = a.records.doses[0].mergedFrom.map(({ createdAt }) => createdAt.slice(0, 4));
+  expect(years).toEqual(['2027', '2027']);
+});

@@ -6,7 +6,7 @@ import type { Schedule } from '../model/schedule';
 import type { Treatment } from '../model/treatment';
 import { versionsOf } from '../patterns/versions';
 
-const INSTANT_FIELD = /^(at|.+At|scheduledFor|stockedFrom|despiteCount)$/;
+const INSTANT_FIELD = /^(at|.+At|scheduledFor|stockedFrom|despiteCount|afterCount)$/;
 /** Without its offset, a time could be any zone's. */
 const HAS_OFFSET = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/;
 /** No record is nested deeper. */

@@ -23,7 +23,10 @@ function restampEach<Item extends Tracked>(
   return list.map((record) => {
     const { id, createdAt, updatedAt, mergedFrom } = record;
     const move = (stamp: string) => restamp(stamp, id);
-    if (move(updatedAt) === updatedAt && move(createdAt) === createdAt) return record;
+    const copies = mergedFrom && restampEach(mergedFrom as Item[], restamp, fieldsOf);
+    const hasMovedCopy = copies?.some((copy, at) => copy !== mergedFrom?.[at]);
+    if (!hasMovedCopy && move(updatedAt) === updatedAt && move(createdAt) === createdAt)
+      return record;
     const edits = editsOf(record).map((edit) => movedTo(move(edit.at), edit));
     return {
       ...record,
@@ -31,7 +34,7 @@ function restampEach<Item extends Tracked>(
       createdAt: move(createdAt),
       updatedAt: move(updatedAt),
       ...(edits.length > 0 && { edits }),
-      ...(mergedFrom && { mergedFrom: restampEach(mergedFrom as Item[], restamp, fieldsOf) }),
+      ...(copies && { mergedFrom: copies }),
     };
   });
 }
@@ -56,9 +59,11 @@ export function restamped(records: Collections, restamp: Restamp, dates: DatesOf
       return countedAt === supply.countedAt ? supply : { ...supply, countedAt };
     }),
     doses: restampEach(records.doses, restamp, ({ draws }, move) => ({
-      draws: draws.map((draw) =>
-        draw.despiteCount ? { ...draw, despiteCount: move(draw.despiteCount) } : draw,
-      ),
+      draws: draws.map((draw) => ({
+        ...draw,
+        ...(draw.despiteCount && { despiteCount: move(draw.despiteCount) }),
+        ...(draw.afterCount && { afterCount: move(draw.afterCount) }),
+      })),
     })),
     adjustments: restampLines(records.adjustments),
     symptoms: restampEach(records.symptoms, restamp),

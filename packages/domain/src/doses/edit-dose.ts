@@ -3,6 +3,7 @@ import { entryTime } from '../entry-time';
 import type { DoseEntry } from '../model/dose';
 import { findById } from '../model/records';
 import { refuse } from '../problems';
+import { keepingDraws } from '../supplies/keep-draws';
 import { keepingOthers } from './keep-others';
 import { isTakingSkipped, writeDose, type DoseInput } from './write-dose';
 
@@ -13,7 +14,10 @@ const backToSkipped =
     const dose = findById(records.doses, skip.id);
     if (!dose) return refuse('notFound');
     const placement = { ...dose, at: skip.at, utcOffset: skip.utcOffset };
-    return writeDose(records, dose, placement, { ...skip, at: undefined, despiteCount }, context);
+    const input = { ...skip, at: undefined, despiteCount };
+    const outcome = writeDose(records, dose, placement, input, context);
+    if (!outcome.ok) return outcome;
+    return { ...outcome, change: keepingDraws(records, outcome.change, context) };
   };
 
 /** Only a one-off dose can move to another treatment. */

@@ -49,7 +49,12 @@ export function writeDose(
 
   const site = isTaken ? details.data.site : null;
   const draft = { ...placement, takenAt: isTaken ? at : null, ...details.data, site, draws: [] };
-  const savedNow = { ...draft, updatedAt: stampAfter(draft.updatedAt, context.now) };
+  // By these, the rules of stock tell a time that a wrong clock left from one that is set now.
+  const savedNow = {
+    ...draft,
+    draws: before?.draws ?? [],
+    updatedAt: stampAfter(draft.updatedAt, context.now),
+  };
   const stock = settleStock(
     records.supplies,
     before,

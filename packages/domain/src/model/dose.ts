@@ -44,8 +44,10 @@ const drawSchema = z.object({
   supplyId: idSchema,
   used: quantitySchema,
   ...rateShape,
-  /** The count that this was drawn on top of, although the dose or its entry is older. */
+  /** The count that this was drawn on top of, when the user asked for that. */
   despiteCount: instantSchema.optional(),
+  /** A count between the entry's creation and the dose's time, in case that time proves wrong. */
+  afterCount: instantSchema.optional(),
 });
 
 export const doseSchema = z

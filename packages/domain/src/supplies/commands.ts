@@ -9,6 +9,7 @@ import { isSame } from '../same';
 import { sequence } from '../sequence';
 import { entriesFrom } from '../sorted';
 import { exact } from '../units';
+import { keepingDraws } from './keep-draws';
 import { moveStock } from './ledger';
 import { settleLate } from './settle-stock';
 
@@ -54,7 +55,8 @@ export const editSupply =
     if (!supply) return refuse('notFound');
     const fields = supplyDraftSchema.safeParse({ ...supply, ...draft });
     if (!fields.success) return refuseInvalid(fields.error);
-    return accept({ supplies: { replace: [edited(supply, fields.data, context)] } }, { id });
+    const supplies = { replace: [edited(supply, fields.data, context)] };
+    return accept(keepingDraws(records, { supplies }, context), { id });
   };
 
 /** Supplies together with their adjustments, which never outlive them. */

@@ -1,26 +1,33 @@
+// A merge works a dose's draw out from the stock and the rate that it finds. Before either changes,
+// an edit settles that draw, or the next merge would arrive at another.
 import { edited, followedBy, type Change, type Context } from '../change';
-import { isMerged } from '../edit-log';
 import { dosesOfTreatment } from '../history/lookups';
-import { findById, type Records } from '../model/records';
+import { findById, type RecordOf, type Records } from '../model/records';
+import type { SupplyItem } from '../model/supply';
+import { isSame } from '../same';
 import { withoutIds } from '../sorted';
 import { drawOn, isReflectedInCount, shortfallOf } from './stock-rules';
 
-/**
- * A merge gives a dose only what an empty supply had left. When a change puts stock back, an edit
- * settles that, or the next merge would let the dose draw the rest.
- */
+function dosesAffected(records: Records, was: SupplyItem, is: SupplyItem) {
+  const isRefilled = was.quantity === 0 && is.quantity > 0;
+  const hasNewRate = was.perDoseUse !== is.perDoseUse || !isSame(was.perAmount, is.perAmount);
+  if (!isRefilled && !hasNewRate) return [];
+  return dosesOfTreatment(records, was.treatmentId ?? '').filter((dose: RecordOf<'doses'>) => {
+    const draw = dose.mergedFrom && !isReflectedInCount(dose, was) && drawOn(was, dose);
+    if (!draw) return false;
+    return isRefilled
+      ? shortfallOf(dose, draw) > 0
+      : dose.mergedFrom?.some((copy) => !isSame(drawOn(was, copy), draw));
+  });
+}
+
+/** Adds those edits to a change that refills an empty supply or sets another rate. */
 export function keepingDraws(before: Records, change: Change, context: Context): Change {
-  const refilled = before.supplies.filter(
-    ({ id, quantity }) => quantity === 0 && findById(change.supplies?.replace ?? [], id)?.quantity,
-  );
-  const short = refilled.flatMap((supply) =>
-    dosesOfTreatment(before, supply.treatmentId ?? '').filter((dose) => {
-      const draw = isMerged(dose) && !isReflectedInCount(dose, supply) && drawOn(supply, dose);
-      return draw && shortfallOf(dose, draw) > 0;
-    }),
+  const affected = (change.supplies?.replace ?? []).flatMap((supply) =>
+    dosesAffected(before, findById(before.supplies, supply.id) ?? supply, supply),
   );
   const { replace = [], remove = [] } = change.doses ?? {};
-  const settled = withoutIds([...new Set(short)], [...replace, ...remove]).map((dose) =>
+  const settled = withoutIds([...new Set(affected)], [...replace, ...remove]).map((dose) =>
     edited(dose, {}, context),
   );
   return settled.length === 0 ? change : followedBy(change, { doses: { replace: settled } });

@@ -2,7 +2,7 @@ import type { DoseEntry, StockDraw } from '../model/dose';
 import type { DoseEvent, SupplyAdjustment, SupplyItem } from '../model/supply';
 import { groupBy } from '../sorted';
 import { exact, sum } from '../units';
-import { drawOn, isReflectedInCount, redraw, settleSupply } from './stock-rules';
+import { drawOn, isReflectedInCount, placedAfterCount, redraw, settleSupply } from './stock-rules';
 
 export interface Recount {
   quantity: number;
@@ -79,7 +79,8 @@ export function recountStock(
       ? redraw(stock, remembered)
       : settleSupply(stock, null, dose);
     stock.quantity = exact(stock.quantity + delta);
-    if (draw && draw !== remembered) draws.set(dose.id, draw);
+    const placed = draw && placedAfterCount(stock, dose, draw);
+    if (placed && placed !== remembered) draws.set(dose.id, placed);
   }
   return { quantity: stock.quantity, countedAt: stock.countedAt, draws };
 }

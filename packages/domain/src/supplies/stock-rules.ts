@@ -1,15 +1,26 @@
 // What one dose does to one supply. Recording, undoing and merging all go through these rules.
+import { laterOf } from '../calendar';
 import { futureProblem } from '../entry-time';
 import type { DoseEntry, StockDraw } from '../model/dose';
 import type { SupplyItem } from '../model/supply';
 import { exact } from '../units';
 import { stockNeeded } from './rate';
 
-/** A dose that was entered under a clock that was ahead counts from when it was entered. */
-export const inTrueTime = (dose: DoseEntry) =>
-  dose.at > dose.updatedAt && futureProblem(new Date(dose.at), new Date(dose.updatedAt))
-    ? { ...dose, at: dose.createdAt }
-    : dose;
+/** A dose that was timed by a clock that was ahead counts from the earliest that it can have been. */
+export function inTrueTime(dose: DoseEntry): DoseEntry {
+  const { at, createdAt, updatedAt, draws } = dose;
+  if (at <= updatedAt || !futureProblem(new Date(at), new Date(updatedAt))) return dose;
+  return {
+    ...dose,
+    at: draws.flatMap(({ afterCount }) => afterCount ?? []).reduce(laterOf, createdAt),
+  };
+}
+
+/** The draw of a dose whose time lies after the latest count, although its entry is older. */
+export function placedAfterCount({ countedAt }: SupplyItem, dose: DoseEntry, draw: StockDraw) {
+  const hasCrossed = countedAt && dose.createdAt < countedAt && countedAt <= inTrueTime(dose).at;
+  return hasCrossed && draw.afterCount !== countedAt ? { ...draw, afterCount: countedAt } : draw;
+}
 
 /** The opening stock is a count too. For a dose already taken, it is one as of its entry. */
 const openingFor = ({ createdAt, stockedFrom }: SupplyItem, taken: DoseEntry | null) =>
@@ -84,10 +95,9 @@ export function settleSupply(
   const needed = stockNeeded(undrawn, is);
   if (!was || (wasCounted && !isCounted)) {
     const used = takenFrom(quantity, needed);
-    // Any entry from before the count is marked, in case its new time proves to be a wrong clock's.
-    const mark =
-      countedAt && (isCounted || is.createdAt < countedAt) ? { despiteCount: countedAt } : {};
-    return { draw: { ...undrawn, used, ...mark }, delta: -used, despiteCount: isCounted };
+    const mark = isCounted && countedAt ? { despiteCount: countedAt } : {};
+    const draw = placedAfterCount(supply, is, { ...undrawn, used, ...mark });
+    return { draw, delta: -used, despiteCount: isCounted };
   }
 
   // The supply is newer than the dose, which therefore never drew on it.
