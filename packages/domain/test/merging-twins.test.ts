@@ -45,6 +45,19 @@ test("two sides' doses that the user has seen as two stay two after an edit give
   expect([again.records.doses.length, again.stock()]).toEqual([3, 7]);
 });
 
+test("an edited entry for two sides' morning dose does not take in one side's evening dose", () => {
+  const { a, b, schedule } = twoPhones({ times: ['08:00', '20:00'] });
+  const morning = a.take('01-05 08:00');
+  b.editSchedule(schedule, { times: ['09:00', '21:00'] });
+  b.take('01-05 09:00');
+  const phone = merged(a, b, '01-04 10:00');
+  phone.editDose(morning, { note: 'Sore' });
+  b.take('01-05 21:00');
+  b.editSchedule(schedule, { pattern: 'weekly' });
+  const again = merged(phone, b, '01-04 22:00');
+  expect([again.records.doses.length, again.stock()]).toEqual([2, 8]);
+});
+
 test('two one-off doses of one minute stay two when one is deleted, and then edited elsewhere', () => {
   const { a } = twoPhones();
   const first = a.takeOneOff({ at: local('01-04 07:00') });

@@ -8,13 +8,20 @@ import { dosesOf } from '../history/dose-index';
 import { dosesRecordedFor } from '../history/history';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import type { Records } from '../model/records';
+import { isSame } from '../same';
 import { byEntryTime, entriesFrom } from '../sorted';
 
+/** The times of its date that a dose was recorded for, on any device. */
+export const timesRecordedFor = ({ scheduleId, occurrence }: ScheduledDose) => [
+  { scheduleId, time: occurrence.time },
+  ...(occurrence.twinTimes ?? []),
+];
+
+/** Whether a dose saw the other's time beside its own. */
 function sawTimeOf({ scheduleId, occurrence }: ScheduledDose, other: ScheduledDose) {
-  const own = occurrence.dayTimes.map((time) => ({ scheduleId, time }));
-  return [...own, ...occurrence.alongside].some(
-    (seen) => seen.scheduleId === other.scheduleId && seen.time === other.occurrence.time,
-  );
+  const own = occurrence.dayTimes.filter((time) => time !== occurrence.time);
+  const seen = [...own.map((time) => ({ scheduleId, time })), ...occurrence.alongside];
+  return timesRecordedFor(other).some((its) => seen.some((one) => isSame(one, its)));
 }
 
 /** What one-off doses have in common that a merge takes for one. */

@@ -1,6 +1,8 @@
 import { earlierOf, laterOf } from '../calendar';
+import { timesRecordedFor } from '../cover/keep-apart';
 import { apartFromAll, changedAt, vaguelyChangedAt } from '../edit-log';
-import type { DoseEntry } from '../model/dose';
+import { isScheduled, type DoseEntry } from '../model/dose';
+import { isSame } from '../same';
 import { byEntryTime, compareText } from '../sorted';
 import { combineFields, jointIdentity, lastToChange } from './combine';
 import { best, rank } from './copies';
@@ -36,6 +38,16 @@ const correctedAt = (dose: DoseEntry) =>
     vaguelyChangedAt(dose),
   );
 
+/** Once an edit has dropped the copies, only these times tell the entry from its twins' neighbours. */
+function withTwinTimes(kept: DoseEntry, twins: readonly DoseEntry[]): DoseEntry {
+  if (!isScheduled(kept)) return kept;
+  const [, ...twinTimes] = [kept, ...twins.filter(isScheduled)]
+    .filter(({ occurrence }) => occurrence.date === kept.occurrence.date)
+    .flatMap(timesRecordedFor)
+    .filter((time, at, all) => all.findIndex((one) => isSame(one, time)) === at);
+  return twinTimes.length > 0 ? { ...kept, occurrence: { ...kept.occurrence, twinTimes } } : kept;
+}
+
 /**
  * One entry for a dose that both sides recorded: the corrected one, or else a taken one before a
  * skip, or else the earlier. It gains a note or site that only the other has.
@@ -55,7 +67,7 @@ export function combineDoseTwins(twins: readonly DoseEntry[]): DoseEntry {
   // Whatever one side added after recording it, such as a schedule, came after this entry.
   const createdAt = alike.map((dose) => dose.createdAt).reduce(earlierOf);
   return {
-    ...kept,
+    ...withTwinTimes(kept, inTime),
     ...apartFromAll(twins),
     ...jointIdentity(twins, { ...kept, createdAt }),
     createdAt,

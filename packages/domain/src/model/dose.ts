@@ -28,6 +28,8 @@ export const doseDetailsSchema = z.object({
   note: noteSchema,
 });
 
+const scheduledTimesSchema = z.array(z.object({ scheduleId: idSchema, time: timeSchema }));
+
 /** The occurrence that a dose was recorded for, and how its day looked then. */
 const doseOccurrenceSchema = z.object({
   date: dateSchema,
@@ -35,7 +37,9 @@ const doseOccurrenceSchema = z.object({
   /** The schedule's times on that date, to tell later which have gone and which have appeared. */
   dayTimes: z.array(timeSchema).max(LIMITS.timesPerDay),
   /** The times of the treatment's other schedules on that date, for the same purpose. */
-  alongside: z.array(z.object({ scheduleId: idSchema, time: timeSchema })),
+  alongside: scheduledTimesSchema,
+  /** The other times of that date for which other devices recorded this same dose. */
+  twinTimes: scheduledTimesSchema.optional(),
   recordedOn: clockDateSchema,
 });
 
