@@ -8,6 +8,9 @@ import type { World } from './support/world';
 
 const { readBackup, writeBackup } = domain;
 const world = sampleWorld();
+const { scheduleId, date, time } = world.occurrence('01-09 09:00');
+const snoozes = [{ scheduleId, date, time, until: '2027-01-09T13:30:00.000Z' }];
+world.run(domain.changeSettings({ snoozes }));
 const text = writeBackup(world.records, world.now);
 
 const readEdited = (edit: (file) => unknown) => readBackup(editedFile(edit, text));

@@ -3,7 +3,9 @@ import {
   findById,
   idsOfRecord,
   recordedKeyOf,
+  readBackup,
   replaceRecords,
+  writeBackup,
   restockSupply,
   slotsOf,
 } from './support/domain';
@@ -145,5 +147,16 @@ test("a copy's restock moves the stock by just that much", () => {
     for (const { id, quantity } of ours.records.supplies) {
       expect(merged.stock(id)).toBeCloseTo(quantity + 100, 6);
     }
+  });
+});
+
+test('the export of a merge reads the same with its instants spelled otherwise', () => {
+  forThreeDevices((devices) => {
+    const { records, now } = all(devices);
+    const respelled = writeBackup(records, now).replace(
+      /:"(\d{4}-\d\d-\d\d)T([\d:.]+)Z"/g,
+      ':"$1 $2+00:00"',
+    );
+    expect(readBackup(respelled).records).toEqual(records);
   });
 });

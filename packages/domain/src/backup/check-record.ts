@@ -6,33 +6,31 @@ import type { Schedule } from '../model/schedule';
 import type { Treatment } from '../model/treatment';
 import { versionsOf } from '../patterns/versions';
 
-const INSTANT_FIELD = /^(at|.+At|scheduledFor|stockedFrom|despiteCount|afterCount)$/;
 /** Without its offset, a time could be any zone's. */
 const HAS_OFFSET = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/;
-/** No record is nested deeper. */
-const DEPTH = 8;
 
-/** A value with each ISO 8601 instant in it written as the app writes them. */
-function withPlainInstants(value: unknown, field = '', depth = DEPTH): unknown {
-  if (typeof value === 'string' && INSTANT_FIELD.test(field)) {
-    const text = value.toUpperCase();
-    return (HAS_OFFSET.test(text) && parseISO(text).toJSON()) || value;
-  }
-  if (typeof value !== 'object' || value === null || depth === 0) return value;
-  if (Array.isArray(value)) return value.map((item) => withPlainInstants(item, '', depth - 1));
-  return Object.fromEntries(
-    Object.entries(value).map(([key, inner]) => [key, withPlainInstants(inner, key, depth - 1)]),
-  );
+type Fields = Record<PropertyKey, unknown>;
+
+/** Rewrites the ISO 8601 instant at a path as the app writes them. */
+function makePlain(fields: Fields, [key = '', ...deeper]: PropertyKey[]): void {
+  if (deeper.length > 0) return makePlain(fields[key] as Fields, deeper);
+  const text = String(fields[key]).toUpperCase();
+  fields[key] = (HAS_OFFSET.test(text) && parseISO(text).toJSON()) || text;
 }
 
-/** Checks a value from a file. Only one that fails pays for having its instants read again. */
+/** Checks a value from a file. Instants that fail are respelled in place, and checked again. */
 export function checkLeniently<Output>(
   schema: z.ZodType<Output>,
   value: unknown,
   upgrade = (old: unknown) => old,
 ) {
   const parsed = schema.safeParse(upgrade(value));
-  return parsed.success ? parsed : schema.safeParse(upgrade(withPlainInstants(value)));
+  if (parsed.success) return parsed;
+  for (const issue of parsed.error.issues) {
+    if (issue.code === 'invalid_format' && issue.format === 'datetime')
+      makePlain(value as Fields, issue.path);
+  }
+  return schema.safeParse(upgrade(value));
 }
 
 export type OwnFault = 'versionsOutOfOrder' | 'pausesAtOdds' | 'tooManyChanges' | 'implausibleTime';
