@@ -3,6 +3,15 @@ import { afterMerging, ORDERS, sharedPartOf } from './support/devices';
 import { merged, mergedInAnyOrder, twoPhones } from './support/two-phones';
 
 describe('a dose taken early', () => {
+  test('covers the day taken, when one side had removed its day and another ends the plan', () => {
+    const { a, b, schedule } = twoPhones();
+    const c = a.copy('c');
+    b.editSchedule(schedule, { pattern: 'weekly' });
+    c.at('01-04 07:30').take('01-05 08:00');
+    a.at('01-05 07:00').editSchedule(schedule, { times: ['09:00'], endDate: '2027-01-05' });
+    expect(mergedInAnyOrder([a, b, c], '01-05 10:00').rows('01-04')).toEqual(['08:00 taken']);
+  });
+
   test("covers the replacement, although the other side's later entry for it is the one kept", () => {
     const { a, b } = twoPhones();
     a.take('01-05 08:00');

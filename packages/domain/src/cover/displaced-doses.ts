@@ -62,13 +62,17 @@ function overruledOn(schedule: Schedule, dose: ScheduledDose): LocalDate | null 
   return dateOf(moved.at);
 }
 
-/** The day on which an end was set, between a dose and its day, that leaves that day out. */
-function endedOn(schedule: Schedule, { createdAt, occurrence }: ScheduledDose): LocalDate | null {
-  if (!hasEnded(schedule, occurrence.date)) return null;
+/**
+ * An end that was set between a dose and its day leaves it the days before: from that edit on if the
+ * end took its day, and else from the day taken, as a merge can misdate the edit that did.
+ */
+function firstDayBeforeEnd(schedule: Schedule, dose: ScheduledDose): LocalDate | null {
+  const { date } = dose.occurrence;
   const edit = editsOf(schedule).find(
-    ({ at, fields }) => at > createdAt && fields?.includes('endDate'),
+    ({ at, fields }) => at > dose.createdAt && fields?.includes('endDate'),
   );
-  return edit && dateOf(edit.at) <= occurrence.date ? dateOf(edit.at) : null;
+  if (!edit || dateOf(edit.at) > date) return null;
+  return hasEnded(schedule, date) ? dateOf(edit.at) : clockOf(dose).date;
 }
 
 const homeFrom = (schedule: Schedule, from: LocalDate | null) => (from ? [{ schedule, from }] : []);
@@ -106,7 +110,7 @@ function newHomes(schedules: readonly Schedule[], dose: ScheduledDose): Home[] {
   return [
     ...homes,
     ...successors.flatMap((schedule) => homeFrom(schedule, addedOn(schedule))),
-    ...(own ? homeFrom(own, endedOn(own, dose)) : []),
+    ...(own && hasLostDay ? homeFrom(own, firstDayBeforeEnd(own, dose)) : []),
   ];
 }
 

@@ -16,7 +16,7 @@ export const viewOf = (world: World) => ({
   }),
   earlier: world.earlier(),
   stock: world.records.supplies.map(({ quantity }) => quantity),
-  adherence: world.adherence(30),
+  adherence: world.records.treatments.length > 0 && world.adherence(30),
 });
 
 const millionths = (quantity: number) => Math.round(quantity * 1e6);
