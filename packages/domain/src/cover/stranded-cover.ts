@@ -3,14 +3,19 @@ import { clockOf } from '../entry-time';
 import { perHistory, type TreatmentHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
 import { findById } from '../model/records';
-import type { Schedule } from '../model/schedule';
+import type { Schedule, ScheduleVersion } from '../model/schedule';
 import { fallsOn } from '../patterns/pattern';
 import type { Slot } from '../patterns/slots';
-import { datesFrom, firstOf, versionOn } from '../patterns/versions';
+import { datesFrom, firstOf, versionOn, versionsOf } from '../patterns/versions';
 import { sharedStart } from '../sorted';
 import { asOf } from './displaced-doses';
 import { earlyCover, type EarlyCover } from './early-cover';
 import { coverSameDay } from './same-day-cover';
+
+const knownFrom = (version: ScheduleVersion) => version.effectiveFrom ?? version.saved.date;
+
+const hasDaysOff = (version: ScheduleVersion) =>
+  version.pattern !== 'daily' || version.startDate > shiftDate(knownFrom(version), 1);
 
 /** Its day had left the plan before it came, so the device that recorded it had not seen that. */
 function isStranded(schedules: readonly Schedule[], dose: ScheduledDose) {
@@ -18,7 +23,7 @@ function isStranded(schedules: readonly Schedule[], dose: ScheduledDose) {
   if (!schedule || dose.status !== 'taken') return false;
   const { date, recordedOn } = dose.occurrence;
   const version = versionOn(schedule, date);
-  const from = version.effectiveFrom ?? version.saved.date;
+  const from = knownFrom(version);
   return from < date && from < recordedOn && !fallsOn(version, date) && clockOf(dose).date >= date;
 }
 
@@ -27,6 +32,8 @@ const lastSearches = new WeakMap<readonly Schedule[], { among: Doses; found: Dos
 
 /** After a save, only the doses that it changed are looked at. */
 function strandedDoses({ schedules, doses: { byOccurrence: among } }: TreatmentHistory) {
+  // Most doses are daily ones, which a launch then need not look at.
+  if (!schedules.flatMap(versionsOf).some(hasDaysOff)) return [];
   const last = lastSearches.get(schedules) ?? { among: [], found: [] };
   const known = sharedStart(last.among, among);
   const changed = new Set(last.among.slice(known));

@@ -104,7 +104,7 @@ export function statusOf(occurrence: Occurrence, now: Date): OccurrenceStatus {
 }
 
 /** Not from before its schedule was saved, nor from a pause. */
-export const canBeMissed = (occurrence: Occurrence) =>
+const canBeMissed = (occurrence: Occurrence) =>
   wasForeseen(occurrence) && !wasPaused(occurrence);
 
 export const isMissed = (occurrence: Occurrence, now: Date) =>
