@@ -1,6 +1,7 @@
 import {
   correctClock,
   findById,
+  hasEnded,
   idsOfRecord,
   recordedKeyOf,
   readBackup,
@@ -53,6 +54,7 @@ test('the result adds up, shows each dose once, and exports', () => {
     const merged = all(devices);
     expectStockToAddUp(merged);
     expectEachDoseOnce(merged);
+    expect(merged.records.schedules.filter((one) => hasEnded(one, one.startDate))).toEqual([]);
     // Only version 1 leaves stock that a recount does not explain.
     expect(merged.records.adjustments.filter(({ carried }) => carried)).toEqual([]);
     expect(merged.exported()).toEqual(merged.records);

@@ -158,3 +158,16 @@ describe.each(OTHER_EDITS)("through the other side's edit of %s", (_what, fields
     });
   });
 });
+
+test.each([
+  ['end', '01-06', '2027-02-01', '2027-02-10'],
+  ['start', '01-08', '2027-03-01', null],
+])(
+  'of a start moved past the other side’s end, a later %s stands',
+  (_, movedOn, startDate, endDate) => {
+    const { a, b, schedule } = twoPhones({ startDate: '2027-02-01' });
+    a.at('01-07 09:00').editSchedule(schedule, { endDate: '2027-02-10' });
+    b.at(`${movedOn} 09:00`).editSchedule(schedule, { startDate: '2027-03-01' });
+    expect(merged(a, b, '01-09 09:00').schedule(schedule)).toMatchObject({ startDate, endDate });
+  },
+);

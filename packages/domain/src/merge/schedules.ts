@@ -1,18 +1,34 @@
 import { apartFromAll, changedAt, idsOfRecord, namesAsApart } from '../edit-log';
 import type { Schedule } from '../model/schedule';
+import { hasEnded } from '../patterns/versions';
 import { plansOf, shareAPlan } from '../schedules/keep-apart';
-import { combineById, combineFields, combineGroups } from './combine';
+import { combineById, combineFields, combineGroups, lastToChange } from './combine';
 import { copiesOf, inFixedOrder } from './copies';
 import { combinePlans } from './plans';
 import { areBothMeant, twinFinder, type Listing } from './twins';
 
+const END = ['endDate', 'uncut'] as const;
+
+/** If one side moved the start past the end that another set, the later of the two edits stands. */
+function settleSpan(combined: Schedule, copies: readonly Schedule[]): Partial<Schedule> {
+  if (!hasEnded(combined, combined.startDate)) return {};
+  const fittingEnd = copies.filter((copy) => !hasEnded(combined, copy.startDate));
+  const fittingStart = copies.filter((copy) => !hasEnded(copy, combined.startDate));
+  // Version 1 could end a schedule before its start on one device.
+  if (fittingEnd.length === 0 || fittingStart.length === 0) return {};
+  if (fittingEnd.includes(lastToChange(copies, [...END, 'days']))) return combinePlans(fittingEnd);
+  const { endDate, uncut } = lastToChange(fittingStart, END);
+  return { endDate, uncut };
+}
+
 export function combineSchedules(schedules: readonly Schedule[]): Schedule {
   const copies = schedules.flatMap(copiesOf).sort(inFixedOrder);
-  return {
-    ...combineFields(copies, [['endDate', 'uncut']]),
+  const combined = {
+    ...combineFields(copies, [END]),
     ...combinePlans(copies),
     ...apartFromAll(copies),
   };
+  return { ...combined, ...settleSpan(combined, copies) };
 }
 
 const keptItsEnd = (schedule: Schedule) => !changedAt(schedule, (field) => field === 'endDate');
