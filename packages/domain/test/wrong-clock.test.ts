@@ -231,6 +231,30 @@ describe('a clock that is ahead a second time', () => {
     expect(a.stock()).toBe(7);
   });
 
+  test('keeps the draw of a skip that was taken in between, after a count', () => {
+    const { a, b, supply } = twoPhones();
+    const dose = a.skip('01-04 08:00');
+    a.at(A_YEAR_AHEAD).run(countSupply(supply, 7));
+    putRight(a);
+    a.merge(b);
+    a.editDose(dose, { status: 'taken' });
+    a.at('2028-01-06 09:00').run(correctClock);
+    putRight(a, '01-06 10:00');
+    expect(a.stock()).toBe(6);
+  });
+
+  test("leaves a dose before the other side's count, although its time was edited then", () => {
+    const { a, b, supply } = twoPhones();
+    const dose = a.takeOnTime('01-04 08:00');
+    b.at('01-05 07:00').run(countSupply(supply, 7));
+    a.at(A_YEAR_AHEAD).editDose(dose, { at: a.now });
+    putRight(a);
+    a.merge(b);
+    a.at('2028-01-06 09:00').run(correctClock);
+    putRight(a, '01-06 10:00');
+    expect(a.stock()).toBe(7);
+  });
+
   test('leaves each step once in a schedule edited in between', () => {
     const { a, supply, schedule } = twoPhones({ steps: [step('02-01', 2)] });
     a.at(A_YEAR_AHEAD).run(restockSupply(supply, 1));

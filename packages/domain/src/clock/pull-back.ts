@@ -1,8 +1,11 @@
 import { dateOf, DAY_MS, instantOf } from '../calendar';
 import { changedAt } from '../edit-log';
+import { recombine } from '../merge/merge-lists';
 import { combineSchedules } from '../merge/schedules';
+import { isBalancing } from '../merge/stock';
 import type { Collections } from '../model/records';
 import type { SetBack } from '../model/settings';
+import { finish } from '../work';
 import { pullPauses, pullVersions } from './pull-dates';
 import { restamped, type Restamp } from './restamp';
 import { findIsland, NEVER_RIGHT, type Stamped } from './stamps';
@@ -52,11 +55,13 @@ export function pullBack(records: Stamped, now: Date): Pulled {
   const schedules = moved.schedules.map((one, at) =>
     one.mergedFrom && one !== records.schedules[at] ? combineSchedules([one]) : one,
   );
-  const lists = { ...moved, schedules };
+  // So does stock that a merge worked out, as a dose may now lie on the other side of a count.
+  const merged = moved.adjustments.some(isBalancing) || moved.doses.some((one) => one.mergedFrom);
+  const lists = merged ? finish(recombine(moved, [moved])) : { ...moved, schedules };
 
   const until = stamps.findLast((stamp) => stamp < NEVER_RIGHT);
   if (!until || Date.parse(until) - now.getTime() <= DAY_MS) return { lists, isBehind };
   const plans = { treatments: [...records.treatments], schedules: [...records.schedules] };
-  const setBack = { at: now.toISOString(), until, stamps: originals, ...plans, merged: false };
+  const setBack = { at: now.toISOString(), until, stamps: originals, ...plans, merged };
   return { lists, setBack, isBehind };
 }

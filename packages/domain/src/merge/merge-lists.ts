@@ -56,11 +56,14 @@ function* workOutRecords(copies: Collections, sides: readonly Collections[], rep
   return yield* stretch(0.8, 1, mergeStock(combined, sides, replay));
 }
 
-/** One side's records worked out again from their copies, once their stamps have moved. */
-export function* recombine(side: Collections): Work<Collections> {
+/**
+ * One side's records worked out again from their copies, once their stamps have moved. Stock that
+ * `carrying` has and no recount explains is kept.
+ */
+export function* recombine(side: Collections, carrying: Collections[] = []): Work<Collections> {
   const sides = [withoutSources(side)];
   const { copies } = yield* gatherCopies(sides, true);
-  return yield* mergeStock(yield* combineCopies(copies, sides), [], true);
+  return yield* mergeStock(yield* combineCopies(copies, sides), carrying, true);
 }
 
 export interface MergeRules {

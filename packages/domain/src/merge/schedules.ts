@@ -16,7 +16,9 @@ function settleSpan(combined: Schedule, copies: readonly Schedule[]): Partial<Sc
   const fittingStart = copies.filter((copy) => !hasEnded(copy, combined.startDate));
   // Version 1 could end a schedule before its start on one device.
   if (fittingEnd.length === 0 || fittingStart.length === 0) return {};
-  if (fittingEnd.includes(lastToChange(copies, [...END, 'days']))) return combinePlans(fittingEnd);
+  const endedLast = fittingEnd.includes(lastToChange(copies, [...END, 'days']));
+  // An end that makes way for a replacement stands in any case, or doses would double.
+  if (endedLast || combined.uncut) return combinePlans(fittingEnd);
   const { endDate, uncut } = lastToChange(fittingStart, END);
   return { endDate, uncut };
 }
