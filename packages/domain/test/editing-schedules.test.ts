@@ -324,3 +324,14 @@ test('the preview counts a miss that an early dose would move to', () => {
   const ended = world.at('01-05 07:00').draftOf(id, { endDate: day('01-04') });
   expect(previewSchedule(world.records, saveSchedule(id, ended), world.now).missesRemoved).toBe(1);
 });
+
+test('of two early doses, the second keeps its day when a later edit removes that of the first', () => {
+  const world = new World('01-01 07:00');
+  const id = world.addSchedule();
+  world.at('01-02 09:00').take('01-03 08:00');
+  world.take('01-04 08:00');
+  world.editSchedule(id, { pattern: 'weekdays', weekdays: [2, 4] });
+  expect([world.rows('01-05'), world.rows('01-07')]).toEqual([['08:00 taken'], ['08:00 taken']]);
+  world.at('01-05 07:00').editSchedule(id, { weekdays: [4] });
+  expect(world.rows('01-07')).toEqual(['08:00 taken']);
+});

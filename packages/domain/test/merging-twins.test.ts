@@ -1,4 +1,4 @@
-import { deleteSchedule, endSchedule } from './support/domain';
+import { assignDose, deleteSchedule, endSchedule } from './support/domain';
 import { merged, mergedInAnyOrder, twoPhones } from './support/two-phones';
 import { local, type World } from './support/world';
 
@@ -89,4 +89,25 @@ describe('a schedule', () => {
     phone.run(endSchedule(shorter));
     expect(afterAnotherMerge(phone, '01-06 07:00').unrecorded()).toEqual(['08:00', '20:00']);
   });
+});
+
+test('an early dose stays apart from one whose day the other side corrects', () => {
+  const { a, schedule } = twoPhones();
+  const first = a.take('01-05 08:00');
+  const b = a.copy();
+  b.at('01-05 10:00').editDose(first, { at: local('01-05 09:00') });
+  a.at('01-05 18:00').take('01-06 08:00');
+  a.editSchedule(schedule, { endDate: '2027-01-05' });
+  expect(merged(a, b, '01-05 19:00').stock()).toBe(8);
+});
+
+test('a one-off that each side gives another occurrence takes the one that is free', () => {
+  const { a } = twoPhones({ times: ['08:00', '20:00'] });
+  const dose = a.at('01-04 14:00').takeOneOff();
+  const b = a.copy();
+  a.run(assignDose(dose, a.occurrence('01-04 08:00')));
+  a.takeOnTime('01-04 20:00');
+  b.at('01-04 21:00').run(assignDose(dose, b.occurrence('01-04 20:00')));
+  const phone = merged(a, b, '01-04 22:00');
+  expect([phone.rows(), phone.stock()]).toEqual([['08:00 taken', '20:00 taken'], 8]);
 });

@@ -1,4 +1,4 @@
-import { dateOf, laterOf, shiftDate, type LocalDate } from '../calendar';
+import { laterOf, shiftDate, type LocalDate } from '../calendar';
 import { editsOf } from '../edit-log';
 import { clockOf } from '../entry-time';
 import type { TreatmentHistory } from '../history/history';
@@ -30,6 +30,9 @@ function removedOn(schedule: Schedule, date: LocalDate): LocalDate | null {
   return versions[lastWithDate + 1]?.effectiveFrom ?? null;
 }
 
+/** An edit's day by the dose's own clock, so that travel never changes what the dose covers. */
+const dayWhereTaken = ({ utcOffset }: ScheduledDose, at: string) => clockOf({ at, utcOffset }).date;
+
 export interface Home {
   schedule: Schedule;
   from: LocalDate | null;
@@ -58,8 +61,9 @@ function overruledOn(schedule: Schedule, dose: ScheduledDose): LocalDate | null 
   );
   const moved = since.find(({ fields }) => fields?.includes('dates'));
   const other = since.find((edit) => edit !== moved);
-  if (!moved || !other || dateOf(laterOf(moved.at, other.at)) > dose.occurrence.date) return null;
-  return dateOf(moved.at);
+  if (!moved || !other || dayWhereTaken(dose, laterOf(moved.at, other.at)) > dose.occurrence.date)
+    return null;
+  return dayWhereTaken(dose, moved.at);
 }
 
 /**
@@ -71,8 +75,8 @@ function firstDayBeforeEnd(schedule: Schedule, dose: ScheduledDose): LocalDate |
   const edit = editsOf(schedule).find(
     ({ at, fields }) => at > dose.createdAt && fields?.includes('endDate'),
   );
-  if (!edit || dateOf(edit.at) > date) return null;
-  return hasEnded(schedule, date) ? dateOf(edit.at) : clockOf(dose).date;
+  if (!edit || dayWhereTaken(dose, edit.at) > date) return null;
+  return hasEnded(schedule, date) ? dayWhereTaken(dose, edit.at) : clockOf(dose).date;
 }
 
 const homeFrom = (schedule: Schedule, from: LocalDate | null) => (from ? [{ schedule, from }] : []);

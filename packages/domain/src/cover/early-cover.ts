@@ -2,7 +2,7 @@ import { laterOf } from '../calendar';
 import { clockOf } from '../entry-time';
 import { perHistory } from '../history/history';
 import type { ScheduledDose } from '../model/dose';
-import type { Slot } from '../patterns/slots';
+import { slotsOf, type Slot } from '../patterns/slots';
 import { datesFrom, firstOf } from '../patterns/versions';
 import { asOf, displacedDoses, type Home } from './displaced-doses';
 import { coverSameDay } from './same-day-cover';
@@ -22,14 +22,21 @@ export interface EarlyCover {
 export const earlyCover = perHistory<void, EarlyCover>((history) => {
   const doseByKey = new Map<string, ScheduledDose>();
   const slotByDoseId = new Map<string, Slot>();
+  /** Slots that a dose covered until a later edit removed their day. */
+  const spent = new Set<string>();
 
   function firstOpenSlot(dose: ScheduledDose, { schedule, from }: Home) {
     const takenOn = clockOf(dose).date;
-    const dates = datesFrom([asOf(schedule, dose.occurrence.date)], laterOf(takenOn, from ?? ''));
+    const then = asOf(schedule, dose.occurrence.date);
+    const dates = datesFrom([then], laterOf(takenOn, from ?? ''));
     for (const date of firstOf(dates, MOST_DATES_TRIED)) {
       const slots = coverSameDay(history, date).slots.filter((s) => s.scheduleId === schedule.id);
       const open = slots.find((slot) => !slot.dose && !doseByKey.has(slot.key));
-      if (open || slots.length === 0) return open ?? [];
+      if (open) return open;
+      const gone = slots.length === 0 && slotsOf(then, date).find(({ key }) => !spent.has(key));
+      if (!gone) continue;
+      spent.add(gone.key);
+      break;
     }
     return [];
   }

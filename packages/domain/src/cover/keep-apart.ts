@@ -39,8 +39,17 @@ function couldBeOne(a: DoseEntry, b: DoseEntry) {
   return dates.some((date) => date > takenOn) && takenOn === clockOf(b).date;
 }
 
+const isEarly = (dose: DoseEntry) => isScheduled(dose) && clockOf(dose).date < dose.occurrence.date;
+
+/** Another device may yet correct the day on which either was taken. */
+const couldBecomeOne = (a: DoseEntry, b: DoseEntry) =>
+  couldBeOne(a, b) ||
+  (!a.oneOff && !b.oneOff && a.occurrence?.date !== b.occurrence?.date && [a, b].some(isEarly));
+
+const areNamedApart = (a: DoseEntry, b: DoseEntry) => namesAsApart(a, b) || namesAsApart(b, a);
+
 export const areKeptApart = (a: DoseEntry, b: DoseEntry) =>
-  !couldBeOne(a, b) || namesAsApart(a, b) || namesAsApart(b, a);
+  !couldBeOne(a, b) || areNamedApart(a, b);
 
 function dosesNear(dose: DoseEntry, among: readonly DoseEntry[]) {
   const [doses, at] = [dosesOf(among, dose.treatmentId), Date.parse(dose.at)];
@@ -60,7 +69,9 @@ export function keepingApart(before: Records, change: Change, context: Context):
     if (!dose.apartFrom) return dose;
     const stored = dosesNear(dose, before.doses).filter(({ id }) => !outdated.has(id));
     const ids = [...stored, ...dosesNear(dose, saved)]
-      .filter((other) => other !== dose && !areKeptApart(dose, other))
+      .filter(
+        (other) => other !== dose && couldBecomeOne(dose, other) && !areNamedApart(dose, other),
+      )
       .flatMap(idsOfRecord);
     if (ids.length === 0) return dose;
     const apartFrom = [...new Set([...dose.apartFrom, ...ids])].sort();

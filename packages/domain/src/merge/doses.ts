@@ -1,5 +1,5 @@
 import { slotMeantBy } from '../cover/cover';
-import { idsOfRecord } from '../edit-log';
+import { changedAt, idsOfRecord } from '../edit-log';
 import { dosesOf } from '../history/dose-index';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import type { Collections } from '../model/records';
@@ -10,7 +10,7 @@ import { groupBy } from '../sorted';
 import { mapInSteps, stretch, type Work } from '../work';
 import { areKeptApart, likenessOf } from '../cover/keep-apart';
 import { combineById, combineGroups } from './combine';
-import { shownAs } from './copies';
+import { copiesOf, shownAs } from './copies';
 import { combineDoseCopies, combineDoseTwins } from './dose-entries';
 import { areBothMeant, twinFinder, type Listing } from './twins';
 
@@ -33,6 +33,24 @@ function followingSchedule(dose: DoseEntry, schedules: SchedulesById): DoseEntry
     isSame(alongside, dose.occurrence.alongside);
   if (isInPlace) return dose;
   return shownAs(dose, { scheduleId, treatmentId, occurrence: { ...dose.occurrence, alongside } });
+}
+
+/** Two devices can give one dose different occurrences. It takes none that another dose has. */
+function sparingOthers(doses: readonly DoseEntry[]) {
+  let holders: Map<string, DoseEntry[]> | undefined;
+  return (dose: DoseEntry): DoseEntry => {
+    if (copiesOf(dose).length < 2) return dose;
+    holders ??= groupBy(doses.filter(isScheduled), recordedKeyOf);
+    const given = copiesOf(dose)
+      .filter(isScheduled)
+      .filter((copy) => changedAt(copy, (field) => field === 'scheduledFor'));
+    const isFree = (copy: ScheduledDose) =>
+      (holders?.get(recordedKeyOf(copy)) ?? []).every((holder) => holder === dose);
+    const free = given.length > 1 && isScheduled(dose) && !isFree(dose) && given.find(isFree);
+    if (!free) return dose;
+    const { scheduleId, scheduledFor, occurrence } = free;
+    return shownAs<DoseEntry>(dose, { scheduleId, scheduledFor, occurrence });
+  };
 }
 
 type Plans = Pick<Collections, 'treatments' | 'schedules'>;
@@ -70,10 +88,12 @@ export function* mergeDoses(
   const schedules = new Map(
     plans.schedules.flatMap((one) => idsOfRecord(one).map((id) => [id, one] as const)),
   );
+  const combined = combineById(copies, combineDoseCopies);
+  const sparing = sparingOthers(combined);
   const doses = yield* stretch(
     0,
     0.3,
-    mapInSteps(combineById(copies, combineDoseCopies), (one) => followingSchedule(one, schedules)),
+    mapInSteps(combined, (one) => followingSchedule(sparing(one), schedules)),
   );
   const twins = twinFinder(doses);
   twins.uniteBy(idsOfRecord);
