@@ -335,3 +335,13 @@ test('of two early doses, the second keeps its day when a later edit removes tha
   world.at('01-05 07:00').editSchedule(id, { weekdays: [4] });
   expect(world.rows('01-07')).toEqual(['08:00 taken']);
 });
+
+test('an early dose whose day an end date removed covers the same dose after travel', () => {
+  setZone('UTC');
+  const world = new World('01-01 07:00');
+  const id = world.addSchedule();
+  world.at('01-04 07:00').take('01-05 08:00');
+  world.at('01-04 20:00').editSchedule(id, { endDate: '2027-01-04' });
+  setZone('Pacific/Auckland');
+  expect(world.copy().rows('01-04')).toEqual(['08:00 taken']);
+});

@@ -111,3 +111,15 @@ test('a one-off that each side gives another occurrence takes the one that is fr
   const phone = merged(a, b, '01-04 22:00');
   expect([phone.rows(), phone.stock()]).toEqual([['08:00 taken', '20:00 taken'], 8]);
 });
+
+test("an early dose that kept its cover makes way for the other side's dose of that day", () => {
+  const { a, schedule } = twoPhones({ startDate: '2027-01-05' });
+  const [first] = [a.take('01-05 08:00'), a.take('01-06 08:00')];
+  const b = a.copy();
+  b.editSchedule(schedule, { startDate: '2027-01-07' }, { goOn: false });
+  b.deleteDose(first);
+  a.takeOnTime('01-08 08:00');
+  const phone = merged(a, b, '01-08 09:00');
+  expect(phone.records.doses.map(({ oneOff }) => oneOff)).toEqual([true, false]);
+  expect([phone.rows(), phone.stock()]).toEqual([['08:00 taken'], 8]);
+});

@@ -1,5 +1,5 @@
 import { slotMeantBy } from '../cover/cover';
-import { changedAt, idsOfRecord } from '../edit-log';
+import { idsOfRecord } from '../edit-log';
 import { dosesOf } from '../history/dose-index';
 import { isScheduled, type DoseEntry, type ScheduledDose } from '../model/dose';
 import type { Collections } from '../model/records';
@@ -10,8 +10,9 @@ import { groupBy } from '../sorted';
 import { mapInSteps, stretch, type Work } from '../work';
 import { areKeptApart, likenessOf } from '../cover/keep-apart';
 import { combineById, combineGroups } from './combine';
-import { copiesOf, shownAs } from './copies';
+import { shownAs } from './copies';
 import { combineDoseCopies, combineDoseTwins } from './dose-entries';
+import { makingWay } from './make-way';
 import { areBothMeant, twinFinder, type Listing } from './twins';
 
 type SchedulesById = ReadonlyMap<string, Schedule>;
@@ -33,24 +34,6 @@ function followingSchedule(dose: DoseEntry, schedules: SchedulesById): DoseEntry
     isSame(alongside, dose.occurrence.alongside);
   if (isInPlace) return dose;
   return shownAs(dose, { scheduleId, treatmentId, occurrence: { ...dose.occurrence, alongside } });
-}
-
-/** Two devices can give one dose different occurrences. It takes none that another dose has. */
-function sparingOthers(doses: readonly DoseEntry[]) {
-  let holders: Map<string, DoseEntry[]> | undefined;
-  return (dose: DoseEntry): DoseEntry => {
-    if (copiesOf(dose).length < 2) return dose;
-    holders ??= groupBy(doses.filter(isScheduled), recordedKeyOf);
-    const given = copiesOf(dose)
-      .filter(isScheduled)
-      .filter((copy) => changedAt(copy, (field) => field === 'scheduledFor'));
-    const isFree = (copy: ScheduledDose) =>
-      (holders?.get(recordedKeyOf(copy)) ?? []).every((holder) => holder === dose);
-    const free = given.length > 1 && isScheduled(dose) && !isFree(dose) && given.find(isFree);
-    if (!free) return dose;
-    const { scheduleId, scheduledFor, occurrence } = free;
-    return shownAs<DoseEntry>(dose, { scheduleId, scheduledFor, occurrence });
-  };
 }
 
 type Plans = Pick<Collections, 'treatments' | 'schedules'>;
@@ -88,12 +71,11 @@ export function* mergeDoses(
   const schedules = new Map(
     plans.schedules.flatMap((one) => idsOfRecord(one).map((id) => [id, one] as const)),
   );
-  const combined = combineById(copies, combineDoseCopies);
-  const sparing = sparingOthers(combined);
+  const combined = makingWay(combineById(copies, combineDoseCopies));
   const doses = yield* stretch(
     0,
     0.3,
-    mapInSteps(combined, (one) => followingSchedule(sparing(one), schedules)),
+    mapInSteps(combined, (one) => followingSchedule(one, schedules)),
   );
   const twins = twinFinder(doses);
   twins.uniteBy(idsOfRecord);
