@@ -104,8 +104,7 @@ export function statusOf(occurrence: Occurrence, now: Date): OccurrenceStatus {
 }
 
 /** Not from before its schedule was saved, nor from a pause. */
-const canBeMissed = (occurrence: Occurrence) =>
-  wasForeseen(occurrence) && !wasPaused(occurrence);
+const canBeMissed = (occurrence: Occurrence) => wasForeseen(occurrence) && !wasPaused(occurrence);
 
 export const isMissed = (occurrence: Occurrence, now: Date) =>
   statusOf(occurrence, now) === 'overdue' && canBeMissed(occurrence);
