@@ -81,6 +81,8 @@ type Apart = Tracked & { apartFrom?: string[] };
 export const namesAsApart = ({ apartFrom = [] }: Apart, other: Tracked) =>
   idsOfRecord(other).some((id) => apartFrom.includes(id));
 
+export const areNamedApart = (a: Apart, b: Apart) => namesAsApart(a, b) || namesAsApart(b, a);
+
 /** What one record for several copies or twins is apart from. */
 export function apartFromAll(records: readonly Apart[]) {
   const lists = records.flatMap(({ apartFrom }) => (apartFrom ? [apartFrom] : []));

@@ -45,14 +45,14 @@ function withPlanAsOf(until: Date, schedule: Schedule, old?: Schedule): Schedule
   return { ...rest, ...(revised || unrevised), endDate };
 }
 
-const drewAt = (dose: DoseEntry) =>
+const statusSetAt = (dose: DoseEntry) =>
   changedAt(dose, (field) => field === 'status') || dose.createdAt;
 
 /** A dose that drew on top of a count still has, although its time now lies before that count. */
 function onTopOfCounts(dose: DoseEntry, supplies: readonly SupplyItem[]): DoseEntry {
   const draws = dose.draws.map((draw) => {
     const count = findById(supplies, draw.supplyId)?.countedAt;
-    const isOnTop = count && draw.used > 0 && dose.at < count && count < drewAt(dose);
+    const isOnTop = count && draw.used > 0 && dose.at < count && count < statusSetAt(dose);
     return isOnTop ? { ...draw, despiteCount: count } : draw;
   });
   return { ...dose, draws };
@@ -89,7 +89,7 @@ export function putForward(records: Collections, setBack: SetBack): Collections 
     treatments: asBefore(lists.treatments, setBack.treatments, withPausesAsOf),
     schedules: asBefore(lists.schedules, setBack.schedules, withPlanAsOf),
     doses: lists.doses.map((dose) =>
-      drewAt(dose) > setBack.until ? onTopOfCounts(dose, lists.supplies) : dose,
+      statusSetAt(dose) > setBack.until ? onTopOfCounts(dose, lists.supplies) : dose,
     ),
   };
   return setBack.merged ? finish(recombine(restored)) : restored;

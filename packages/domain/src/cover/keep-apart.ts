@@ -2,7 +2,7 @@
 // since a side may hold both only because an earlier merge brought them together.
 import { DAY_MS } from '../calendar';
 import { edited, type Change, type Context } from '../change';
-import { idsOfRecord, namesAsApart } from '../edit-log';
+import { areNamedApart, idsOfRecord } from '../edit-log';
 import { clockOf } from '../entry-time';
 import { dosesOf } from '../history/dose-index';
 import { dosesRecordedFor } from '../history/history';
@@ -39,14 +39,16 @@ function couldBeOne(a: DoseEntry, b: DoseEntry) {
   return dates.some((date) => date > takenOn) && takenOn === clockOf(b).date;
 }
 
-const isEarly = (dose: DoseEntry) => isScheduled(dose) && clockOf(dose).date < dose.occurrence.date;
+const precedesItsDay = (dose: DoseEntry) =>
+  isScheduled(dose) && clockOf(dose).date < dose.occurrence.date;
 
 /** Another device may yet correct the day on which either was taken. */
 const couldBecomeOne = (a: DoseEntry, b: DoseEntry) =>
   couldBeOne(a, b) ||
-  (!a.oneOff && !b.oneOff && a.occurrence?.date !== b.occurrence?.date && [a, b].some(isEarly));
-
-const areNamedApart = (a: DoseEntry, b: DoseEntry) => namesAsApart(a, b) || namesAsApart(b, a);
+  (!a.oneOff &&
+    !b.oneOff &&
+    a.occurrence?.date !== b.occurrence?.date &&
+    [a, b].some(precedesItsDay));
 
 export const areKeptApart = (a: DoseEntry, b: DoseEntry) =>
   !couldBeOne(a, b) || areNamedApart(a, b);

@@ -1,4 +1,4 @@
-import { apartFromAll, changedAt, idsOfRecord, namesAsApart } from '../edit-log';
+import { apartFromAll, areNamedApart, changedAt, idsOfRecord } from '../edit-log';
 import type { Schedule } from '../model/schedule';
 import { hasEnded } from '../patterns/versions';
 import { plansOf, shareAPlan } from '../schedules/keep-apart';
@@ -47,11 +47,7 @@ export function mergeSchedules(copies: readonly Schedule[], sides: readonly List
   twins.uniteBy(idsOfRecord);
   twins.uniteAlike(
     plansOf,
-    (a, b) =>
-      endApart(a, b) ||
-      namesAsApart(a, b) ||
-      namesAsApart(b, a) ||
-      areBothMeant(sides, [a, b], lookAlike),
+    (a, b) => endApart(a, b) || areNamedApart(a, b) || areBothMeant(sides, [a, b], lookAlike),
   );
   return combineGroups(twins.groups(), combineSchedules);
 }
